@@ -1,0 +1,8 @@
+module.exports = {
+  arrowParens: 'avoid',
+  jsxSingleQuote: true,
+  printWidth: 110,
+  semi: false,
+  singleQuote: true,
+  trailingComma: 'all',
+}
