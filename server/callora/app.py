@@ -1,0 +1,33 @@
+from pathlib import Path
+
+from apiflask import APIFlask
+
+from callora import models  # noqa: F401
+from callora.auth.guard import authenticate_request
+from callora.blueprints import BLUEPRINTS
+from callora.config import Settings, build_flask_config
+from callora.errors import register_error_handlers
+from callora.extensions import compress, db, jwt, migrate, socketio
+from callora.jobs import register_celery
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings | None = None) -> APIFlask:
+    """Create the application. `settings` defaults to the values in the environment."""
+    settings = settings or Settings()
+    app = APIFlask("callora", title="Callora API", version="0.1.0", enable_openapi=False)
+    app.config.update(build_flask_config(settings))
+
+    compress.init_app(app)
+    db.init_app(app)
+    jwt.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    socketio.init_app(app, message_queue=settings.redis_url, channel=f"{settings.redis_namespace}:socketio")
+    register_celery(app, settings)
+
+    register_error_handlers(app)
+    app.before_request(authenticate_request)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from pydantic import AwareDatetime
+
+from callora.schemas import EditableRecord, Latitude, Longitude, Name, Note, ShortText
+
+
+class ChemistRecord(EditableRecord):
+    owner_id: UUID | None = None
+    territory_id: UUID | None = None
+    name: Name
+    address: Note = ""
+    phone: ShortText | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    tagged_at: AwareDatetime | None = None

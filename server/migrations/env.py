@@ -1,0 +1,9 @@
+from alembic import context
+
+from callora.database import Base
+from callora.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

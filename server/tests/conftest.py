@@ -1,0 +1,69 @@
+import secrets
+
+import pytest
+from flask.testing import FlaskClient
+from flask_migrate import upgrade
+
+from callora.app import create_app
+from callora.auth.service import create_session, issue_access_token
+from callora.config import Settings
+from callora.database import Base
+from callora.extensions import db
+from dev.databases import REDIS_URL, build_database_url, create_database, drop_database
+
+
+class IsolatedClient(FlaskClient):
+    """Gives each request its own app context and database session, as in production."""
+
+    def open(self, *args, **kwargs):
+        db.session.commit()
+        with self.application.app_context():
+            return super().open(*args, **kwargs)
+
+
+@pytest.fixture(scope="session")
+def settings(tmp_path_factory):
+    run_name = f"callora_test_{secrets.token_hex(4)}"
+    create_database(run_name)
+    yield Settings(
+        database_url=build_database_url(run_name),
+        redis_url=REDIS_URL,
+        redis_namespace=run_name,
+        secret_key=secrets.token_hex(),
+        media_directory=tmp_path_factory.mktemp("media"),
+    )
+    drop_database(run_name)
+
+
+@pytest.fixture(scope="session")
+def app(settings):
+    app = create_app(settings)
+    app.test_client_class = IsolatedClient
+    with app.app_context():
+        upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    with app.app_context():
+        yield
+        db.session.rollback()
+        for table in reversed(Base.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def create_client(app):
+    def create_authenticated_client(user):
+        client = app.test_client()
+        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {issue_access_token(create_session(user))}"
+        return client
+
+    return create_authenticated_client
