@@ -1,0 +1,7 @@
+export * from './AppError'
+export * from './clockHooks'
+export * from './collections'
+export * from './dates'
+export * from './geo'
+export * from './ids'
+export * from './text'

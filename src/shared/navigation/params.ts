@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { DateRange } from '@/shared/lib'
+
+export type TabParamList = {
+  Home: { submittedCallId?: string } | undefined
+  Doctors: undefined
+  Library: undefined
+  Map: undefined
+  Reports: { repId?: string } | undefined
+  More: undefined
+  Content: undefined
+  People: undefined
+}
+
+export type RootParamList = {
+  SignIn: undefined
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  Sync: undefined
+
+  DoctorDetail: { doctorId: string }
+  DoctorForm: { doctorId?: string } | undefined
+
+  Call: undefined
+  CallReport: undefined
+  LateCall: { doctorId?: string } | undefined
+  CallDetail: { callId: string }
+  CallList:
+    | { repId?: string; doctorId?: string; range?: DateRange; product?: string; isOffLocation?: boolean }
+    | undefined
+
+  Planner: { date?: string; repId?: string } | undefined
+
+  Geofences: undefined
+  GeofenceForm: { geofenceId?: string; doctorId?: string } | undefined
+
+  Presenter: { collateralId: string; callId?: string }
+
+  Chemists: undefined
+  ChemistDetail: { chemistId: string }
+  ChemistForm: { chemistId?: string } | undefined
+  RcpaEntry: { entryId?: string; chemistId?: string; doctorId?: string } | undefined
+}
