@@ -1,0 +1,23 @@
+import type { DatabaseConnection } from '@/shared/services'
+
+export async function configureConnection(connection: DatabaseConnection): Promise<void> {
+  for (const pragma of ['journal_mode = wal', 'foreign_keys = on', 'busy_timeout = 5000']) {
+    await connection.executeQuery(`pragma ${pragma}`, [])
+  }
+}
+
+export async function runInTransaction<Result>(
+  connection: DatabaseConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await connection.executeQuery('begin immediate', [])
+  try {
+    const result = await operation()
+    await connection.executeQuery('commit', [])
+    return result
+  } catch (error) {
+    // After some errors, such as SQLITE_FULL, SQLite has already rolled back and this statement fails.
+    await connection.executeQuery('rollback', []).catch(() => undefined)
+    throw error
+  }
+}

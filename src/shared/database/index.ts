@@ -1,0 +1,5 @@
+export * from './conditions'
+export * from './Database'
+export * from './hooks'
+export * from './records'
+export * from './schema'

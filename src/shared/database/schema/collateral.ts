@@ -1,0 +1,93 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import { listColumn, pulledColumns } from './columns'
+
+export const COLLATERAL_TYPES = ['presentation', 'brochure', 'document', 'picture', 'video', 'form'] as const
+
+/** A rectangle in fractions of the slide, with either `targetIndex` or the collateral ID `formId`. */
+export interface Hotspot {
+  x: number
+  y: number
+  w: number
+  h: number
+  targetIndex?: number | null
+  formId?: string | null
+}
+
+export interface FormFieldDefinition {
+  kind: 'text' | 'singleChoice' | 'multipleChoice' | 'rating'
+  question: string
+  options?: string[]
+}
+
+export const collateral = sqliteTable('collateral', {
+  ...pulledColumns,
+  title: text().notNull(),
+  type: text({ enum: COLLATERAL_TYPES }).notNull(),
+  products: listColumn(),
+  specialties: listColumn(),
+  tags: listColumn(),
+  priority: integer().notNull(),
+  fileKey: text().notNull(),
+  version: integer().notNull(),
+  sizeBytes: integer().notNull(),
+  status: text({ enum: ['draft', 'published', 'archived'] }).notNull(),
+  approvalCode: text(),
+  /** The last date on which the item may be shown. */
+  expiryDate: text(),
+  /** Data URI of the cover image. */
+  thumbnail: text(),
+  updatedAt: text().notNull(),
+})
+export type Collateral = typeof collateral.$inferSelect
+
+const versionColumns = {
+  id: text().primaryKey(),
+  collateralId: text()
+    .notNull()
+    .references(() => collateral.id, { onDelete: 'cascade' }),
+  version: integer().notNull(),
+}
+
+export const collateralVersions = sqliteTable(
+  'collateral_versions',
+  {
+    ...versionColumns,
+    format: text({ enum: ['package', 'pdf', 'image', 'video', 'form'] }).notNull(),
+    sha256: text().notNull(),
+    sizeBytes: integer().notNull(),
+    publishedAt: text().notNull(),
+  },
+  table => [index('collateral_versions_version').on(table.collateralId, table.version)],
+)
+export type CollateralVersion = typeof collateralVersions.$inferSelect
+
+/** Holds the slides of every published version, for outdated local copies and for history. */
+export const slides = sqliteTable(
+  'slides',
+  {
+    ...versionColumns,
+    /** Starts at 1. */
+    index: integer().notNull(),
+    kind: text({ enum: ['html', 'image', 'pdf', 'video', 'form'] }).notNull(),
+    /** The path inside the package, or the name under which a single file is stored. */
+    file: text().notNull(),
+    page: integer(),
+    title: text().notNull().default(''),
+    topics: listColumn(),
+    hotspots: listColumn<Hotspot>(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    durationSeconds: integer(),
+    formFields: listColumn<FormFieldDefinition>(),
+  },
+  table => [index('slides_version').on(table.collateralId, table.version, table.index)],
+)
+export type Slide = typeof slides.$inferSelect
+
+/** Device only. `path` is a `FileSystem` directory. */
+export const localCopies = sqliteTable('local_copies', {
+  collateralId: text().primaryKey(),
+  version: integer().notNull(),
+  path: text().notNull(),
+})
+export type LocalCopy = typeof localCopies.$inferSelect
