@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react'
+import { styled } from 'styled-components/native'
+import type { ColorName } from '@/shared/theme'
+import { Touchable } from '../buttons/Touchable'
+import { Icon } from '../Icon'
+import { Text } from '../Text'
+import { Column, Row } from './Stack'
+
+const Container = styled(Row)<{ $isHighlighted?: boolean }>`
+  min-height: 56px;
+  background-color: ${({ theme, $isHighlighted }) => ($isHighlighted ? theme.colors.primaryTint : 'transparent')};
+`
+
+export interface ListRowProps {
+  title: string
+  titleColor?: ColorName
+  subtitle?: string
+  leading?: ReactNode
+  /** Must hold no control if the row has `onPress`: a screen reader cannot reach a nested one. */
+  trailing?: ReactNode
+  /** Badges or a progress bar, below the subtitle. */
+  children?: ReactNode
+  hasChevron?: boolean
+  isHighlighted?: boolean
+  /** Makes the row a checkbox or radio button with a mark. */
+  selection?: { role: 'checkbox' | 'radio'; isSelected: boolean }
+  onPress?: () => unknown
+}
+
+function SelectionMark({ role, isSelected }: NonNullable<ListRowProps['selection']>) {
+  const shape = role === 'radio' ? 'circle' : 'square'
+  return (
+    <Icon
+      name={isSelected ? `check-${shape}` : shape}
+      size={22}
+      color={isSelected ? 'primary' : 'textSecondary'}
+    />
+  )
+}
+
+export function ListRow(props: ListRowProps) {
+  const {
+    title,
+    titleColor,
+    subtitle,
+    leading,
+    trailing,
+    children,
+    hasChevron,
+    isHighlighted,
+    selection,
+    onPress,
+  } = props
+  const content = (
+    <Container gap='md' paddingX='lg' paddingY='md' $isHighlighted={isHighlighted}>
+      {leading}
+      <Column flex={1} gap='xxs'>
+        <Text variant='rowTitle' color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text color='textSecondary' numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {trailing}
+      {selection && <SelectionMark {...selection} />}
+      {hasChevron && <Icon name='chevron-right' color='textSecondary' />}
+    </Container>
+  )
+  if (!onPress) {
+    return content
+  }
+  return (
+    <Touchable role={selection?.role} aria-checked={selection?.isSelected} onPress={onPress}>
+      {content}
+    </Touchable>
+  )
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react'
+import { spacing } from '@/shared/theme'
+import { Text } from '../Text'
+import { Row } from './Stack'
+
+export function SectionHeader({ title, children }: { title: string; children?: ReactNode }) {
+  return (
+    <Row gap='sm' justify='space-between' style={{ marginTop: spacing.xs }}>
+      <Text role='heading' variant='section'>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  )
+}
