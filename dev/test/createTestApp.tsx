@@ -1,0 +1,38 @@
+import { renderAsync } from '@testing-library/react-native'
+import { createAppRuntime } from '@/app'
+import { MainStack } from '@/app/navigation/MainStack'
+import { NavigationRoot } from '@/app/navigation/NavigationRoot'
+import { AppProviders } from '@/app/providers/AppProviders'
+import { SessionProviders } from '@/app/providers/SessionProviders'
+import { openSession } from '@/entities/session/model/openSession'
+import { createFakeDevice } from './createFakeDevice'
+import { getUserDefaults, USER_ID } from './database'
+
+/** Opens a session on an offline fake device. Insert rows into `database`, then call `renderScreen`. */
+export async function createTestApp({ user = {}, device = {} } = {}) {
+  const { services, deviceStore } = createFakeDevice(device)
+  const runtime = createAppRuntime(services)
+  const session = await openSession(services, {
+    credentials: { userId: USER_ID, accessToken: 'access', refreshToken: 'refresh' },
+    profile: { id: USER_ID, ...getUserDefaults(), ...user },
+    onSessionEnd: jest.fn(),
+  })
+  // Tests supply responses with jest.spyOn(session.api.http, 'get').
+  session.api.http.defaults.adapter = ({ url }) => Promise.reject(new Error(`Unexpected request to ${url}`))
+
+  /** Displays the stack screen `name`. For a tab, pass `'Tabs', { screen: 'Doctors' }`. */
+  function renderScreen(name, params?) {
+    const routes = name === 'Tabs' ? [{ name, params }] : [{ name: 'Tabs' }, { name, params }]
+    return renderAsync(
+      <AppProviders runtime={runtime}>
+        <SessionProviders session={session}>
+          <NavigationRoot initialState={{ routes }}>
+            <MainStack />
+          </NavigationRoot>
+        </SessionProviders>
+      </AppProviders>,
+    )
+  }
+
+  return { services, deviceStore, session, database: session.database, renderScreen }
+}

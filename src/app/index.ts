@@ -1,0 +1,2 @@
+export { App } from './App'
+export { createAppRuntime, type AppRuntime } from './createAppRuntime'

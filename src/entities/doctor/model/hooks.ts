@@ -1,0 +1,10 @@
+import { useDatabaseQuery } from '@/shared/database'
+import { findDoctor, listDoctors } from '../api/queries'
+
+export function useDoctors({ active = true } = {}) {
+  return useDatabaseQuery(['doctors', active], executor => listDoctors(executor, { active }))
+}
+
+export function useDoctor(doctorId: string) {
+  return useDatabaseQuery(['doctor', doctorId], executor => findDoctor(executor, doctorId))
+}

@@ -1,0 +1,3 @@
+export * from './model/hooks'
+export type { Session } from './model/Session'
+export { SessionManager } from './model/SessionManager'

@@ -1,0 +1,2 @@
+export { listTeamMembers } from './api/queries'
+export * from './model/hooks'

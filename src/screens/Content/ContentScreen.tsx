@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next'
+import { Header, Screen } from '@/shared/ui'
+
+export function ContentScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <Header isTab title={t('tabs.Content')} />
+    </Screen>
+  )
+}

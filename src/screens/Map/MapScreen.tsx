@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next'
+import { Header, Screen } from '@/shared/ui'
+
+export function MapScreen() {
+  const { t } = useTranslation()
+  return (
+    <Screen>
+      <Header isTab title={t('tabs.Map')} />
+    </Screen>
+  )
+}
