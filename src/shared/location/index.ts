@@ -1,0 +1,4 @@
+export * from './LocationUnavailableState'
+export * from './requestFreshPosition'
+export * from './useCurrentPosition'
+export * from './usePermission'
