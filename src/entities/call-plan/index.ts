@@ -1,1 +1,2 @@
+export * from './api/listDayPlans'
 export * from './api/savePlan'

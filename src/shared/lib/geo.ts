@@ -14,6 +14,13 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)))
 }
 
+/** Returns the sum of the distances between consecutive `waypoints`. */
+export function computeRouteDistanceM(waypoints: Coordinates[]): number {
+  return waypoints
+    .slice(1)
+    .reduce((total, waypoint, index) => total + computeDistanceM(waypoints[index]!, waypoint), 0)
+}
+
 export function hasCoordinates<Row extends { lat: number | null; lng: number | null }>(
   row: Row,
 ): row is Row & Coordinates {

@@ -1,3 +1,4 @@
+export * from './formatDistanceTo'
 export * from './LocationUnavailableState'
 export * from './requestFreshPosition'
 export * from './useCurrentPosition'

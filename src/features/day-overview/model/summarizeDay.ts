@@ -1,0 +1,27 @@
+import type { DayPlan } from '@/entities/call-plan'
+import { computeRouteDistanceM, hasCoordinates } from '@/shared/lib'
+import type { Coordinates } from '@/shared/services'
+import type { Day } from '../api/readDay'
+
+export interface DaySummary {
+  pendingPlans: DayPlan[]
+  missedPlans: DayPlan[]
+  planCount: number
+  donePlanCount: number
+  unplannedCallCount: number
+  /** The straight-line route from the position, if known, through the tagged doctors of `pendingPlans`. */
+  remainingDistanceM: number
+}
+
+export function summarizeDay({ plans, calls }: Day, position: Coordinates | null): DaySummary {
+  const pendingPlans = plans.filter(plan => plan.status === 'planned')
+  const waypoints = pendingPlans.map(plan => plan.doctor).filter(hasCoordinates)
+  return {
+    pendingPlans,
+    missedPlans: plans.filter(plan => plan.status === 'missed'),
+    planCount: plans.length,
+    donePlanCount: plans.filter(plan => plan.status === 'done').length,
+    unplannedCallCount: calls.filter(call => call.planId === null).length,
+    remainingDistanceM: computeRouteDistanceM(position ? [position, ...waypoints] : waypoints),
+  }
+}

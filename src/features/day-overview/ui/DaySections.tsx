@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import type { DayPlan } from '@/entities/call-plan'
+import { DoctorAvatar } from '@/entities/doctor'
+import type { Call } from '@/shared/database'
+import { formatTime } from '@/shared/i18n'
+import { joinDetails } from '@/shared/lib'
+import { formatDistanceTo } from '@/shared/location'
+import { useAppNavigation } from '@/shared/navigation'
+import type { Coordinates } from '@/shared/services'
+import { Badge, ListRow, RowGroup, SectionHeader } from '@/shared/ui'
+
+interface PlanSectionProps {
+  title: string
+  plans: DayPlan[]
+  position: Coordinates | null
+}
+
+export function PlanSection({ title, plans, position }: PlanSectionProps) {
+  const navigation = useAppNavigation()
+  if (plans.length === 0) {
+    return null
+  }
+  return (
+    <>
+      <SectionHeader title={title} />
+      <RowGroup>
+        {plans.map(({ id, doctor }) => (
+          <ListRow
+            key={id}
+            title={doctor.name}
+            subtitle={joinDetails(doctor.specialty, formatDistanceTo(position, doctor))}
+            leading={<DoctorAvatar doctor={doctor} />}
+            hasChevron
+            onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  )
+}
+
+export function DoneSection({ calls }: { calls: Call[] }) {
+  const { t } = useTranslation('home')
+  const navigation = useAppNavigation()
+  if (calls.length === 0) {
+    return null
+  }
+  return (
+    <>
+      <SectionHeader title={t('sections.done')} />
+      <RowGroup>
+        {calls.map(call => (
+          <ListRow
+            key={call.id}
+            title={call.doctorName}
+            subtitle={joinDetails(call.productsDiscussed.join(', '), !call.planId && t('unplanned'))}
+            leading={<DoctorAvatar doctor={{ name: call.doctorName, class: call.doctorClass }} />}
+            trailing={<Badge icon='check' tone='primary' label={formatTime(call.checkInAt)} />}
+            onPress={() => navigation.navigate('CallDetail', { callId: call.id })}
+          />
+        ))}
+      </RowGroup>
+    </>
+  )
+}

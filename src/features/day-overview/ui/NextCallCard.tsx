@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next'
+import type { DayPlan } from '@/entities/call-plan'
+import { ClassBadge, DoctorAvatar } from '@/entities/doctor'
+import { joinDetails } from '@/shared/lib'
+import { useAppNavigation } from '@/shared/navigation'
+import { Badge, Button, Card, Column, Row, Text, Touchable } from '@/shared/ui'
+
+interface NextCallCardProps {
+  doctor: DayPlan['doctor']
+  distanceText: string | null
+  onStartCall: () => unknown
+}
+
+export function NextCallCard({ doctor, distanceText, onStartCall }: NextCallCardProps) {
+  const { t } = useTranslation(['home', 'doctors'])
+  const navigation = useAppNavigation()
+  return (
+    <Card>
+      <Row gap='sm' justify='space-between'>
+        <Text role='heading' variant='overline' color='textSecondary'>
+          {t('nextCall.title')}
+        </Text>
+        {!!distanceText && (
+          <Badge
+            icon='navigation'
+            tone='primary'
+            label={t('nextCall.distance', { distance: distanceText })}
+          />
+        )}
+      </Row>
+      <Touchable onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}>
+        <Row gap='md'>
+          <DoctorAvatar doctor={doctor} />
+          <Column flex={1} gap='xxs'>
+            <Row gap='sm' justify='space-between'>
+              <Text variant='rowTitle' flex={1} numberOfLines={2}>
+                {doctor.name}
+              </Text>
+              <ClassBadge doctorClass={doctor.class} />
+            </Row>
+            <Text color='textSecondary' numberOfLines={2}>
+              {joinDetails(doctor.specialty, doctor.clinic)}
+            </Text>
+          </Column>
+        </Row>
+      </Touchable>
+      <Button label={t('doctors:actions.startCall')} icon='play' onPress={onStartCall} />
+    </Card>
+  )
+}
