@@ -1,5 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
-import { listColumn, pulledColumns } from './columns'
+import { calls } from './calls'
+import { booleanColumn, listColumn, pulledColumns } from './columns'
 
 export const COLLATERAL_TYPES = ['presentation', 'brochure', 'document', 'picture', 'video', 'form'] as const
 
@@ -91,3 +92,25 @@ export const localCopies = sqliteTable('local_copies', {
   path: text().notNull(),
 })
 export type LocalCopy = typeof localCopies.$inferSelect
+
+/** Device only: the downloads that the user requested and that have not succeeded yet. */
+export const downloadRequests = sqliteTable('download_requests', {
+  collateralId: text().primaryKey(),
+})
+
+/**
+ * Device only: the checkpoint of the slide on screen. It moves to `viewEvents` once it is final,
+ * because the server never updates a view event.
+ */
+export const viewCheckpoints = sqliteTable('view_checkpoints', {
+  id: text().primaryKey(),
+  callId: text().references(() => calls.id, { onDelete: 'cascade' }),
+  repId: text().notNull(),
+  collateralId: text().notNull(),
+  collateralVersion: integer().notNull(),
+  slideIndex: integer().notNull(),
+  startedAt: text().notNull(),
+  seconds: integer().notNull(),
+  liked: booleanColumn().notNull(),
+})
+export type ViewCheckpoint = typeof viewCheckpoints.$inferSelect

@@ -1,0 +1,7 @@
+export * from './api/queries'
+export { useDownloadState } from './model/downloadState'
+export * from './model/hooks'
+export { getMatchReasons, intersectNames } from './model/suggestions'
+export * from './model/useOpenCollateral'
+export * from './ui/CollateralThumbnail'
+export * from './ui/DownloadBadge'
