@@ -37,6 +37,8 @@ export const calls = sqliteTable(
   table => [
     index('calls_rep_date').on(table.repId, table.callDate),
     index('calls_doctor_date').on(table.doctorId, table.callDate),
+    index('calls_date').on(table.callDate, table.checkInAt),
+    index('calls_doctor_name').on(table.doctorName),
     uniqueIndex('calls_single_draft')
       .on(table.status)
       .where(sql`status = 'draft'`),
@@ -99,6 +101,12 @@ export const playlistItems = sqliteTable('playlist_items', {
   collateralId: text().primaryKey(),
   callId: callIdColumn().notNull(),
   sortOrder: integer().notNull(),
+})
+
+/** Device only: the open call's report form. A keystroke that wrote to `calls` would refresh every list. */
+export const reportDrafts = sqliteTable('report_drafts', {
+  callId: callIdColumn().primaryKey(),
+  formValues: text({ mode: 'json' }).$type<object>().notNull(),
 })
 
 export const callVoids = sqliteTable(

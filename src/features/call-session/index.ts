@@ -1,0 +1,2 @@
+export { useStartCall } from './model/useStartCall'
+export * from './ui/OpenCallBanner'
