@@ -1,13 +1,16 @@
 """Creates and drops the databases of development and test runs."""
 
 import os
+import sys
 
 import psycopg
 from psycopg import sql
+from redis import Redis, RedisError
 from sqlalchemy import make_url
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/callora_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
+CONNECT_TIMEOUT_SECONDS = 5
 
 
 def build_database_url(database_name: str) -> str:
@@ -15,9 +18,33 @@ def build_database_url(database_name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
+def require_services() -> None:
+    """Exit with one sentence if PostgreSQL or Redis is unreachable. `make_url` masks the password."""
+    try:
+        psycopg.connect(build_database_url("postgres"), connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
+    except psycopg.OperationalError:
+        sys.exit(
+            f"Cannot connect to PostgreSQL at {make_url(DATABASE_URL)}: "
+            "start it, or set DATABASE_URL to a running server and a role with CREATEDB."
+        )
+    try:
+        with Redis.from_url(REDIS_URL, socket_connect_timeout=CONNECT_TIMEOUT_SECONDS) as redis:
+            redis.ping()
+    except RedisError:
+        sys.exit(f"Cannot connect to Redis at {make_url(REDIS_URL)}: start it, or set REDIS_URL.")
+
+
 def create_database(database_name: str) -> None:
+    """Create the database unless it exists."""
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
-        connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
+        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
+            return
+        try:
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
+        except psycopg.errors.InsufficientPrivilege:
+            sys.exit(
+                f"Cannot create database {database_name}: grant CREATEDB to role {connection.info.user}."
+            )
 
 
 def drop_database(database_name: str) -> None:

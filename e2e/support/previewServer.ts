@@ -1,0 +1,17 @@
+import path from 'node:path'
+
+export const VITE_CONFIG_PATH = path.join(__dirname, '../../dev/preview/vite.config.mts')
+
+/** Serves the build in PREVIEW_DIRECTORY on a free port, and proxies `/api` to `apiUrl`. */
+export async function startPreviewServer(apiUrl: string) {
+  const { preview } = await import('vite')
+  process.env.API_URL = apiUrl
+  const server = await preview({
+    configFile: VITE_CONFIG_PATH,
+    // The proxy logs an error for each socket of a closed page.
+    logLevel: 'silent',
+    build: { outDir: process.env.PREVIEW_DIRECTORY },
+    preview: { host: '127.0.0.1', port: 0 },
+  })
+  return { url: server.resolvedUrls!.local[0]!, stop: () => server.close() }
+}

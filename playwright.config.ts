@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test'
+import { findChromium, PHONE_VIEWPORT } from './e2e/support/browser'
+
+// The tests, the server and the browser inherit this time zone.
+process.env.TZ = 'UTC'
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.e2e.ts',
+  globalSetup: './e2e/support/buildPreview.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: PHONE_VIEWPORT,
+    hasTouch: true,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+})

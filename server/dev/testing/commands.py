@@ -1,0 +1,52 @@
+"""The functions that tests call through `POST /__test__/<name>`, with a JSON array of arguments."""
+
+from collections.abc import Callable
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from redis import Redis
+from sqlalchemy import insert
+
+from callora.config import get_settings
+from callora.database import Base
+from callora.extensions import db, socketio
+from callora.sync.lock import acquire_sync_lock
+
+
+def insert_rows(table_name: str, rows: list[dict[str, Any]]) -> list[dict[str, Any]]:
+    """Insert `rows` with the model's defaults and return them. Keys are column names in camelCase."""
+    if not rows:
+        return []
+    model = {mapper.class_.__tablename__: mapper.class_ for mapper in Base.registry.mappers}[table_name]
+    columns = {to_camel(column.name): column for column in model.__table__.columns}
+    inserted_rows = db.session.execute(
+        insert(model).returning(*columns.values(), sort_by_parameter_order=True),
+        [{columns[field].name: value for field, value in row.items()} for row in rows],
+    ).all()
+    db.session.commit()
+    return [dict(zip(columns, row, strict=True)) for row in inserted_rows]
+
+
+def reset_data() -> None:
+    """Delete all rows, queued jobs and rate limit counters."""
+    acquire_sync_lock()
+    for table in reversed(Base.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()
+    settings = get_settings()
+    with Redis.from_url(settings.redis_url) as redis:
+        for key in redis.scan_iter(f"*{settings.redis_namespace}*", count=1000):
+            # The running worker needs its queue bindings.
+            if b"_kombu.binding" not in key:
+                redis.delete(key)
+
+
+def broadcast_sync_event(scope: str) -> None:
+    socketio.emit("sync", {"scope": scope})
+
+
+COMMANDS: dict[str, Callable[..., object]] = {
+    "broadcast_sync_event": broadcast_sync_event,
+    "insert_rows": insert_rows,
+    "reset_data": reset_data,
+}
