@@ -1,15 +1,29 @@
 import { useEffect } from 'react'
 import { useSessionManager, useSessionState } from '@/entities/session'
+import { useHasMasterData } from '@/features/sync'
 import { useDeviceServices } from '@/shared/services'
-import { ErrorState, Screen } from '@/shared/ui'
+import { ErrorState, QueryView, Screen } from '@/shared/ui'
 import type { AppRuntime } from './createAppRuntime'
+import { FirstSyncNavigator } from './navigation/FirstSyncNavigator'
 import { SignedInNavigator } from './navigation/SignedInNavigator'
 import { SignedOutNavigator } from './navigation/SignedOutNavigator'
 import { AppProviders } from './providers/AppProviders'
 import { QueryProvider } from './providers/QueryProvider'
 import { SessionProviders } from './providers/SessionProviders'
 
-function SessionSwitch() {
+/** Opens the app once master data is on the device. The call history continues to load behind it. */
+function FirstSyncGate() {
+  const query = useHasMasterData()
+  return (
+    <Screen>
+      <QueryView query={query} skeleton={null}>
+        {hasMasterData => (hasMasterData ? <SignedInNavigator /> : <FirstSyncNavigator />)}
+      </QueryView>
+    </Screen>
+  )
+}
+
+function SessionSwitch({ runtime }: { runtime: AppRuntime }) {
   const { display } = useDeviceServices()
   const sessionManager = useSessionManager()
   const state = useSessionState()
@@ -35,8 +49,12 @@ function SessionSwitch() {
       )
     case 'signedIn':
       return (
-        <SessionProviders key={state.session.userId} session={state.session}>
-          <SignedInNavigator />
+        <SessionProviders
+          key={state.session.userId}
+          session={state.session}
+          syncRunner={runtime.getSyncRunner(state.session)}
+        >
+          <FirstSyncGate />
         </SessionProviders>
       )
   }
@@ -45,7 +63,7 @@ function SessionSwitch() {
 export function App({ runtime }: { runtime: AppRuntime }) {
   return (
     <AppProviders runtime={runtime}>
-      <SessionSwitch />
+      <SessionSwitch runtime={runtime} />
     </AppProviders>
   )
 }

@@ -1,12 +1,36 @@
-import { SessionManager } from '@/entities/session'
+import { SessionManager, type Session } from '@/entities/session'
+import { startSyncTriggers, SyncRunner } from '@/features/sync'
 import type { DeviceServices } from '@/shared/services'
 
 /** The part of the app that runs without React. The entry point creates one per process. */
 export interface AppRuntime {
   services: DeviceServices
   sessionManager: SessionManager
+  getSyncRunner(session: Session): SyncRunner
+  /** Restores the session if necessary and resolves after one sync. Does nothing when signed out. Never rejects. */
+  runBackgroundSync(): Promise<void>
 }
 
 export function createAppRuntime(services: DeviceServices): AppRuntime {
-  return { services, sessionManager: new SessionManager(services) }
+  const sessionManager = new SessionManager(services)
+  const syncRunners = new WeakMap<Session, SyncRunner>()
+  const getSyncRunner = (session: Session) => syncRunners.get(session)!
+
+  sessionManager.store.subscribe(state => {
+    if (state.status === 'signedIn') {
+      const runner = new SyncRunner(state.session, services.network)
+      syncRunners.set(state.session, runner)
+      startSyncTriggers(runner, state.session, services)
+    }
+  })
+
+  async function runBackgroundSync(): Promise<void> {
+    await sessionManager.restoreSession()
+    const state = sessionManager.store.getState()
+    if (state.status === 'signedIn') {
+      await getSyncRunner(state.session).requestSync()
+    }
+  }
+
+  return { services, sessionManager, getSyncRunner, runBackgroundSync }
 }

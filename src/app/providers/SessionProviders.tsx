@@ -1,15 +1,27 @@
 import type { ReactNode } from 'react'
 import { SessionContext, type Session } from '@/entities/session'
+import { SyncRunnerContext, type SyncRunner } from '@/features/sync'
 import { ApiContext } from '@/shared/api'
 import { DatabaseContext } from '@/shared/database'
+import { RefreshContext } from '@/shared/ui'
 import { QueryProvider } from './QueryProvider'
 
-export function SessionProviders({ session, children }: { session: Session; children: ReactNode }) {
+interface SessionProvidersProps {
+  session: Session
+  syncRunner: SyncRunner
+  children: ReactNode
+}
+
+export function SessionProviders({ session, syncRunner, children }: SessionProvidersProps) {
   return (
     <SessionContext value={session}>
       <DatabaseContext value={session.database}>
         <ApiContext value={session.api}>
-          <QueryProvider database={session.database}>{children}</QueryProvider>
+          <SyncRunnerContext value={syncRunner}>
+            <RefreshContext value={syncRunner.requestSync}>
+              <QueryProvider database={session.database}>{children}</QueryProvider>
+            </RefreshContext>
+          </SyncRunnerContext>
         </ApiContext>
       </DatabaseContext>
     </SessionContext>

@@ -4,7 +4,7 @@ import { AppError, createId } from '@/shared/lib'
 import { isUnsent } from './conditions'
 import type { Executor } from './Database'
 import { syncMeta, type Chemist } from './schema'
-import type { editableColumns, pushedColumns } from './schema/columns'
+import { editableColumns, type pushedColumns } from './schema/columns'
 import { allTables } from './tableNames'
 
 export type PushedTable = SQLiteTable & Record<keyof typeof pushedColumns, SQLiteColumn>
@@ -19,6 +19,12 @@ async function createEditTimestamp(executor: Executor, previousUpdatedAt?: strin
   const meta = await executor.select({ clockOffsetMs: syncMeta.clockOffsetMs }).from(syncMeta).get()
   const earliestTime = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0
   return new Date(Math.max(Date.now() + meta!.clockOffsetMs, earliestTime)).toISOString()
+}
+
+const isDataField = (field: string) => field === 'deletedAt' || !(field in editableColumns)
+
+function stampFields(fields: string[], timestamp: string): Record<string, string> {
+  return Object.fromEntries(fields.map(field => [field, timestamp]))
 }
 
 /** Inserts a pending row and returns its ID. */
@@ -60,17 +66,21 @@ export async function updateRecord<Table extends EditableTable>(
   }
   const updatedAt = await createEditTimestamp(executor, row.updatedAt)
   const unsentFields = row.syncState === 'synced' ? [] : row.changedFields
+  // A push of every field gives an unstamped field the new `updatedAt`, with which it would win over newer edits.
+  const unstampedFields = unsentFields ? [] : Object.keys(row).filter(isDataField)
   await executor
     .update<SQLiteTable>(table)
     .set({
       ...Object.fromEntries(changes),
       updatedAt,
       fieldUpdatedAt: {
+        ...stampFields(unstampedFields, row.updatedAt),
         ...row.fieldUpdatedAt,
-        ...Object.fromEntries(fields.map(field => [field, updatedAt])),
+        ...stampFields(fields, updatedAt),
       },
       changedFields: unsentFields && [...new Set([...unsentFields, ...fields])],
       syncState: 'pending',
+      isStale: false,
       revision: row.revision + 1,
     })
     .where(eq(table.id, id))

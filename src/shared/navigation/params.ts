@@ -14,6 +14,7 @@ export type TabParamList = {
 
 export type RootParamList = {
   SignIn: undefined
+  FirstSync: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Sync: undefined
 

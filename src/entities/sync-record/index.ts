@@ -1,0 +1,3 @@
+export * from './api/recordQueries'
+export * from './api/unsentRecords'
+export * from './model/recordTypes'

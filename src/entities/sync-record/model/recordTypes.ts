@@ -1,0 +1,160 @@
+import { eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
+import {
+  callPlans,
+  calls,
+  callVoids,
+  catalogEntries,
+  chemists,
+  collateral,
+  collateralVersions,
+  doctors,
+  formAnswers,
+  geofences,
+  rcpaEntries,
+  rcpaLines,
+  sampleLines,
+  slides,
+  territories,
+  users,
+  viewEvents,
+  type EditableTable,
+  type PushedTable,
+  type SyncScope,
+  type User,
+} from '@/shared/database'
+
+/** Rows that travel as the list `field` of their parent. */
+export interface ChildType {
+  field: string
+  table: SQLiteTable
+  parentColumn: SQLiteColumn
+}
+
+export interface RecordType {
+  /** The key in the API's request and response bodies. */
+  name: string
+  scope: SyncScope
+  table: SQLiteTable & Record<'id' | 'isStale', SQLiteColumn>
+  children?: ChildType[]
+  /** Columns that exist on the device only, besides the sync columns. */
+  localFields?: string[]
+}
+
+export type PushedTypeName =
+  'doctors' | 'chemists' | 'callPlans' | 'geofences' | 'calls' | 'rcpaEntries' | 'viewEvents' | 'callVoids'
+
+export interface PushedType extends RecordType {
+  name: PushedTypeName
+  table: PushedTable
+  /** The name and the time that identify a row to the user. */
+  summary: { label: SQLWrapper; time: SQLiteColumn }
+  /** Matches the rows that are pushed as records of this type. The default is every row. */
+  pushCondition?: SQL
+  /** Matches the pending rows that count as an action of the user. The default is every row. */
+  countCondition?: SQL
+  /** Matches the rows that `user` may write. The default is every row. */
+  getWriteCondition?(user: User): SQL
+}
+
+/** In push order: a type comes after the types that it refers to. */
+export const pushedTypes: PushedType[] = [
+  {
+    name: 'doctors',
+    scope: 'master',
+    table: doctors,
+    summary: { label: doctors.name, time: doctors.updatedAt },
+  },
+  {
+    name: 'chemists',
+    scope: 'master',
+    table: chemists,
+    summary: { label: chemists.name, time: chemists.updatedAt },
+  },
+  {
+    name: 'callPlans',
+    scope: 'master',
+    table: callPlans,
+    localFields: ['sourceCallId'],
+    summary: {
+      label: sql`(select name from doctors where doctors.id = call_plans.doctor_id)`,
+      time: callPlans.updatedAt,
+    },
+    countCondition: sql`not exists (select 1 from calls where calls.id = call_plans.source_call_id and calls.sync_state <> 'synced')`,
+    getWriteCondition: user => (user.role === 'manager' ? sql`true` : eq(callPlans.repId, user.id)),
+  },
+  {
+    name: 'geofences',
+    scope: 'master',
+    table: geofences,
+    summary: { label: geofences.label, time: geofences.updatedAt },
+    getWriteCondition: user => (user.role === 'manager' ? sql`true` : sql`false`),
+  },
+  {
+    name: 'calls',
+    scope: 'tx',
+    table: calls,
+    children: [
+      { field: 'sampleLines', table: sampleLines, parentColumn: sampleLines.callId },
+      { field: 'viewEvents', table: viewEvents, parentColumn: viewEvents.callId },
+      { field: 'formAnswers', table: formAnswers, parentColumn: formAnswers.callId },
+    ],
+    summary: { label: calls.doctorName, time: calls.checkInAt },
+    pushCondition: eq(calls.status, 'submitted'),
+    getWriteCondition: user => eq(calls.repId, user.id),
+  },
+  {
+    name: 'rcpaEntries',
+    scope: 'tx',
+    table: rcpaEntries,
+    children: [{ field: 'lines', table: rcpaLines, parentColumn: rcpaLines.entryId }],
+    summary: { label: rcpaEntries.chemistName, time: rcpaEntries.updatedAt },
+    getWriteCondition: user => eq(rcpaEntries.repId, user.id),
+  },
+  {
+    name: 'viewEvents',
+    scope: 'tx',
+    table: viewEvents,
+    summary: {
+      label: sql`(select title from collateral where collateral.id = view_events.collateral_id)`,
+      time: viewEvents.startedAt,
+    },
+    pushCondition: isNull(viewEvents.callId),
+    countCondition: sql`false`,
+    getWriteCondition: user => eq(viewEvents.repId, user.id),
+  },
+  {
+    name: 'callVoids',
+    scope: 'tx',
+    table: callVoids,
+    summary: {
+      label: sql`(select doctor_name from calls where calls.id = call_voids.call_id)`,
+      time: callVoids.createdAt,
+    },
+    getWriteCondition: user => eq(callVoids.createdBy, user.id),
+  },
+]
+
+export const recordTypes: RecordType[] = [
+  { name: 'users', scope: 'master', table: users },
+  { name: 'territories', scope: 'master', table: territories },
+  { name: 'catalogEntries', scope: 'master', table: catalogEntries },
+  {
+    name: 'collateral',
+    scope: 'master',
+    table: collateral,
+    children: [
+      { field: 'versions', table: collateralVersions, parentColumn: collateralVersions.collateralId },
+      { field: 'slides', table: slides, parentColumn: slides.collateralId },
+    ],
+  },
+  ...pushedTypes,
+]
+
+export function isPushedType(type: RecordType): type is PushedType {
+  return 'syncState' in type.table
+}
+
+export function isEditableTable(table: SQLiteTable): table is EditableTable {
+  return 'changedFields' in table
+}

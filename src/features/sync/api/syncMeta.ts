@@ -1,0 +1,22 @@
+import { syncMeta, type Executor } from '@/shared/database'
+
+type SyncMeta = typeof syncMeta.$inferSelect
+
+export async function getSyncMeta(executor: Executor): Promise<SyncMeta> {
+  return (await executor.select().from(syncMeta).get())!
+}
+
+export async function updateSyncMeta(executor: Executor, values: Partial<SyncMeta>): Promise<void> {
+  await executor.update(syncMeta).set(values)
+}
+
+export function storeServerState(
+  executor: Executor,
+  { serverTime, databaseId }: { serverTime: string; databaseId: string },
+): Promise<void> {
+  return updateSyncMeta(executor, {
+    serverTime,
+    databaseId,
+    clockOffsetMs: Date.parse(serverTime) - Date.now(),
+  })
+}

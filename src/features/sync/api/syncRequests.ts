@@ -1,0 +1,66 @@
+import type { AxiosRequestConfig } from 'axios'
+import { z } from 'zod'
+import type { Session } from '@/entities/session'
+import type { SyncRecord, SyncScope } from '@/shared/database'
+import { AppError, sumBy } from '@/shared/lib'
+import { getSyncMeta } from './syncMeta'
+
+const BASE_TIMEOUT_MS = 30_000
+const TIMEOUT_PER_PUSHED_RECORD_MS = 500
+
+// The fields are not parsed, which would copy every record. The table constraints check them.
+const recordSchema = z.custom<SyncRecord>(value => typeof (value as SyncRecord | null)?.id === 'string')
+
+const envelopeSchema = z.object({ serverTime: z.iso.datetime({ offset: true }), databaseId: z.string() })
+
+const pushResultSchema = z.object({
+  type: z.string(),
+  id: z.string(),
+  status: z.enum(['accepted', 'superseded', 'rejected']),
+  record: recordSchema.nullish(),
+  supersededFields: z.array(z.string()).nullish(),
+  code: z.string().nullish(),
+  fieldErrors: z.record(z.string(), z.unknown()).nullish(),
+})
+
+const pushResponseSchema = envelopeSchema.extend({ results: z.array(pushResultSchema) })
+
+const pullResponseSchema = envelopeSchema.extend({
+  records: z.record(z.string(), z.array(recordSchema)),
+  cursor: z.string(),
+  hasMore: z.boolean(),
+  isReset: z.boolean(),
+  remainingCount: z.number(),
+  userSyncTimes: z.array(z.object({ userId: z.string(), lastSyncAt: z.string() })),
+})
+
+export type PushResult = z.infer<typeof pushResultSchema>
+export type PushResponse = z.infer<typeof pushResponseSchema>
+export type PullResponse = z.infer<typeof pullResponseSchema>
+
+async function sendRequest<Body>(
+  { api, database }: Session,
+  config: AxiosRequestConfig,
+  responseSchema: z.ZodType<Body>,
+): Promise<Body> {
+  const { databaseId } = await getSyncMeta(database.reader)
+  const response = await api.http.request({ ...config, headers: { 'X-Database-Id': databaseId } })
+  const { data, error } = responseSchema.safeParse(response.data)
+  if (error) {
+    throw new AppError('invalid_response', `The response of ${config.url} does not match its schema`, {
+      cause: error,
+    })
+  }
+  return data
+}
+
+export function requestPush(session: Session, data: Record<string, SyncRecord[]>): Promise<PushResponse> {
+  const recordCount = sumBy(Object.values(data), records => records.length)
+  const timeout = BASE_TIMEOUT_MS + recordCount * TIMEOUT_PER_PUSHED_RECORD_MS
+  return sendRequest(session, { method: 'post', url: '/sync/push', data, timeout }, pushResponseSchema)
+}
+
+export function requestPull(session: Session, scope: SyncScope, since?: string): Promise<PullResponse> {
+  const config = { url: '/sync/pull', params: { scope, since }, timeout: BASE_TIMEOUT_MS }
+  return sendRequest(session, config, pullResponseSchema)
+}

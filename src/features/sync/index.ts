@@ -1,0 +1,5 @@
+export * from './model/hooks'
+export * from './model/startSyncTriggers'
+export * from './model/SyncRunner'
+export * from './ui/FirstSyncProgress'
+export { SyncBadge, SyncIndicator } from './ui/SyncIndicator'
