@@ -9,12 +9,13 @@ from callora.config import Settings, build_flask_config
 from callora.errors import register_error_handlers
 from callora.extensions import compress, db, jwt, migrate, socketio
 from callora.jobs import register_celery
+from callora.registry.service import DatabaseRegistry, Registry
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app(settings: Settings | None = None) -> APIFlask:
-    """Create the application. `settings` defaults to the values in the environment."""
+def create_app(settings: Settings | None = None, registry: Registry | None = None) -> APIFlask:
+    """Create the application. `settings` defaults to the environment, and `registry` to the database."""
     settings = settings or Settings()
     app = APIFlask("callora", title="Callora API", version="0.1.0", enable_openapi=False)
     app.config.update(build_flask_config(settings))
@@ -25,6 +26,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     socketio.init_app(app, message_queue=settings.redis_url, channel=f"{settings.redis_namespace}:socketio")
     register_celery(app, settings)
+    app.extensions["registry"] = registry or DatabaseRegistry()
 
     register_error_handlers(app)
     app.before_request(authenticate_request)

@@ -10,5 +10,6 @@ import callora.collateral.models
 import callora.doctors.models
 import callora.geofences.models
 import callora.rcpa.models
+import callora.registry.models
 import callora.territories.models
 import callora.users.models

@@ -1,0 +1,2 @@
+class SpreadsheetError(Exception):
+    """The file as a whole cannot be used."""
