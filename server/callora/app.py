@@ -7,9 +7,10 @@ from callora.auth.guard import authenticate_request
 from callora.blueprints import BLUEPRINTS
 from callora.config import Settings, build_flask_config
 from callora.errors import register_error_handlers
-from callora.extensions import compress, db, jwt, migrate, socketio
+from callora.extensions import compress, db, jwt, migrate
 from callora.jobs import register_celery
 from callora.registry.service import DatabaseRegistry, Registry
+from callora.sync.sockets import register_sockets
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -24,7 +25,7 @@ def create_app(settings: Settings | None = None, registry: Registry | None = Non
     db.init_app(app)
     jwt.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    socketio.init_app(app, message_queue=settings.redis_url, channel=f"{settings.redis_namespace}:socketio")
+    register_sockets(app, settings)
     register_celery(app, settings)
     app.extensions["registry"] = registry or DatabaseRegistry()
 

@@ -11,5 +11,6 @@ import callora.doctors.models
 import callora.geofences.models
 import callora.rcpa.models
 import callora.registry.models
+import callora.sync.models
 import callora.territories.models
 import callora.users.models

@@ -3,15 +3,16 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from callora.database import SyncedModel, UuidModel
 from callora.doctors.models import DoctorClass
+from callora.sync.models import OrderedChild
 from callora.territories.models import AuthoredByRep
 
 
-class SampleLine(UuidModel):
+class SampleLine(OrderedChild, UuidModel):
     __tablename__ = "sample_lines"
 
     call_id: Mapped[UUID] = mapped_column(ForeignKey("calls.id"), index=True)
@@ -20,8 +21,11 @@ class SampleLine(UuidModel):
     lot_number: Mapped[str | None]
 
 
-class ViewEvent(AuthoredByRep, SyncedModel):
+class ViewEvent(OrderedChild, AuthoredByRep, SyncedModel):
     __tablename__ = "view_events"
+    __table_args__ = (
+        Index("ix_view_events_outside_call", "sync_version", postgresql_where="call_id IS NULL"),
+    )
 
     # None for a view outside a call.
     call_id: Mapped[UUID | None] = mapped_column(ForeignKey("calls.id"), index=True)
@@ -33,7 +37,7 @@ class ViewEvent(AuthoredByRep, SyncedModel):
     liked: Mapped[bool] = mapped_column(default=False)
 
 
-class FormAnswer(UuidModel):
+class FormAnswer(OrderedChild, UuidModel):
     __tablename__ = "form_answers"
 
     call_id: Mapped[UUID] = mapped_column(ForeignKey("calls.id"), index=True)

@@ -2,10 +2,10 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from callora.doctors.models import DoctorClass
-from callora.schemas import Count, Latitude, Longitude, Meters, Name, NameList, Note, Ordinal, Record
+from callora.schemas import Count, Instant, Latitude, Longitude, Meters, Name, NameList, Note, Ordinal, Record
 
 
 class SampleLineRecord(Record):
@@ -21,7 +21,7 @@ class ViewEventRecord(Record):
     collateral_id: UUID
     collateral_version: Ordinal | None = None
     slide_index: Ordinal
-    started_at: AwareDatetime
+    started_at: Instant
     seconds: Count
     liked: bool = False
 
@@ -32,7 +32,7 @@ class FormAnswerRecord(Record):
     collateral_version: Ordinal
     question: Note
     answers: list[Note] = Field(max_length=50)
-    answered_at: AwareDatetime
+    answered_at: Instant
 
 
 class CallRecord(Record):
@@ -44,8 +44,8 @@ class CallRecord(Record):
     doctor_specialty: Name | None = None
     plan_id: UUID | None = None
     call_date: date | None = None
-    check_in_at: AwareDatetime
-    check_out_at: AwareDatetime
+    check_in_at: Instant
+    check_out_at: Instant
     lat: Latitude | None = None
     lng: Longitude | None = None
     accuracy_m: Meters | None = None
@@ -76,5 +76,5 @@ class CallVoidRecord(Record):
     rep_id: UUID | None = None
     territory_id: UUID | None = None
     created_by: UUID | None = None
-    created_at: AwareDatetime
+    created_at: Instant
     reason: Note = Field(min_length=1)

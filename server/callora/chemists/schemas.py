@@ -1,8 +1,6 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime
-
-from callora.schemas import EditableRecord, Latitude, Longitude, Name, Note, ShortText
+from callora.schemas import EditableRecord, Instant, Latitude, Longitude, Name, Note, ShortText
 
 
 class ChemistRecord(EditableRecord):
@@ -13,4 +11,4 @@ class ChemistRecord(EditableRecord):
     phone: ShortText | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
-    tagged_at: AwareDatetime | None = None
+    tagged_at: Instant | None = None

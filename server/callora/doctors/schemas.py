@@ -1,9 +1,9 @@
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from callora.doctors.models import DoctorClass
-from callora.schemas import EditableRecord, Latitude, Longitude, Name, NameList, Note, ShortText
+from callora.schemas import EditableRecord, Instant, Latitude, Longitude, Name, NameList, Note, ShortText
 
 
 class DoctorRecord(EditableRecord):
@@ -20,5 +20,5 @@ class DoctorRecord(EditableRecord):
     interests: NameList = Field(default_factory=list)
     lat: Latitude | None = None
     lng: Longitude | None = None
-    tagged_at: AwareDatetime | None = None
+    tagged_at: Instant | None = None
     active: bool = True

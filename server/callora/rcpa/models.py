@@ -5,10 +5,11 @@ from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from callora.database import EditableModel, UuidModel
+from callora.sync.models import OrderedChild
 from callora.territories.models import AuthoredByRep
 
 
-class RcpaLine(UuidModel):
+class RcpaLine(OrderedChild, UuidModel):
     __tablename__ = "rcpa_lines"
 
     entry_id: Mapped[UUID] = mapped_column(ForeignKey("rcpa_entries.id"), index=True)

@@ -1,0 +1,149 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Any
+
+from psycopg.errors import UniqueViolation
+from sqlalchemy.exc import IntegrityError
+
+from callora.database import get_current_time
+from callora.extensions import db
+from callora.schemas import EditableRecord
+from callora.sync import merge
+from callora.sync.events import emit_sync_for_changes
+from callora.sync.lock import acquire_sync_lock
+from callora.sync.merge import Row
+from callora.sync.record_type import Change, PushedType
+from callora.sync.rejections import RecordForbiddenError, RecordRejectedError, RejectionCode
+from callora.sync.results import Outcome, render_results
+from callora.sync.rules import PushRules
+from callora.sync.storage import load_rows, store_changes
+from callora.sync.validation import ValidRecord, validate_item
+from callora.sync.visibility import Visibility
+
+
+def push_records(visibility: Visibility, items: dict[PushedType, list[object]]) -> list[dict[str, Any]]:
+    """Store the valid `items` in one transaction, and return one result for each item."""
+    now = get_current_time()
+    batches = [Batch(key, type_items, visibility, now) for key, type_items in items.items() if type_items]
+    for batch in batches:
+        batch.validate_items()
+        batch.answer_repeated_records()
+
+    if unanswered_batches := [batch for batch in batches if batch.records]:
+        acquire_sync_lock()
+        changes = [change for batch in unanswered_batches for change in batch.store_all_records()]
+        db.session.commit()
+        emit_sync_for_changes(changes)
+
+    return [
+        result
+        for batch in batches
+        for result in render_results(batch.record_type, batch.items, batch.outcomes, visibility)
+    ]
+
+
+@dataclass
+class Batch:
+    """The items of one record type in a push. `records` and `outcomes` are keyed by index in `items`."""
+
+    record_type: PushedType
+    items: list[object]
+    visibility: Visibility
+    now: datetime
+    # The valid records that need the sync lock.
+    records: dict[int, ValidRecord] = field(default_factory=dict)
+    outcomes: dict[int, Outcome] = field(default_factory=dict)
+
+    def validate_items(self) -> None:
+        for index, item in enumerate(self.items):
+            try:
+                self.records[index] = validate_item(self.record_type, item, self.now)
+            except RecordRejectedError as rejection:
+                self.outcomes[index] = Outcome(rejection=rejection)
+
+    def answer_repeated_records(self) -> None:
+        """Answer immutable records that are already stored, so that a retry does not take the lock."""
+        if self.record_type.is_editable:
+            return
+        stored_rows = load_rows(self.record_type, [pushed.record.id for pushed in self.records.values()])
+        for index, pushed in list(self.records.items()):
+            if stored_row := stored_rows.get(pushed.record.id):
+                can_write = self.record_type.can_write(self.visibility, stored_row)
+                self.outcomes[index] = Outcome(rejection=None if can_write else RecordForbiddenError())
+                del self.records[index]
+
+    def store_all_records(self) -> list[Change]:
+        ids = {pushed.record.id for pushed in self.records.values()}
+        if len(ids) < len(self.records):
+            # The second copy of a record must merge into the result of the first.
+            return self.store_separately(list(self.records))
+        return self.store_in_bulk(list(self.records))
+
+    def store_separately(self, indexes: Sequence[int]) -> list[Change]:
+        return [change for index in indexes for change in self.store_in_bulk([index])]
+
+    def store_in_bulk(self, indexes: Sequence[int]) -> list[Change]:
+        try:
+            with db.session.begin_nested():
+                return store_changes(self.record_type, self.build_changes(indexes))
+        except IntegrityError as error:
+            if not isinstance(error.orig, UniqueViolation):
+                raise
+            constraint = str(error.orig.diag.constraint_name)
+        if len(indexes) > 1:
+            return self.store_separately(indexes)
+        code = self.record_type.rules.constraint_codes.get(constraint, RejectionCode.ID_CONFLICT)
+        rejection = RecordRejectedError(code, f"The record violates the unique constraint {constraint}")
+        self.outcomes[indexes[0]] = Outcome(rejection=rejection)
+        return []
+
+    def build_changes(self, indexes: Sequence[int]) -> list[Change]:
+        pushed_rows = [self.records[index].row for index in indexes]
+        stored_rows = load_rows(self.record_type, [row["id"] for row in pushed_rows])
+        rules = self.record_type.rules(self.visibility, pushed_rows)
+        changes = []
+        for index in indexes:
+            pushed = self.records[index]
+            stored_row = stored_rows.get(pushed.record.id)
+            try:
+                if stored_row is None:
+                    row, self.outcomes[index] = self.build_new_row(pushed, rules), Outcome()
+                else:
+                    row, self.outcomes[index] = self.merge_record(pushed, stored_row, rules)
+            except RecordRejectedError as rejection:
+                self.outcomes[index] = Outcome(rejection=rejection)
+                continue
+            if row != stored_row:
+                changes.append(Change(self.record_type, stored_row, row))
+        return changes
+
+    def build_new_row(self, pushed: ValidRecord, rules: PushRules) -> Row:
+        row = rules.build_new_row(pushed.row)
+        self.require_write_access(row)
+        if not isinstance(pushed.record, EditableRecord):
+            return row
+        aliases = self.record_type.editable_aliases
+        times = merge.read_pushed_times(pushed.record, aliases, self.now)
+        return merge.stamp_new_row(row, pushed.row, times, aliases)
+
+    def merge_record(self, pushed: ValidRecord, stored_row: Row, rules: PushRules) -> tuple[Row, Outcome]:
+        self.require_write_access(stored_row)
+        record = pushed.record
+        if not isinstance(record, EditableRecord):
+            return stored_row, Outcome()
+        aliases = self.record_type.editable_aliases
+        names = merge.list_changed_fields(record, aliases)
+        if record.updated_at is None:
+            # The server's time differs on each retry, which must not count as another edit.
+            names = [name for name in names if pushed.row[name] != stored_row[name]]
+        times = merge.read_pushed_times(record, aliases, self.now)
+        edits = {name: merge.FieldEdit(pushed.row[name], times[name]) for name in names}
+        edits = rules.select_edits(stored_row, edits)
+        row = merge.merge_edits(stored_row, edits, aliases) | rules.get_final_values(stored_row, edits)
+        superseded_fields = [aliases[name] for name, edit in edits.items() if edit.value != row[name]]
+        return row, Outcome(superseded_fields=superseded_fields)
+
+    def require_write_access(self, row: Row) -> None:
+        if not self.record_type.can_write(self.visibility, row):
+            raise RecordForbiddenError
