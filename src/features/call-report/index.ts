@@ -1,1 +1,4 @@
+export * from './model/hooks'
+export * from './ui/CallReportForm'
 export * from './ui/CallSubmittedSheet'
+export * from './ui/LateCallForm'

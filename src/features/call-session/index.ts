@@ -1,2 +1,7 @@
 export { useStartCall } from './model/useStartCall'
+export * from './ui/CallBrief'
+export * from './ui/CallTimer'
+export * from './ui/CheckInStatus'
+export * from './ui/CloseCallButton'
+export * from './ui/NoOpenCallState'
 export * from './ui/OpenCallBanner'

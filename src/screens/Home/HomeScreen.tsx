@@ -1,19 +1,32 @@
 import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
+import { CallSubmittedSheet } from '@/features/call-report'
+import { OpenCallBanner, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
+import { SyncIndicator } from '@/features/sync'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
 import { Header, Screen } from '@/shared/ui'
 
-export function HomeScreen({ navigation }: TabScreenProps<'Home'>) {
+export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const { t } = useTranslation('home')
   const [firstName] = useCurrentUser().name.split(' ')
   const today = useToday()
+  const startCall = useStartCall()
   return (
     <Screen>
-      <Header isTab caption={formatLongDate(today)} title={t('greeting', { firstName })} />
-      <DayOverview onStartCall={doctorId => navigation.navigate('DoctorDetail', { doctorId })} />
+      <Header
+        isTab
+        caption={formatLongDate(today)}
+        title={t('greeting', { firstName })}
+        actions={<SyncIndicator />}
+      />
+      <DayOverview banner={<OpenCallBanner />} onStartCall={startCall} />
+      <CallSubmittedSheet
+        callId={route.params?.submittedCallId}
+        onClose={() => navigation.setParams({ submittedCallId: undefined })}
+      />
     </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import { useDatabaseQuery } from '@/shared/database'
-import { listCalls } from '../api/callList'
+import { countCalls, listCalls, type CallFilter } from '../api/callList'
 import { findLastCallSummary, findOpenCall, listViewedSlides } from '../api/queries'
 
 export function useOpenCall() {
@@ -11,6 +11,12 @@ export function useDoctorCalls(doctorId: string, limit: number) {
   return useDatabaseQuery(['doctorCalls', doctorId, limit], executor =>
     listCalls(executor, { doctorId }, limit),
   )
+}
+
+export function useCallCounts(filter: CallFilter) {
+  return useDatabaseQuery(['callCounts', filter], executor => countCalls(executor, filter), {
+    keepsPreviousData: true,
+  })
 }
 
 export function useLastCallSummary(doctorId: string) {

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next'
+import { useCurrentUser } from '@/entities/session'
+import { useTeamMembers } from '@/entities/user'
+import { useDatabaseQuery } from '@/shared/database'
+import { formatDate } from '@/shared/i18n'
+import { Banner, EmptyState, QueryView, ScrollContent, Skeleton } from '@/shared/ui'
+import { findCallDetail, type CallDetailData } from '../api/callDetail'
+import { CallOverview } from './CallOverview'
+import { AnswersSection, DiscussionSection, SamplesSection } from './ReportSections'
+import { ViewedCollateral } from './ViewedCollateral'
+import { VoidCallButton } from './VoidCallButton'
+
+function CallDetailContent({ detail }: { detail: CallDetailData }) {
+  const { t } = useTranslation('calls')
+  const { call, callVoid, sampleLines, viewedSlides, formAnswers } = detail
+  const user = useCurrentUser()
+  const { data: members = [] } = useTeamMembers(user.id)
+  const canVoid = user.role === 'manager' && [user, ...members].some(member => member.id === call.repId)
+  return (
+    <ScrollContent>
+      {callVoid && (
+        <Banner
+          icon='slash'
+          tone='error'
+          title={t(callVoid.authorName ? 'void.noticeWithName' : 'void.notice', {
+            name: callVoid.authorName,
+            date: formatDate(callVoid.createdAt),
+          })}
+          message={t('void.noticeMessage', { reason: callVoid.reason })}
+        />
+      )}
+      <CallOverview {...detail} />
+      <DiscussionSection call={call} />
+      <SamplesSection sampleLines={sampleLines} />
+      <ViewedCollateral viewedSlides={viewedSlides} />
+      {formAnswers.length > 0 && <AnswersSection formAnswers={formAnswers} />}
+      {canVoid && !callVoid && <VoidCallButton call={call} />}
+    </ScrollContent>
+  )
+}
+
+export function CallDetail({ callId }: { callId: string }) {
+  const { t } = useTranslation('calls')
+  const query = useDatabaseQuery(['callDetail', callId], executor => findCallDetail(executor, callId))
+  return (
+    <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
+      {detail =>
+        detail ? (
+          <CallDetailContent detail={detail} />
+        ) : (
+          <EmptyState
+            icon='file-text'
+            tone='neutral'
+            title={t('detail.notFoundTitle')}
+            message={t('detail.notFoundMessage')}
+          />
+        )
+      }
+    </QueryView>
+  )
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next'
+import { describeCheckIn, getCallSeconds } from '@/entities/call'
+import { DoctorAvatar } from '@/entities/doctor'
+import { useCurrentUser } from '@/entities/session'
+import type { Call } from '@/shared/database'
+import { formatDate, formatDay, formatDuration, formatNumber, formatTime } from '@/shared/i18n'
+import { joinDetails } from '@/shared/lib'
+import { useAppNavigation } from '@/shared/navigation'
+import { Avatar, Column, FigureRow, IconTile, ListRow, RowGroup } from '@/shared/ui'
+import type { CallDetailData } from '../api/callDetail'
+
+const SYNC_TILES = {
+  synced: { icon: 'cloud', tone: 'primary' },
+  pending: { icon: 'upload-cloud', tone: 'warning' },
+  failed: { icon: 'alert-circle', tone: 'error' },
+} as const
+
+function LocationRow({ call }: { call: Call }) {
+  const { t } = useTranslation('calls')
+  if (call.isLate) {
+    return (
+      <ListRow
+        title={t('flags.late')}
+        subtitle={t('detail.lateLocation')}
+        leading={<IconTile icon='clock' tone='info' />}
+      />
+    )
+  }
+  const { label, icon, tone } = describeCheckIn(call)
+  const accuracy =
+    call.accuracyM === null
+      ? undefined
+      : t('detail.accuracy', { meters: formatNumber(Math.ceil(call.accuracyM)) })
+  return <ListRow title={label} subtitle={accuracy} leading={<IconTile icon={icon} tone={tone} />} />
+}
+
+export function CallOverview({ call, repName, hasDoctorRecord }: CallDetailData) {
+  const { t } = useTranslation(['calls', 'doctors'])
+  const navigation = useAppNavigation()
+  const user = useCurrentUser()
+  const authorName = repName ?? t('detail.formerRep')
+  const figures = [
+    { value: formatDuration(getCallSeconds(call)), label: t('figures.duration') },
+    { value: t('figures.score', { score: call.feedbackScore }), label: t('figures.feedback') },
+    {
+      value: call.nextVisit ? formatDate(call.nextVisit) : t('figures.notSet'),
+      label: t('figures.nextVisit'),
+    },
+  ]
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title={call.doctorName}
+          subtitle={joinDetails(
+            call.doctorSpecialty,
+            t('doctors:classLabel', { doctorClass: call.doctorClass }),
+          )}
+          leading={<DoctorAvatar doctor={{ name: call.doctorName, class: call.doctorClass }} />}
+          hasChevron={hasDoctorRecord}
+          onPress={
+            hasDoctorRecord
+              ? () => navigation.navigate('DoctorDetail', { doctorId: call.doctorId })
+              : undefined
+          }
+        />
+        <Column padding='md'>
+          <FigureRow figures={figures} />
+        </Column>
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title={t('detail.timeRange', {
+            day: formatDay(call.callDate),
+            start: formatTime(call.checkInAt),
+            end: formatTime(call.checkOutAt!),
+          })}
+          subtitle={t(call.planId ? 'detail.planned' : 'detail.unplanned')}
+          leading={<IconTile icon='calendar' />}
+        />
+        <LocationRow call={call} />
+        {call.repId === user.id ? (
+          <ListRow
+            title={t(`syncState.${call.syncState}`)}
+            subtitle={t(`detail.sync.${call.syncState}`)}
+            leading={<IconTile {...SYNC_TILES[call.syncState]} />}
+            hasChevron={call.syncState !== 'synced'}
+            onPress={call.syncState === 'synced' ? undefined : () => navigation.navigate('Sync')}
+          />
+        ) : (
+          <ListRow
+            title={authorName}
+            subtitle={t('detail.author')}
+            leading={repName ? <Avatar name={repName} size={40} /> : <IconTile icon='user' tone='neutral' />}
+          />
+        )}
+      </RowGroup>
+    </>
+  )
+}

@@ -1,0 +1,2 @@
+export * from './ui/CallFilters'
+export * from './ui/CallList'

@@ -1,0 +1,2 @@
+export * from './model/usePlaylist'
+export * from './ui/Playlist'

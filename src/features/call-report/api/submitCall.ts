@@ -1,0 +1,102 @@
+import { eq } from 'drizzle-orm'
+import { createCallValues, findCall } from '@/entities/call'
+import { findPlan, savePlan } from '@/entities/call-plan'
+import { findDoctor } from '@/entities/doctor'
+import {
+  callPlans,
+  calls,
+  insertRecord,
+  playlistItems,
+  reportDrafts,
+  sampleLines,
+  updateRecord,
+  type Call,
+  type Executor,
+  type User,
+} from '@/shared/database'
+import { AppError, createId } from '@/shared/lib'
+import { toCheckInTime, type LateCallValues } from '../model/lateCallSchema'
+import type { ReportValues } from '../model/reportSchema'
+import { createCheckOutTime } from './reportDraft'
+
+// sourceCallId exists only on the device, so updateRecord must not add it to changedFields.
+async function setSourceCall(executor: Executor, planId: string, sourceCallId: string): Promise<void> {
+  await executor.update(callPlans).set({ sourceCallId }).where(eq(callPlans.id, planId))
+}
+
+/** Returns the ID of the plan that `call` fulfills, or null for an unplanned call. */
+async function completePlan(
+  executor: Executor,
+  { id, repId, doctorId, callDate }: Call,
+): Promise<string | null> {
+  const plan = await findPlan(executor, { repId, doctorId, date: callDate })
+  // An earlier call on the same day has fulfilled a plan that is already done.
+  if (!plan || plan.status === 'done') {
+    return null
+  }
+  await updateRecord(executor, callPlans, plan.id, { status: 'done' })
+  await setSourceCall(executor, plan.id, id)
+  return plan.id
+}
+
+async function applyReport(executor: Executor, call: Call, report: ReportValues): Promise<void> {
+  const { productsDiscussed, feedbackScore, note, nextVisit } = report
+  await executor
+    .update(calls)
+    .set({
+      productsDiscussed,
+      feedbackScore,
+      note,
+      nextVisit,
+      planId: await completePlan(executor, call),
+      checkOutAt: call.checkOutAt ?? createCheckOutTime(call.checkInAt),
+      status: 'submitted',
+      syncState: 'pending',
+      revision: call.revision + 1,
+    })
+    .where(eq(calls.id, call.id))
+  for (const line of report.sampleLines) {
+    await executor.insert(sampleLines).values({ ...line, id: createId(), callId: call.id })
+  }
+  if (nextVisit) {
+    const planId = await savePlan(executor, { repId: call.repId, doctorId: call.doctorId, date: nextVisit })
+    await setSourceCall(executor, planId, call.id)
+  }
+}
+
+/** Submits the draft `callId`. A repeated submission changes nothing. */
+export async function submitCall(executor: Executor, callId: string, report: ReportValues): Promise<void> {
+  const call = await findCall(executor, callId)
+  if (!call) {
+    throw new AppError('not_found', `calls has no row with id ${callId}`)
+  }
+  if (call.status === 'draft') {
+    await applyReport(executor, call, report)
+    await executor.delete(playlistItems).where(eq(playlistItems.callId, callId))
+    await executor.delete(reportDrafts).where(eq(reportDrafts.callId, callId))
+  }
+}
+
+/** Stores a call that had no check-in. A repeated submission with the same `callId` changes nothing. */
+export async function submitLateCall(
+  executor: Executor,
+  callId: string,
+  rep: Pick<User, 'id' | 'territoryId'>,
+  values: LateCallValues,
+): Promise<void> {
+  if (await findCall(executor, callId)) {
+    return
+  }
+  const doctor = await findDoctor(executor, values.doctorId)
+  if (!doctor) {
+    throw new AppError('not_found', `doctors has no row with id ${values.doctorId}`)
+  }
+  await insertRecord(executor, calls, {
+    ...createCallValues(rep, doctor, toCheckInTime(values).toISOString()),
+    id: callId,
+    checkOutAt: toCheckInTime(values).add(values.durationMinutes, 'minutes').toISOString(),
+    isLate: true,
+    status: 'submitted',
+  })
+  await applyReport(executor, (await findCall(executor, callId))!, values)
+}

@@ -1,0 +1,42 @@
+import moment from 'moment'
+import { z } from 'zod'
+import { i18n } from '@/shared/i18n'
+import { addDays, getToday } from '@/shared/lib'
+import { reportSchema } from './reportSchema'
+
+const MAX_DAYS_LATE = 7
+export const MAX_DURATION_MINUTES = 240
+
+export function getEarliestLateCallDate(): string {
+  return addDays(getToday(), -MAX_DAYS_LATE)
+}
+
+/** `startTime` is `HH:mm` in the device's time zone. */
+export function toCheckInTime({
+  callDate,
+  startTime,
+}: {
+  callDate: string
+  startTime: string
+}): moment.Moment {
+  return moment(`${callDate} ${startTime}`, 'YYYY-MM-DD HH:mm')
+}
+
+const durationError = { error: () => i18n.t('calls:late.minutesRange') }
+
+export const lateCallSchema = z
+  .object({
+    doctorId: z.string().min(1, { error: () => i18n.t('calls:late.doctorRequired') }),
+    callDate: z.string().refine(date => date >= getEarliestLateCallDate() && date <= getToday(), {
+      error: () => i18n.t('calls:late.dateRange'),
+    }),
+    startTime: z.string().min(1, { error: () => i18n.t('calls:late.timeRequired') }),
+    durationMinutes: z.int().min(1, durationError).max(MAX_DURATION_MINUTES, durationError),
+    ...reportSchema.shape,
+  })
+  .refine(values => !toCheckInTime(values).isAfter(), {
+    path: ['startTime'],
+    error: () => i18n.t('calls:late.timeInFuture'),
+  })
+
+export type LateCallValues = z.infer<typeof lateCallSchema>

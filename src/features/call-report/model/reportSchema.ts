@@ -1,0 +1,47 @@
+import { z } from 'zod'
+import { formatDate, i18n } from '@/shared/i18n'
+import { addDays, getToday } from '@/shared/lib'
+import { noteSchema } from '@/shared/validation'
+
+export const FEEDBACK_SCORES = [1, 2, 3, 4, 5]
+export const MAX_SAMPLE_QUANTITY = 999
+
+/** A next visit is never on the day of its call, whose plan is done, nor in the past, where it reads as missed. */
+export function getEarliestNextVisit(): string {
+  return addDays(getToday(), 1)
+}
+
+const quantityError = { error: () => i18n.t('calls:report.quantityRange') }
+
+export const reportSchema = z.object({
+  productsDiscussed: z.array(z.string()).min(1, { error: () => i18n.t('calls:report.productsRequired') }),
+  feedbackScore: z
+    .number()
+    .nullable()
+    .refine(score => FEEDBACK_SCORES.includes(score ?? 0), {
+      error: () => i18n.t('calls:report.feedbackRequired'),
+    }),
+  note: noteSchema,
+  sampleLines: z.array(
+    z.object({
+      product: z.string(),
+      qty: z.int(quantityError).min(1, quantityError).max(MAX_SAMPLE_QUANTITY, quantityError),
+    }),
+  ),
+  nextVisit: z
+    .string()
+    .refine(date => date >= getEarliestNextVisit(), {
+      error: () => i18n.t('calls:report.nextVisitTooEarly', { date: formatDate(getEarliestNextVisit()) }),
+    })
+    .nullable(),
+})
+
+export type ReportValues = z.infer<typeof reportSchema>
+
+export const EMPTY_REPORT: ReportValues = {
+  productsDiscussed: [],
+  feedbackScore: null,
+  note: '',
+  sampleLines: [],
+  nextVisit: null,
+}

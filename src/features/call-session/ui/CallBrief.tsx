@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next'
+import { useLastCallSummary, type LastCallSummary } from '@/entities/call'
+import { useDoctor } from '@/entities/doctor'
+import { formatDay } from '@/shared/i18n'
+import { sizes, spacing } from '@/shared/theme'
+import { Badge, Card, Column, Icon, QueryView, Row, Skeleton, Text, Touchable } from '@/shared/ui'
+
+function LastCall({ summary }: { summary: LastCallSummary }) {
+  const { t } = useTranslation('calls')
+  const discussed = t('brief.discussed', { products: summary.productsDiscussed.join(', ') })
+  return (
+    <>
+      <Text variant='rowTitle' numberOfLines={6}>
+        {summary.note ? t('brief.note', { note: summary.note }) : discussed}
+      </Text>
+      {summary.likedSlideTitles.length > 0 && (
+        <Row gap='sm'>
+          <Icon name='heart' size={14} color='error' />
+          <Text color='textSecondary' numberOfLines={2}>
+            {t('brief.liked', { titles: summary.likedSlideTitles.join(', ') })}
+          </Text>
+        </Row>
+      )}
+      <Row gap='sm' wrap>
+        <Badge icon='star' tone='primary' label={t('brief.feedback', { score: summary.feedbackScore })} />
+        {summary.sampleCount > 0 && <Badge label={t('sampleCount', { count: summary.sampleCount })} />}
+        {!!summary.note && <Badge label={summary.productsDiscussed.join(', ')} />}
+      </Row>
+    </>
+  )
+}
+
+function FirstCall({ doctorId }: { doctorId: string }) {
+  const { t } = useTranslation('calls')
+  const interests = useDoctor(doctorId).data?.interests ?? []
+  return (
+    <>
+      {interests.length > 0 && (
+        <Text variant='rowTitle'>{t('brief.interests', { interests: interests.join(', ') })}</Text>
+      )}
+      <Text color='textSecondary'>{t('brief.firstCallMessage')}</Text>
+    </>
+  )
+}
+
+interface CallBriefProps {
+  doctorId: string
+  /** A collapsed brief displays nothing that the doctor should not read. */
+  isExpanded: boolean
+  onToggle: () => void
+}
+
+export function CallBrief({ doctorId, isExpanded, onToggle }: CallBriefProps) {
+  const { t } = useTranslation('calls')
+  return (
+    <QueryView query={useLastCallSummary(doctorId)} skeleton={<Skeleton shape='cards' count={1} isInline />}>
+      {summary => (
+        <Card padding='none' gap='none'>
+          <Touchable aria-expanded={isExpanded} onPress={onToggle}>
+            <Row paddingX='lg' style={{ minHeight: sizes.touchTarget }}>
+              <Text variant='overline' color='textSecondary' flex={1}>
+                {summary ? t('brief.lastCall', { date: formatDay(summary.callDate) }) : t('brief.firstCall')}
+              </Text>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color='textSecondary' />
+            </Row>
+          </Touchable>
+          {isExpanded && (
+            <Column gap='sm' paddingX='lg' style={{ paddingBottom: spacing.lg }}>
+              {summary ? <LastCall summary={summary} /> : <FirstCall doctorId={doctorId} />}
+            </Column>
+          )}
+        </Card>
+      )}
+    </QueryView>
+  )
+}

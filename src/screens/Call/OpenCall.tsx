@@ -1,0 +1,110 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
+import { useViewedSlides } from '@/entities/call'
+import { useOpenCollateral } from '@/entities/collateral'
+import { DoctorAvatar, useDoctor } from '@/entities/doctor'
+import { findNextEntry, Playlist, usePlaylist } from '@/features/call-playlist'
+import { useContinueCall, useEndCall } from '@/features/call-report'
+import { CallBrief, CallTimer, CheckInStatus, CloseCallButton } from '@/features/call-session'
+import type { Call } from '@/shared/database'
+import { joinDetails } from '@/shared/lib'
+import { spacing, useIsTablet } from '@/shared/theme'
+import { Button, Column, Footer, Header, ListRow, Row, RowGroup, Screen, ScrollContent } from '@/shared/ui'
+
+const HeaderActions = styled(Row)`
+  margin-right: -${spacing.md}px;
+`
+
+const BriefPane = styled(Column)`
+  border-right-width: 1px;
+  border-color: ${({ theme }) => theme.colors.border};
+`
+
+function DoctorCard({ doctorId }: { doctorId: string }) {
+  const { data: doctor } = useDoctor(doctorId)
+  return (
+    doctor && (
+      <RowGroup>
+        <ListRow
+          title={doctor.specialty}
+          subtitle={joinDetails(doctor.clinic, doctor.address)}
+          leading={<DoctorAvatar doctor={doctor} />}
+        />
+      </RowGroup>
+    )
+  )
+}
+
+export function OpenCall({ call }: { call: Call }) {
+  const { t } = useTranslation('calls')
+  const isTablet = useIsTablet()
+  const endCall = useEndCall()
+  const continueCall = useContinueCall()
+  const openCollateral = useOpenCollateral()
+  const { data: entries } = usePlaylist(call)
+  const nextEntry = findNextEntry(entries ?? [])
+  const isBeforePresenting = useViewedSlides(call.id).data?.length === 0
+  const [briefOverride, setBriefOverride] = useState<boolean>()
+  const isBriefExpanded = briefOverride ?? isBeforePresenting
+
+  function presentCollateral(collateralId: string) {
+    setBriefOverride(false)
+    continueCall()
+    return openCollateral(collateralId, call.id)
+  }
+
+  const brief = (
+    <CallBrief
+      doctorId={call.doctorId}
+      isExpanded={isBriefExpanded}
+      onToggle={() => setBriefOverride(!isBriefExpanded)}
+    />
+  )
+  const isPlaylistEmpty = entries?.length === 0
+  return (
+    <Screen>
+      <Header
+        title={call.doctorName}
+        actions={
+          <HeaderActions>
+            <CallTimer call={call} />
+            <CloseCallButton call={call} />
+          </HeaderActions>
+        }
+      >
+        <CheckInStatus call={call} />
+      </Header>
+      <Row flex={1} align='stretch'>
+        {isTablet && (
+          <BriefPane flex={2}>
+            <ScrollContent>
+              <DoctorCard doctorId={call.doctorId} />
+              {brief}
+            </ScrollContent>
+          </BriefPane>
+        )}
+        <Column flex={3}>
+          <Playlist call={call} header={!isTablet && brief} onPresent={presentCollateral} />
+        </Column>
+      </Row>
+      <Footer>
+        <Button
+          label={t(call.checkOutAt ? 'open.openReport' : 'open.end')}
+          variant={isPlaylistEmpty ? 'primary' : 'secondary'}
+          flex={1}
+          onPress={endCall}
+        />
+        {!isPlaylistEmpty && (
+          <Button
+            icon='play'
+            label={t('open.present')}
+            flex={1}
+            isDisabled={!nextEntry}
+            onPress={() => presentCollateral(nextEntry!.id)}
+          />
+        )}
+      </Footer>
+    </Screen>
+  )
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next'
+import { CallDetail } from '@/features/call-detail'
+import type { ScreenProps } from '@/shared/navigation'
+import { Header, Screen } from '@/shared/ui'
+
+export function CallDetailScreen({ route }: ScreenProps<'CallDetail'>) {
+  const { t } = useTranslation('calls')
+  return (
+    <Screen>
+      <Header title={t('report.title')} />
+      <CallDetail callId={route.params.callId} />
+    </Screen>
+  )
+}

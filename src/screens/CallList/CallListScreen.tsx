@@ -1,0 +1,25 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { CallFilter } from '@/entities/call'
+import { useDoctor } from '@/entities/doctor'
+import { useCurrentUser } from '@/entities/session'
+import { CallFilters, CallList } from '@/features/call-list'
+import type { ScreenProps } from '@/shared/navigation'
+import { Header, Screen } from '@/shared/ui'
+
+export function CallListScreen({ route: { params } }: ScreenProps<'CallList'>) {
+  const { t } = useTranslation('calls')
+  const user = useCurrentUser()
+  // A doctor's history includes the calls of colleagues in the territory.
+  const defaultRepId = user.role === 'rep' && !params?.doctorId ? user.id : undefined
+  const [filter, setFilter] = useState<CallFilter>({ ...params, repId: params?.repId ?? defaultRepId })
+  const { data: doctor } = useDoctor(params?.doctorId ?? '')
+  return (
+    <Screen>
+      <Header title={t('list.title')} caption={doctor?.name}>
+        <CallFilters filter={filter} onChange={setFilter} />
+      </Header>
+      <CallList filter={filter} onFilterChange={setFilter} />
+    </Screen>
+  )
+}

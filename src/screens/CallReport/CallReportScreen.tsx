@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next'
+import { CallReportForm, useReportDraft } from '@/features/call-report'
+import { NoOpenCallState } from '@/features/call-session'
+import { Header, QueryView, Screen, Skeleton, Text } from '@/shared/ui'
+
+export function CallReportScreen() {
+  const { t } = useTranslation('calls')
+  const query = useReportDraft()
+  return (
+    <Screen>
+      <Header
+        title={t('report.title')}
+        actions={
+          <Text color='textSecondary' align='right' flex={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {query.data?.call.doctorName}
+          </Text>
+        }
+      />
+      <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
+        {draft => (draft ? <CallReportForm draft={draft} /> : <NoOpenCallState />)}
+      </QueryView>
+    </Screen>
+  )
+}
