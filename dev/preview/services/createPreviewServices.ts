@@ -2,6 +2,7 @@ import { TextInput } from 'react-native'
 import type { DeviceServices } from '@/shared/services'
 import { version } from '../../../package.json'
 import { API_PATH } from '../device/airplaneMode'
+import { MapView } from '../map/MapView'
 import { DatePicker } from '../views/DatePicker'
 import { PdfView } from '../views/PdfView'
 import { SafeAreaProvider } from '../views/SafeAreaProvider'
@@ -35,7 +36,7 @@ export function createPreviewServices(): DeviceServices {
     lifecycle,
     display,
     views: {
-      MapView: null,
+      MapView,
       VideoView,
       PdfView,
       WebView,
