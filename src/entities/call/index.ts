@@ -1,5 +1,6 @@
 export * from './api/callList'
 export * from './api/queries'
+export * from './api/reopenRejectedCall'
 export * from './api/savePlaylist'
 export * from './model/callValues'
 export * from './model/checkIn'

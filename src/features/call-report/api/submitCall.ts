@@ -48,7 +48,7 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
       feedbackScore,
       note,
       nextVisit,
-      planId: await completePlan(executor, call),
+      planId: call.planId ?? (await completePlan(executor, call)),
       checkOutAt: call.checkOutAt ?? createCheckOutTime(call.checkInAt),
       status: 'submitted',
       syncState: 'pending',
