@@ -1,6 +1,8 @@
 import { writeFile } from 'node:fs/promises'
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test'
 import { startTestServer, type TestServer } from '@test/server'
+import { DEMO_ACCOUNTS } from './demoAccounts'
+import { Device } from './device'
 import { startPreviewServer } from './previewServer'
 import { createTeam, type Team } from './team'
 
@@ -10,6 +12,10 @@ interface TestFixtures {
   /** The real server, with an empty database. */
   server: TestServer
   team: Team
+  /** Loads the demo company and provides its logins. For screenshots only. */
+  demo: typeof DEMO_ACCOUNTS
+  /** Controls the stand-ins of `page`. */
+  device: Device
   /** Opens a page with its own storage, as a second phone. */
   openDevice: () => Promise<Page>
   /** The uncaught errors of all devices. The test fails unless this is empty at its end. */
@@ -58,6 +64,13 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   team: async ({ server }, provide) => provide(await createTeam(server)),
+
+  demo: async ({ server }, provide) => {
+    await server.runCommand('load_demo_company')
+    await provide(DEMO_ACCOUNTS)
+  },
+
+  device: ({ page }, provide) => provide(new Device(page)),
 
   pageErrors: async ({}, provide) => {
     const pageErrors: Error[] = []

@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test'
+export { Device } from './device'
 export { test } from './fixtures'
 export { captureScreen, captureState } from './screenshots'
 export { openTab, signIn, submitSignInForm } from './session'

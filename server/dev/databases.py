@@ -1,4 +1,4 @@
-"""Creates and drops the databases of development and test runs."""
+"""Creates, empties and drops the databases of development and test runs."""
 
 import os
 import sys
@@ -8,7 +8,12 @@ from psycopg import sql
 from redis import Redis, RedisError
 from sqlalchemy import make_url
 
+from callora.database import Base
+from callora.extensions import db
+from callora.sync.lock import acquire_sync_lock
+
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/callora_dev")
+DATABASE_NAME = make_url(DATABASE_URL).database or "callora_dev"
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -50,3 +55,11 @@ def create_database(database_name: str) -> None:
 def drop_database(database_name: str) -> None:
     with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
+
+
+def delete_all_rows() -> None:
+    db.session.rollback()
+    acquire_sync_lock()
+    for table in reversed(Base.metadata.sorted_tables):
+        db.session.execute(table.delete())
+    db.session.commit()

@@ -2,7 +2,6 @@ import { pbkdf2Sync, randomUUID } from 'node:crypto'
 import moment from 'moment'
 import type { QueryResultRow } from 'pg'
 import { getToday } from '@/shared/lib/dates'
-import { deriveId } from '@/shared/lib/ids'
 
 /** Column values by camelCase name. */
 export type Fields = QueryResultRow
@@ -67,12 +66,11 @@ export function createFactories(insertRows: (tableName: string, rows: Fields[]) 
     return insertRow('chemists', { ...getOwnerFields(owner), name: 'Test Pharmacy', ...fields })
   }
 
-  function createPlan(rep: Row, doctor: Row, { date = getToday(), ...fields }: Fields = {}) {
+  function createPlan(rep: Row, doctor: Row, fields: Fields = {}) {
     return insertRow('call_plans', {
       ...getAuthorFields(rep),
-      id: deriveId(rep.id, doctor.id, date),
       doctorId: doctor.id,
-      date,
+      date: getToday(),
       ...fields,
     })
   }

@@ -10,7 +10,8 @@ from sqlalchemy import insert
 from callora.config import get_settings
 from callora.database import Base
 from callora.extensions import db, socketio
-from callora.sync.lock import acquire_sync_lock
+from dev.databases import delete_all_rows
+from dev.testing.demo_cache import load_demo_company
 
 
 def insert_rows(table_name: str, rows: list[dict[str, Any]]) -> list[dict[str, Any]]:
@@ -29,10 +30,7 @@ def insert_rows(table_name: str, rows: list[dict[str, Any]]) -> list[dict[str, A
 
 def reset_data() -> None:
     """Delete all rows, queued jobs and rate limit counters."""
-    acquire_sync_lock()
-    for table in reversed(Base.metadata.sorted_tables):
-        db.session.execute(table.delete())
-    db.session.commit()
+    delete_all_rows()
     settings = get_settings()
     with Redis.from_url(settings.redis_url) as redis:
         for key in redis.scan_iter(f"*{settings.redis_namespace}*", count=1000):
@@ -48,5 +46,6 @@ def broadcast_sync_event(scope: str) -> None:
 COMMANDS: dict[str, Callable[..., object]] = {
     "broadcast_sync_event": broadcast_sync_event,
     "insert_rows": insert_rows,
+    "load_demo_company": load_demo_company,
     "reset_data": reset_data,
 }

@@ -1,0 +1,1 @@
+"""The demo company. All people, clinics, pharmacies and brands are fictional."""

@@ -1,0 +1,72 @@
+from collections.abc import Iterator, Sequence
+from datetime import datetime
+from itertools import chain
+from random import Random
+
+from sqlalchemy import insert, select
+
+from callora.calls.models import Call, FormAnswer, ViewEvent
+from callora.collateral.models import Collateral
+from callora.extensions import db
+from callora.sync.models import UserSyncTime
+from callora.users.models import User
+from dev.demo.calls import build_call_voids, build_calls
+from dev.demo.catalog import build_catalog
+from dev.demo.chemists import build_chemists
+from dev.demo.context import DemoContext
+from dev.demo.doctors import build_doctors
+from dev.demo.engagement import build_form_answers, draw_presented_slides, generate_view_events
+from dev.demo.geofences import build_geofences
+from dev.demo.names import generate_doctor_names
+from dev.demo.organization import RepProfile, create_admin, create_organization
+from dev.demo.plans import build_plans
+from dev.demo.rcpa import build_rcpa_entries
+
+
+def insert_territory_records(
+    context: DemoContext, rep: User, profile: RepProfile, doctor_names: Iterator[str]
+) -> list[Call]:
+    """Insert the customers and the history of `rep`, and return the calls."""
+    doctors_by_locality = build_doctors(context, rep, profile, doctor_names)
+    chemists_by_locality = build_chemists(context, rep, profile)
+    doctors = list(chain(*doctors_by_locality.values()))
+    plans = build_plans(context, profile, doctors_by_locality)
+    db.session.add_all(chain(doctors, *chemists_by_locality.values(), plans))
+    # Assigns the plan IDs that the calls refer to.
+    db.session.flush()
+
+    calls = build_calls(context, profile, doctors, plans)
+    db.session.add_all(calls)
+    db.session.add_all(build_call_voids(context, rep, calls))
+    db.session.add_all(build_geofences(context, rep, doctors_by_locality))
+    db.session.add_all(build_rcpa_entries(context, doctors_by_locality, chemists_by_locality))
+    db.session.flush()
+    return calls
+
+
+def insert_engagement(context: DemoContext, calls: list[Call], collateral: Sequence[Collateral]) -> None:
+    view_events: list[dict[str, object]] = []
+    form_answers: list[dict[str, object]] = []
+    for call in calls:
+        slides = draw_presented_slides(context, call, collateral)
+        view_events += generate_view_events(context, call, slides)
+        form_answers += build_form_answers(context, call, slides)
+    for model, rows in [(ViewEvent, view_events), (FormAnswer, form_answers)]:
+        if rows:
+            db.session.execute(insert(model), rows)
+
+
+def seed_demo_company(current_time: datetime) -> None:
+    """Fill an empty database. Dates are relative to `current_time`, in its time zone."""
+    context = DemoContext(current_time, Random("company"))
+    create_admin(context)
+    collateral = db.session.scalars(select(Collateral).order_by(Collateral.title)).all()
+    db.session.add_all(build_catalog(collateral))
+    doctor_names = generate_doctor_names(context)
+    for profile, rep in create_organization(context).items():
+        # A generator per representative makes their customers independent of the date.
+        rep_context = DemoContext(current_time, Random(profile.name))
+        calls = insert_territory_records(rep_context, rep, profile, doctor_names)
+        insert_engagement(rep_context, calls, collateral)
+        db.session.add(UserSyncTime(user_id=rep.id, last_sync_at=calls[-1].check_out_at))
+    db.session.commit()
