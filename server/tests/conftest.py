@@ -7,9 +7,15 @@ from flask_migrate import upgrade
 from callora.app import create_app
 from callora.auth.service import create_session, issue_access_token
 from callora.config import Settings
-from callora.database import Base
 from callora.extensions import db
-from dev.databases import REDIS_URL, build_database_url, create_database, drop_database
+from dev.databases import (
+    REDIS_URL,
+    build_database_url,
+    create_database,
+    delete_all_rows,
+    drop_database,
+    require_services,
+)
 
 
 class IsolatedClient(FlaskClient):
@@ -19,6 +25,10 @@ class IsolatedClient(FlaskClient):
         db.session.commit()
         with self.application.app_context():
             return super().open(*args, **kwargs)
+
+
+def pytest_configure():
+    require_services()
 
 
 @pytest.fixture(scope="session")
@@ -48,10 +58,7 @@ def app(settings):
 def app_context(app):
     with app.app_context():
         yield
-        db.session.rollback()
-        for table in reversed(Base.metadata.sorted_tables):
-            db.session.execute(table.delete())
-        db.session.commit()
+        delete_all_rows()
 
 
 @pytest.fixture
