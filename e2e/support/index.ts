@@ -1,5 +1,7 @@
 export { expect } from '@playwright/test'
 export { Device } from './device'
+export { publishCollateral, publishNextVersion } from './collateral'
+export { createImage, createImageDeck, createPackage, readDemoFile } from './collateralFiles'
 export { test } from './fixtures'
 export { captureScreen, captureState } from './screenshots'
 export { openTab, signIn, submitSignInForm } from './session'

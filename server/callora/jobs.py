@@ -1,9 +1,15 @@
+from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
 from flask import Flask
 
 from callora.config import Settings
+
+PERIODIC_TASK_INTERVALS = {
+    "callora.collateral.tasks.remove_abandoned_uploads": timedelta(hours=1),
+    "callora.collateral.tasks.requeue_lost_uploads": timedelta(minutes=1),
+}
 
 
 def register_celery(app: Flask, settings: Settings) -> None:
@@ -19,7 +25,11 @@ def register_celery(app: Flask, settings: Settings) -> None:
         task_default_queue=settings.redis_namespace,
         task_ignore_result=True,
         task_acks_late=True,
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:"},
+        beat_schedule={
+            name: {"task": name, "schedule": interval} for name, interval in PERIODIC_TASK_INTERVALS.items()
+        },
+        # max_retries makes a request fail fast when the broker is down. Workers have their own retry loop.
+        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:", "max_retries": 0},
     )
     celery.set_default()
     app.extensions["celery"] = celery

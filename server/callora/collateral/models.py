@@ -7,7 +7,7 @@ from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from callora.database import SyncedModel, UuidModel, get_current_time
+from callora.database import Base, SyncedModel, UuidModel, get_current_time
 
 
 class CollateralType(StrEnum):
@@ -39,6 +39,12 @@ class SlideKind(StrEnum):
     PDF = "pdf"
     VIDEO = "video"
     FORM = "form"
+
+
+class ProcessingState(StrEnum):
+    PROCESSING = "processing"
+    READY = "ready"
+    FAILED = "failed"
 
 
 class Slide(UuidModel):
@@ -74,6 +80,32 @@ class CollateralVersion(UuidModel):
     sha256: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
     published_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    publisher_name: Mapped[str] = mapped_column(server_default="")
+    # The values of the published draft. Later drafts and republications start from them.
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB, server_default="{}")
+    content: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True), deferred=True)
+    file_name: Mapped[str | None]
+
+
+class CollateralDraft(Base):
+    """The unpublished changes of one item. Devices never pull it."""
+
+    __tablename__ = "collateral_drafts"
+
+    collateral_id: Mapped[UUID] = mapped_column(ForeignKey("collateral.id"), primary_key=True)
+    # A serialized CollateralDetails.
+    details: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # A serialized Content: the result of the last upload that was processed successfully.
+    content: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    file_name: Mapped[str | None]
+    processing_state: Mapped[ProcessingState] = mapped_column(default=ProcessingState.READY)
+    # A serialized ProcessingFailure.
+    failure: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # Set while processing_state is PROCESSING.
+    upload_key: Mapped[str | None] = mapped_column(unique=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    attempt_started_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
 
 
 class Collateral(SyncedModel):
@@ -98,3 +130,4 @@ class Collateral(SyncedModel):
 
     versions: Mapped[list[CollateralVersion]] = relationship(order_by=CollateralVersion.version)
     slides: Mapped[list[Slide]] = relationship(order_by=(Slide.version, Slide.index))
+    draft: Mapped[CollateralDraft | None] = relationship(cascade="all, delete-orphan")

@@ -1,0 +1,54 @@
+// Defines window.callora for the slide and window.calloraHost for the app.
+{
+  const sendMessage = message => window.ReactNativeWebView.postMessage(JSON.stringify(message))
+
+  let resolveContext
+  const contextPromise = new Promise(resolve => {
+    resolveContext = resolve
+  })
+
+  const interestStyle = document.head.appendChild(document.createElement('style'))
+  const showInterests = interests => {
+    const exceptions = interests.map(name => `:not([data-callora-interest="${CSS.escape(name)}" i])`)
+    interestStyle.textContent = `[data-callora-interest]${exceptions.join('')} { display: none !important }`
+  }
+  showInterests([])
+
+  let fieldValues = new Map()
+  const fillFields = () => {
+    for (const element of document.querySelectorAll('[data-callora-field]')) {
+      const value = fieldValues.get(element.dataset.calloraField)
+      if (value && element.textContent !== value) {
+        element.textContent = value
+      }
+    }
+  }
+  // Fills the elements that the page adds later.
+  const fieldObserver = new MutationObserver(fillFields)
+
+  window.calloraHost = {
+    sendMessage,
+    setContext(context) {
+      fieldValues = new Map([
+        ['doctor.name', context.doctor?.name],
+        ['doctor.specialty', context.doctor?.specialty],
+        ['doctor.clinic', context.doctor?.clinic],
+        ['rep.name', context.rep?.name],
+      ])
+      fillFields()
+      fieldObserver.observe(document.documentElement, { childList: true, subtree: true })
+      showInterests(context.interests)
+      resolveContext(context)
+    },
+  }
+
+  window.callora = {
+    getContext: () => contextPromise,
+    goToSlide: index => sendMessage({ type: 'goToSlide', index: Number(index) }),
+    openForm: formId => sendMessage({ type: 'openForm', formId }),
+    saveAnswer: (question, answer) =>
+      sendMessage({ type: 'saveAnswer', question, answers: [answer ?? []].flat().map(String) }),
+  }
+
+  document.addEventListener('DOMContentLoaded', () => sendMessage({ type: 'ready' }))
+}

@@ -1,0 +1,80 @@
+// Reports the swipes and taps that the page does not use, since the web view consumes all touches.
+{
+  const SWIPE_MIN_WIDTH_FRACTION = 0.08
+  const TAP_MAX_WIDTH_FRACTION = 0.03
+  const INTERACTIVE_SELECTOR = `a[href], button, input, select, textarea, label, summary, audio,
+    video[controls], [contenteditable], [onclick], [draggable="true"], [role="button"], [role="link"],
+    [role="slider"], [role="tab"], [data-callora-interactive]`
+  const { sendMessage } = window.calloraHost
+
+  const isInteractive = element => element.closest(INTERACTIVE_SELECTOR) !== null
+
+  const isInHorizontalScroller = element =>
+    element !== document.documentElement &&
+    ((element.scrollWidth > element.clientWidth && /auto|scroll/.test(getComputedStyle(element).overflowX)) ||
+      isInHorizontalScroller(element.parentElement))
+
+  const getStageWidth = () => document.documentElement.getBoundingClientRect().width
+
+  const isZoomed = () => window.visualViewport.width < getStageWidth() * 0.95
+
+  // The gesture in progress, or null if it belongs to the page.
+  let gesture = null
+
+  const startGesture = (event, point) => {
+    const belongsToPage = event.touches?.length > 1 || isInteractive(event.target)
+    gesture = belongsToPage
+      ? null
+      : { x: point.clientX, y: point.clientY, canSwipe: !isZoomed() && !isInHorizontalScroller(event.target) }
+  }
+
+  const measureGesture = point => ({
+    deltaX: (point.clientX - gesture.x) / getStageWidth(),
+    deltaY: (point.clientY - gesture.y) / getStageWidth(),
+  })
+
+  const reportSwipe = (event, point) => {
+    if (!gesture?.canSwipe || event.defaultPrevented) {
+      return
+    }
+    const { deltaX, deltaY } = measureGesture(point)
+    if (Math.abs(deltaX) > Math.max(SWIPE_MIN_WIDTH_FRACTION, 1.5 * Math.abs(deltaY))) {
+      sendMessage({ type: 'swipe', direction: deltaX < 0 ? 'next' : 'previous' })
+    }
+  }
+
+  const reportTap = event => {
+    if (
+      !gesture ||
+      !event.isTrusted ||
+      event.defaultPrevented ||
+      getComputedStyle(event.target).cursor === 'pointer'
+    ) {
+      return
+    }
+    const { deltaX, deltaY } = measureGesture(event)
+    if (Math.hypot(deltaX, deltaY) < TAP_MAX_WIDTH_FRACTION) {
+      sendMessage({ type: 'tap' })
+    }
+  }
+
+  const cancelHandledGesture = event => {
+    if (event.defaultPrevented) {
+      gesture = null
+    }
+  }
+
+  // Pointer events are not used, because a web view cancels them once a touch moves.
+  window.addEventListener('touchstart', event => startGesture(event, event.touches[0]), true)
+  window.addEventListener('touchend', event => reportSwipe(event, event.changedTouches[0]))
+  window.addEventListener('mousedown', event => startGesture(event, event), true)
+  window.addEventListener('mouseup', event => reportSwipe(event, event))
+  for (const type of ['touchstart', 'touchmove', 'mousedown']) {
+    window.addEventListener(type, cancelHandledGesture)
+  }
+  // Dragging an image would suppress the event that ends the swipe.
+  window.addEventListener('dragstart', event => gesture && event.preventDefault())
+  window.addEventListener('click', reportTap)
+  // iOS dispatches a click only inside an element that has a click listener.
+  document.documentElement.addEventListener('click', () => {})
+}

@@ -1,0 +1,87 @@
+"""The values that a draft and a published version store as JSON."""
+
+from datetime import date
+from enum import StrEnum
+from typing import Annotated, Any
+
+from pydantic import AfterValidator, Field
+
+from callora.collateral.models import CollateralType, FileFormat, SlideKind
+from callora.collateral.records import FormField, Hotspot
+from callora.schemas import ApiSchema, Count, Name, NameList, ShortText
+
+# Allows for fractions that were rounded separately.
+MAX_EDGE_FRACTION = 1.001
+
+
+class PackageLayout(StrEnum):
+    MANIFEST = "manifest"
+    HTML_PAGES = "htmlPages"
+    IMAGES = "images"
+
+
+def validate_hotspot(hotspot: Hotspot) -> Hotspot:
+    if (hotspot.target_index is None) == (hotspot.form_id is None):
+        raise ValueError("expected exactly one of targetIndex and formId")
+    if hotspot.w == 0 or hotspot.h == 0:
+        raise ValueError("w and h must be greater than 0")
+    if max(hotspot.x + hotspot.w, hotspot.y + hotspot.h) > MAX_EDGE_FRACTION:
+        raise ValueError("x + w and y + h must not exceed 1")
+    return hotspot
+
+
+HotspotList = Annotated[list[Annotated[Hotspot, AfterValidator(validate_hotspot)]], Field(max_length=50)]
+
+
+class CollateralDetails(ApiSchema):
+    title: Name
+    type: CollateralType
+    products: NameList
+    specialties: NameList
+    tags: NameList
+    priority: Count
+    approval_code: Name | None
+    expiry_date: date | None = Field(description="Last date on which the item may be shown")
+
+
+class SlideAnnotations(ApiSchema):
+    """The part of a slide that an admin can edit."""
+
+    title: ShortText
+    topics: NameList
+    hotspots: HotspotList
+
+
+class ContentSlide(SlideAnnotations):
+    """The fields of `SlideRecord` that do not depend on the version."""
+
+    index: int
+    kind: SlideKind
+    file: str
+    page: int | None
+    width: int
+    height: int
+    duration_seconds: int | None
+    form_fields: list[FormField]
+
+
+class Content(ApiSchema):
+    """A stored file and its slides."""
+
+    format: FileFormat
+    layout: PackageLayout | None
+    file_key: str
+    sha256: str
+    size_bytes: int
+    thumbnail: str
+    slides: list[ContentSlide]
+
+
+def serialize_schema(value: ApiSchema) -> dict[str, Any]:
+    return value.model_dump(mode="json", by_alias=True)
+
+
+def check_target_indexes(hotspots: list[Hotspot], slide_count: int) -> None:
+    for hotspot in hotspots:
+        if hotspot.target_index and hotspot.target_index > slide_count:
+            raise ValueError(f"targetIndex is {hotspot.target_index}; the slide count is {slide_count}")

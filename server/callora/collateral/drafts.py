@@ -1,0 +1,144 @@
+"""Creates, edits and discards drafts. The first edit of a published item copies its latest version."""
+
+from uuid import UUID
+
+from werkzeug.datastructures import FileStorage
+
+from callora.collateral import storage
+from callora.collateral.content import (
+    CollateralDetails,
+    Content,
+    PackageLayout,
+    SlideAnnotations,
+    check_target_indexes,
+    serialize_schema,
+)
+from callora.collateral.models import Collateral, CollateralDraft, CollateralType, FileFormat, ProcessingState
+from callora.collateral.processing.pipeline import process_form
+from callora.collateral.queries import (
+    check_linked_forms,
+    get_working_copy,
+    lock_collateral,
+    require_ready_content,
+)
+from callora.collateral.records import FormField
+from callora.errors import ApiError
+from callora.extensions import db
+from callora.schemas import UNSTORABLE_CHARACTERS
+
+MAX_FILE_NAME_LENGTH = 200
+
+
+def add_collateral(title: str, collateral_type: CollateralType) -> CollateralDraft:
+    collateral = Collateral(title=title, type=collateral_type)
+    db.session.add(collateral)
+    # Applies the column defaults, which are also the initial details.
+    db.session.flush()
+    draft = CollateralDraft(
+        collateral_id=collateral.id, details=serialize_schema(CollateralDetails.model_validate(collateral))
+    )
+    collateral.draft = draft
+    return draft
+
+
+def open_draft(collateral_id: UUID) -> CollateralDraft:
+    collateral = lock_collateral(collateral_id)
+    draft = get_working_copy(collateral)
+    collateral.draft = draft
+    return draft
+
+
+def is_form(draft: CollateralDraft) -> bool:
+    return draft.content is not None and draft.content["format"] == FileFormat.FORM
+
+
+def attach_upload(draft: CollateralDraft, upload: FileStorage, upload_key: str) -> None:
+    draft.file_name = UNSTORABLE_CHARACTERS.sub("", upload.filename or "")[-MAX_FILE_NAME_LENGTH:]
+    draft.upload_key = upload_key
+    draft.processing_state = ProcessingState.PROCESSING
+    draft.failure = None
+    draft.attempt_count = 0
+    draft.attempt_started_at = None
+
+
+def can_keep_annotations(previous: Content, content: Content) -> bool:
+    if content.layout == PackageLayout.MANIFEST:
+        return previous.sha256 == content.sha256
+    return [slide.file for slide in previous.slides] == [slide.file for slide in content.slides]
+
+
+def attach_content(draft: CollateralDraft, content: Content) -> None:
+    """Replace the draft's content. A revision of the same slides keeps their annotations."""
+    previous = Content.model_validate(draft.content) if draft.content else None
+    if previous and can_keep_annotations(previous, content):
+        for previous_slide, slide in zip(previous.slides, content.slides, strict=True):
+            slide.title = previous_slide.title or slide.title
+            slide.topics = previous_slide.topics
+            slide.hotspots = previous_slide.hotspots
+    draft.content = serialize_schema(content)
+    draft.processing_state = ProcessingState.READY
+
+
+def create_upload_draft(title: str, collateral_type: CollateralType, upload: FileStorage) -> UUID:
+    upload_key = storage.store_upload(upload)
+    draft = add_collateral(title, collateral_type)
+    attach_upload(draft, upload, upload_key)
+    db.session.commit()
+    return draft.collateral_id
+
+
+def replace_file(collateral_id: UUID, upload: FileStorage) -> None:
+    upload_key = storage.store_upload(upload)
+    draft = open_draft(collateral_id)
+    if is_form(draft):
+        raise ApiError(409, "format_mismatch", "format is form; a file cannot replace its fields")
+    attach_upload(draft, upload, upload_key)
+    db.session.commit()
+
+
+def create_form_draft(title: str, fields: list[FormField]) -> UUID:
+    content = process_form(fields)
+    draft = add_collateral(title, CollateralType.FORM)
+    attach_content(draft, content)
+    db.session.commit()
+    return draft.collateral_id
+
+
+def replace_form_fields(collateral_id: UUID, fields: list[FormField]) -> None:
+    content = process_form(fields)
+    draft = open_draft(collateral_id)
+    if not is_form(draft):
+        raise ApiError(409, "format_mismatch", "format is not form; fields cannot replace its file")
+    attach_content(draft, content)
+    db.session.commit()
+
+
+def update_details(collateral_id: UUID, details: CollateralDetails) -> None:
+    open_draft(collateral_id).details = serialize_schema(details)
+    db.session.commit()
+
+
+def update_slide(collateral_id: UUID, slide_index: int, annotations: SlideAnnotations) -> None:
+    draft = open_draft(collateral_id)
+    content = require_ready_content(draft)
+    slide_count = len(content.slides)
+    if not 1 <= slide_index <= slide_count:
+        raise ApiError(404, "slide_not_found", f"slide_index is {slide_index}; expected 1 to {slide_count}")
+    try:
+        check_target_indexes(annotations.hotspots, slide_count)
+    except ValueError as error:
+        raise ApiError(422, "invalid_request", str(error), {"hotspots": [str(error)]}) from error
+    check_linked_forms({slide_index: annotations.hotspots})
+    content.slides[slide_index - 1] = content.slides[slide_index - 1].model_copy(update=dict(annotations))
+    draft.content = serialize_schema(content)
+    db.session.commit()
+
+
+def discard_draft(collateral_id: UUID) -> None:
+    """Delete the draft, and the item too if it was never published. The cleanup job removes the files."""
+    collateral = lock_collateral(collateral_id)
+    if collateral.version == 0:
+        db.session.delete(collateral)
+    else:
+        collateral.draft = None
+    db.session.commit()

@@ -1,0 +1,39 @@
+"""Puts the Content-Security-Policy and the bridge script first in every HTML file."""
+
+import re
+from pathlib import Path
+
+from callora.collateral.processing.package import HTML_SUFFIXES, Deck, Package
+
+# 'self' does not match file: URLs in every web view, so the scheme is listed too.
+CONTENT_SECURITY_POLICY = (
+    "default-src 'self' file: data: blob: 'unsafe-inline' 'unsafe-eval'; connect-src 'none'; "
+    "frame-src 'none'; worker-src 'none'; object-src 'none'; form-action 'none'"
+)
+BRIDGE_DIRECTORY = Path(__file__).parent.parent / "bridge"
+BRIDGE_SCRIPT_NAMES = ["api.js", "stage.js", "gestures.js"]
+DOCTYPE_PATTERN = re.compile(r"<!doctype[^<>]*>", re.IGNORECASE)
+
+
+def build_page_prefix(deck: Deck) -> str:
+    width, height = deck.stage_size
+    script = "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in BRIDGE_SCRIPT_NAMES)
+    return (
+        f'<meta http-equiv="Content-Security-Policy" content="{CONTENT_SECURITY_POLICY}">'
+        '<meta charset="utf-8">'
+        f'<script data-stage-width="{width}" data-stage-height="{height}">{script}</script>'
+    )
+
+
+def inject_bridge(package: Package, deck: Deck) -> None:
+    """Rewrite the HTML files of `package` as UTF-8 with the prefix before all of their markup.
+
+    The parser creates the head element for the prefix, and merges the page's own html and head
+    tags into the document. Only the doctype has to be repeated in front, to keep the rendering mode.
+    """
+    prefix = build_page_prefix(deck)
+    for name in package.list_names(HTML_SUFFIXES):
+        html = package.read_text(name)
+        doctype_match = DOCTYPE_PATTERN.search(html)
+        doctype = doctype_match.group() if doctype_match else ""
+        package.files[name].write_bytes(f"{doctype}{prefix}{html}".encode())
