@@ -35,6 +35,11 @@ export default defineConfig(({ mode }) => ({
         target: process.env.API_URL ?? 'http://127.0.0.1:8000',
         ws: true,
         rewrite: path => path.replace(/^\/api/, ''),
+        // Without this, the browser waits indefinitely for a response that the server interrupted.
+        configure: proxy =>
+          proxy.on('proxyRes', (apiResponse, _request, response) =>
+            apiResponse.on('error', () => response.destroy()),
+          ),
       },
     },
   },

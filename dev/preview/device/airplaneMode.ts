@@ -57,7 +57,11 @@ const DeviceWebSocket = new Proxy(WebSocket, {
       return new UnreachableSocket()
     }
     const socket = new BrowserWebSocket(url, protocols)
-    signal.addEventListener('abort', () => socket.close())
+    signal.addEventListener('abort', () => {
+      // A lost connection discards messages. A closing browser socket logs an error for each.
+      socket.send = () => undefined
+      socket.close()
+    })
     return socket
   },
 })

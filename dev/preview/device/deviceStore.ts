@@ -48,6 +48,7 @@ export interface ProcessState {
   wakeLockCount: number
   /** A new object for each link, so that listeners also receive a repeated URL. */
   incomingLink: { url: string } | null
+  lastNotification: LocalNotification | null
   permissionPrompt: PermissionName | null
   settingsPage: SettingsPage | null
   openedSettings: SettingsPage[]
@@ -84,6 +85,7 @@ export const processStore = createStore<ProcessState>(() => ({
   appColorScheme: 'system',
   wakeLockCount: 0,
   incomingLink: null,
+  lastNotification: null,
   permissionPrompt: null,
   settingsPage: null,
   openedSettings: [],

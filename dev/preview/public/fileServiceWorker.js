@@ -1,3 +1,4 @@
+/* global self, Response */
 // Serves the files of services/fileStore.ts, as a device serves file:// URIs.
 const PATH_PREFIX = '/device-files/'
 

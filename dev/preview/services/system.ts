@@ -17,6 +17,7 @@ export const notifications: Notifications = {
     if (state.permissions.notifications === 'granted') {
       const otherNotifications = state.notifications.filter(({ id }) => id !== notification.id)
       deviceStore.setState({ notifications: [...otherNotifications, notification] })
+      processStore.setState({ lastNotification: notification })
     }
   },
 }

@@ -203,3 +203,30 @@ body {
 .prompt h2 {
   margin: 4px 0 12px;
 }
+
+:where(.system-ui) small {
+  display: block;
+  color: var(--textSecondary);
+  font-size: 12px;
+  line-height: 16px;
+}
+
+.notification {
+  display: flex;
+  border: 1px solid var(--border);
+  border-radius: 16px;
+  background: var(--card);
+}
+
+.notification button {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 10px 12px;
+  text-align: left;
+}
+
+.notification button:first-child {
+  flex: 1;
+  padding-right: 0;
+}
