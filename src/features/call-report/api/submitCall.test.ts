@@ -1,0 +1,224 @@
+import { findCall, listSampleLines, reopenRejectedCall } from '@/entities/call'
+import { callPlans, calls } from '@/shared/database'
+import { addDays, getToday } from '@/shared/lib'
+import { createOpenCall, createSampleLine, createViewEvent } from '@test/callFactories'
+import { createCollateral } from '@test/collateralFactories'
+import { createCall, createDoctor, createPlan, createTestDatabase, USER_ID } from '@test/database'
+import { EMPTY_REPORT } from '../model/reportSchema'
+import { continueCall, endCall, findReportDraft, saveReportDraft } from './reportDraft'
+import { submitCall, submitLateCall } from './submitCall'
+
+const REPORT = { ...EMPTY_REPORT, productsDiscussed: ['Tensora'], feedbackScore: 4 }
+const SAMPLE_LINES = [{ product: 'Tensora', qty: 10 }]
+const YESTERDAY = addDays(getToday(), -1)
+
+let database
+beforeEach(async () => {
+  database = await createTestDatabase()
+})
+
+const runWrite = (write, ...args) => database.runTransaction(executor => write(executor, ...args))
+const listRows = table => database.reader.select().from(table)
+
+describe('ending a call', () => {
+  async function createPresentedCall(products) {
+    const call = await createOpenCall(database)
+    const item = await createCollateral(database, { products })
+    await createViewEvent(database, { callId: call.id, collateralId: item.id })
+    return call
+  }
+
+  test('preselects the products that were shown', async () => {
+    await createCollateral(database, { products: ['Glycora'] })
+    await createPresentedCall(['Tensora'])
+
+    await runWrite(endCall)
+
+    expect((await findReportDraft(database.reader)).values.productsDiscussed).toEqual(['Tensora'])
+  })
+
+  test('a second time does not restore a deselected product', async () => {
+    const call = await createPresentedCall(['Tensora'])
+    await runWrite(endCall)
+    await runWrite(saveReportDraft, call.id, EMPTY_REPORT)
+
+    await runWrite(endCall)
+
+    expect((await findReportDraft(database.reader)).values.productsDiscussed).toEqual([])
+  })
+
+  test('checks out after the check-in even if the clock was set back', async () => {
+    const call = await createOpenCall(database, { checkInAt: new Date(Date.now() + 3_600_000).toISOString() })
+
+    await runWrite(endCall)
+
+    const { checkOutAt } = await findCall(database.reader, call.id)
+    expect(Date.parse(checkOutAt)).toBeGreaterThan(Date.parse(call.checkInAt))
+  })
+
+  test('can be reverted without losing the report', async () => {
+    const call = await createOpenCall(database)
+    await runWrite(endCall)
+    await runWrite(saveReportDraft, call.id, REPORT)
+
+    await runWrite(continueCall)
+
+    expect(await findReportDraft(database.reader)).toMatchObject({
+      call: { checkOutAt: null },
+      values: REPORT,
+    })
+  })
+})
+
+describe('submitting a call', () => {
+  test('stores the report as a new pending revision', async () => {
+    const call = await createOpenCall(database, { revision: 1 })
+
+    await runWrite(submitCall, call.id, REPORT)
+
+    expect(await listRows(calls)).toMatchObject([
+      { status: 'submitted', syncState: 'pending', revision: 2, feedbackScore: 4 },
+    ])
+  })
+
+  test('a second time changes nothing', async () => {
+    const call = await createOpenCall(database)
+    await runWrite(submitCall, call.id, REPORT)
+    const changeListener = jest.fn()
+    database.addChangeListener(changeListener)
+
+    await runWrite(submitCall, call.id, { ...REPORT, sampleLines: SAMPLE_LINES })
+
+    expect(changeListener).not.toHaveBeenCalled()
+  })
+
+  test('completes the plan of the check-in date without syncing sourceCallId', async () => {
+    const call = await createOpenCall(database, { callDate: YESTERDAY })
+    await createPlan(database, { doctorId: call.doctorId, date: YESTERDAY })
+    await createPlan(database, { doctorId: call.doctorId, date: getToday() })
+
+    await runWrite(submitCall, call.id, REPORT)
+
+    expect(await listRows(callPlans)).toMatchObject([
+      { status: 'done', sourceCallId: call.id, changedFields: ['status'] },
+      { status: 'planned' },
+    ])
+  })
+
+  test('for a plan that is already done stores an unplanned call', async () => {
+    const call = await createOpenCall(database)
+    await createPlan(database, { doctorId: call.doctorId, status: 'done' })
+
+    await runWrite(submitCall, call.id, REPORT)
+
+    expect(await listRows(calls)).toMatchObject([{ planId: null }])
+  })
+
+  test('plans the next visit', async () => {
+    const call = await createOpenCall(database)
+    const nextVisit = addDays(getToday(), 14)
+
+    await runWrite(submitCall, call.id, { ...REPORT, nextVisit })
+
+    expect(await listRows(callPlans)).toMatchObject([
+      { doctorId: call.doctorId, date: nextVisit, sourceCallId: call.id },
+    ])
+  })
+
+  test('keeps the draft if a statement fails', async () => {
+    const call = await createOpenCall(database)
+
+    const submission = runWrite(submitCall, call.id, { ...REPORT, sampleLines: [{ product: null, qty: 1 }] })
+
+    await expect(submission).rejects.toThrow()
+    expect(await listRows(calls)).toEqual([call])
+  })
+})
+
+describe('a late call', () => {
+  const submitForDoctor = doctor =>
+    runWrite(
+      submitLateCall,
+      'late-call',
+      { id: USER_ID },
+      { ...REPORT, doctorId: doctor.id, callDate: YESTERDAY, startTime: '23:30', durationMinutes: 45 },
+    )
+
+  test('is marked, has no position and keeps the local date of its start', async () => {
+    await submitForDoctor(await createDoctor(database))
+
+    expect(await listRows(calls)).toMatchObject([
+      { isLate: true, lat: null, offLocation: null, callDate: YESTERDAY },
+    ])
+  })
+
+  test('completes a missed plan', async () => {
+    const doctor = await createDoctor(database)
+    await createPlan(database, { doctorId: doctor.id, date: YESTERDAY, status: 'missed' })
+
+    await submitForDoctor(doctor)
+
+    expect(await listRows(callPlans)).toMatchObject([{ status: 'done' }])
+  })
+
+  test('is stored once when it is submitted twice', async () => {
+    const doctor = await createDoctor(database)
+
+    await Promise.all([submitForDoctor(doctor), submitForDoctor(doctor)])
+
+    expect(await listRows(calls)).toHaveLength(1)
+  })
+
+  test('leaves the open call unchanged', async () => {
+    const openCall = await createOpenCall(database)
+
+    await submitForDoctor(await createDoctor(database))
+
+    expect(await findCall(database.reader, openCall.id)).toEqual(openCall)
+  })
+})
+
+describe('a rejected call', () => {
+  test('reopens with its report filled in', async () => {
+    const call = await createCall(database, { syncState: 'failed' })
+    await createSampleLine(database, { callId: call.id, ...SAMPLE_LINES[0] })
+
+    await runWrite(reopenRejectedCall, call.id)
+
+    expect((await findReportDraft(database.reader)).values).toEqual({ ...REPORT, sampleLines: SAMPLE_LINES })
+  })
+
+  test('keeps its plan and check-out time when it is submitted again', async () => {
+    const call = await createCall(database, { syncState: 'failed', planId: 'plan' })
+    await runWrite(reopenRejectedCall, call.id)
+
+    await runWrite(submitCall, call.id, REPORT)
+
+    expect(await listRows(calls)).toMatchObject([
+      { syncState: 'pending', planId: 'plan', checkOutAt: call.checkOutAt },
+    ])
+  })
+
+  test('replaces its samples when it is submitted again', async () => {
+    const call = await createCall(database, { syncState: 'failed' })
+    await createSampleLine(database, { callId: call.id, qty: 500 })
+    await runWrite(reopenRejectedCall, call.id)
+
+    await runWrite(submitCall, call.id, { ...REPORT, sampleLines: SAMPLE_LINES })
+
+    expect(await listSampleLines(database.reader, call.id)).toMatchObject(SAMPLE_LINES)
+  })
+
+  test('cannot be reopened while another call is open', async () => {
+    const call = await createCall(database, { syncState: 'failed' })
+    await createOpenCall(database)
+
+    await expect(runWrite(reopenRejectedCall, call.id)).rejects.toMatchObject({ code: 'call_already_open' })
+  })
+})
+
+test('an accepted call cannot be reopened', async () => {
+  const call = await createCall(database, { syncState: 'synced' })
+
+  await expect(runWrite(reopenRejectedCall, call.id)).rejects.toMatchObject({ code: 'not_found' })
+})

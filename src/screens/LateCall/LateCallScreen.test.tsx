@@ -1,0 +1,42 @@
+import { screen, userEvent } from '@testing-library/react-native'
+import { calls } from '@/shared/database'
+import { addDays, getToday } from '@/shared/lib'
+import { createTestApp } from '@test/createTestApp'
+import { createCall, createCatalogEntry, createDoctor } from '@test/database'
+
+const YESTERDAY = addDays(getToday(), -1)
+
+test('submits a call for yesterday by default', async () => {
+  const { database, renderScreen } = await createTestApp()
+  await createCatalogEntry(database, { name: 'Tensora' })
+  await renderScreen('LateCall', { doctorId: (await createDoctor(database)).id })
+
+  await userEvent.press(screen.getByRole('button', { name: 'Start time' }))
+  await userEvent.press(await screen.findByText('9:30'))
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Tensora' }))
+  await userEvent.press(screen.getByRole('radio', { name: 'Feedback 3 of 5' }))
+  await userEvent.press(screen.getByRole('button', { name: 'Submit report' }))
+
+  await screen.findByRole('heading', { name: 'Call submitted' })
+  expect(await database.reader.select().from(calls)).toMatchObject([{ isLate: true, callDate: YESTERDAY }])
+})
+
+test('warns about an existing call with the doctor on that day', async () => {
+  const { database, renderScreen } = await createTestApp()
+  const { id: doctorId } = await createDoctor(database)
+  await createCall(database, { doctorId, callDate: YESTERDAY })
+
+  await renderScreen('LateCall', { doctorId })
+
+  expect(await screen.findByText('You already reported a call on this day')).toBeOnTheScreen()
+})
+
+test('asks before discarding a changed form', async () => {
+  const { renderScreen } = await createTestApp()
+  await renderScreen('LateCall')
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Feedback 3 of 5' }))
+  await userEvent.press(screen.getByRole('button', { name: 'Back' }))
+
+  expect(await screen.findByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen()
+})
