@@ -9,6 +9,7 @@ import { useContinueCall, useEndCall } from '@/features/call-report'
 import { CallBrief, CallTimer, CheckInStatus, CloseCallButton } from '@/features/call-session'
 import type { Call } from '@/shared/database'
 import { joinDetails } from '@/shared/lib'
+import { useConnectionType } from '@/shared/services'
 import { spacing, useIsTablet } from '@/shared/theme'
 import { Button, Column, Footer, Header, ListRow, Row, RowGroup, Screen, ScrollContent } from '@/shared/ui'
 
@@ -43,14 +44,18 @@ export function OpenCall({ call }: { call: Call }) {
   const continueCall = useContinueCall()
   const openCollateral = useOpenCollateral()
   const { data: entries } = usePlaylist(call)
-  const nextEntry = findNextEntry(entries ?? [])
+  const isOffline = useConnectionType() === 'none'
+  const presentableEntries = entries?.filter(entry => !isOffline || entry.localVersion !== null) ?? []
+  const nextEntry = findNextEntry(presentableEntries)
   const isBeforePresenting = useViewedSlides(call.id).data?.length === 0
   const [briefOverride, setBriefOverride] = useState<boolean>()
   const isBriefExpanded = briefOverride ?? isBeforePresenting
 
   function presentCollateral(collateralId: string) {
-    setBriefOverride(false)
-    continueCall()
+    if (presentableEntries.some(entry => entry.id === collateralId)) {
+      setBriefOverride(false)
+      continueCall()
+    }
     return openCollateral(collateralId, call.id)
   }
 

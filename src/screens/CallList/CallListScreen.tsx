@@ -5,9 +5,9 @@ import { useDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { CallFilters, CallList } from '@/features/call-list'
 import type { ScreenProps } from '@/shared/navigation'
-import { Header, Screen } from '@/shared/ui'
+import { FloatingButton, Header, Screen } from '@/shared/ui'
 
-export function CallListScreen({ route: { params } }: ScreenProps<'CallList'>) {
+export function CallListScreen({ navigation, route: { params } }: ScreenProps<'CallList'>) {
   const { t } = useTranslation('calls')
   const user = useCurrentUser()
   // A doctor's history includes the calls of colleagues in the territory.
@@ -20,6 +20,12 @@ export function CallListScreen({ route: { params } }: ScreenProps<'CallList'>) {
         <CallFilters filter={filter} onChange={setFilter} />
       </Header>
       <CallList filter={filter} onFilterChange={setFilter} />
+      {user.role === 'rep' && (
+        <FloatingButton
+          label={t('list.addLateCall')}
+          onPress={() => navigation.navigate('LateCall', { doctorId: params?.doctorId })}
+        />
+      )}
     </Screen>
   )
 }

@@ -76,6 +76,7 @@ export function CallList(props: CallListProps) {
           )}
           header={calls.length > 0 ? <CallCounts filter={filter} /> : undefined}
           emptyState={<NoCallsState filter={filter} onFilterChange={props.onFilterChange} />}
+          hasFloatingButton={!isManager}
           onEndReached={loadNextPage}
         />
       )}

@@ -7,7 +7,7 @@ import { joinDetails } from '@/shared/lib'
 import { formatDistanceTo } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
 import type { Coordinates } from '@/shared/services'
-import { Badge, ListRow, RowGroup, SectionHeader } from '@/shared/ui'
+import { Badge, ListRow, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
 
 interface PlanSectionProps {
   title: string
@@ -40,14 +40,16 @@ export function PlanSection({ title, plans, position }: PlanSectionProps) {
 }
 
 export function DoneSection({ calls }: { calls: Call[] }) {
-  const { t } = useTranslation('home')
+  const { t } = useTranslation(['home', 'common'])
   const navigation = useAppNavigation()
   if (calls.length === 0) {
     return null
   }
   return (
     <>
-      <SectionHeader title={t('sections.done')} />
+      <SectionHeader title={t('sections.done')}>
+        <TextButton label={t('common:actions.seeAll')} onPress={() => navigation.navigate('CallList')} />
+      </SectionHeader>
       <RowGroup>
         {calls.map(call => (
           <ListRow
