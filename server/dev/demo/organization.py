@@ -61,12 +61,9 @@ def create_user(
     return user
 
 
-def create_admin(context: DemoContext) -> User:
-    return create_user(context, "Meera Desai", Role.ADMIN)
-
-
 def create_organization(context: DemoContext) -> dict[RepProfile, User]:
-    """Create the territories and field staff, and return the representatives of the Bengaluru team."""
+    """Create all territories and users, and return the representatives of the Bengaluru team."""
+    create_user(context, "Meera Desai", Role.ADMIN)
     karnataka = create_territory(context, "Karnataka")
 
     mysuru = create_territory(context, "Mysuru", karnataka)
