@@ -2,6 +2,8 @@ import { CallScreen } from '@/screens/Call'
 import { CallDetailScreen } from '@/screens/CallDetail'
 import { CallListScreen } from '@/screens/CallList'
 import { CallReportScreen } from '@/screens/CallReport'
+import { DoctorFormScreen } from '@/screens/DoctorForm'
+import { DoctorDetailScreen } from '@/screens/Doctors'
 import { LateCallScreen } from '@/screens/LateCall'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -15,6 +17,8 @@ export function MainStack() {
       <Stack.Screen name='CallList' component={CallListScreen} />
       <Stack.Screen name='CallReport' component={CallReportScreen} />
       <Stack.Screen name='LateCall' component={LateCallScreen} />
+      <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
+      <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
     </StackNavigator>
   )
 }

@@ -1,4 +1,7 @@
 export * from './api/queries'
+export * from './model/filters'
 export * from './model/hooks'
 export * from './model/targeting'
+export * from './ui/DoctorFilterChips'
 export * from './ui/DoctorIdentity'
+export * from './ui/DoctorNotFoundState'

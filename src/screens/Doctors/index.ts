@@ -1,1 +1,2 @@
+export * from './DoctorDetailScreen'
 export * from './DoctorsScreen'

@@ -12,20 +12,29 @@ export function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
 }
 
-/** Returns the `items` whose text contains every word of `searchText`. */
+/** Normalizes each item's text once. The result returns the items that contain every word of `searchText`. */
+export function createTextSearch<Item>(
+  items: Item[],
+  getText: (item: Item) => string,
+): (searchText: string) => Item[] {
+  let texts: string[] | undefined
+  return searchText => {
+    const words = normalizeText(searchText).split(' ').filter(Boolean)
+    if (words.length === 0) {
+      return items
+    }
+    texts ??= items.map(item => normalizeText(getText(item)))
+    return items.filter((_item, index) => words.every(word => texts![index]!.includes(word)))
+  }
+}
+
+/** Searches once. For a long list, memoize `createTextSearch` instead. */
 export function filterBySearchText<Item>(
   items: Item[],
   searchText: string,
   getText: (item: Item) => string,
 ): Item[] {
-  const words = normalizeText(searchText).split(' ').filter(Boolean)
-  if (words.length === 0) {
-    return items
-  }
-  return items.filter(item => {
-    const text = normalizeText(getText(item))
-    return words.every(word => text.includes(word))
-  })
+  return createTextSearch(items, getText)(searchText)
 }
 
 export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { i18n } from '@/shared/i18n'
+import { extractPhoneNumber } from '@/shared/lib'
 
 // The server enforces the same limits.
 export const MAX_NAME_LENGTH = 200
@@ -14,3 +15,11 @@ function createTextSchema(maxLength: number): z.ZodString {
 
 export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH)
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH)
+
+const MIN_PHONE_DIGIT_COUNT = 6
+
+/** Accepts an empty text. */
+export const phoneSchema = shortTextSchema.refine(
+  text => text === '' || extractPhoneNumber(text).length >= MIN_PHONE_DIGIT_COUNT,
+  { error: () => i18n.t('form.invalidPhone', { count: MIN_PHONE_DIGIT_COUNT }) },
+)

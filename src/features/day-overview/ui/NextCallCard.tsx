@@ -4,6 +4,7 @@ import { ClassBadge, DoctorAvatar } from '@/entities/doctor'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
 import { Badge, Button, Card, Column, Row, Text, Touchable } from '@/shared/ui'
+import { LastCallLine } from './LastCallLine'
 
 interface NextCallCardProps {
   doctor: DayPlan['doctor']
@@ -44,6 +45,7 @@ export function NextCallCard({ doctor, distanceText, onStartCall }: NextCallCard
           </Column>
         </Row>
       </Touchable>
+      <LastCallLine doctorId={doctor.id} />
       <Button label={t('doctors:actions.startCall')} icon='play' onPress={onStartCall} />
     </Card>
   )

@@ -1,0 +1,6 @@
+export * from './ui/DoctorFigures'
+export * from './ui/DoctorHeading'
+export * from './ui/DoctorInterests'
+export * from './ui/DoctorMenu'
+export * from './ui/DoctorProfile'
+export * from './ui/InactiveDoctorBanner'

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next'
+import { getMonthlyCallTarget } from '@/entities/doctor'
+import { useDatabaseQuery, type Doctor } from '@/shared/database'
+import { formatDay, formatNumber } from '@/shared/i18n'
+import { useToday } from '@/shared/lib'
+import { Card, FigureRow, QueryView, SkeletonBlock } from '@/shared/ui'
+import { readCallStatistics } from '../api/readCallStatistics'
+
+export function DoctorFigures({ doctor }: { doctor: Doctor }) {
+  const { t } = useTranslation('doctors')
+  const today = useToday()
+  const query = useDatabaseQuery(['doctorCallStatistics', doctor.id, today], executor =>
+    readCallStatistics(executor, doctor.id, today),
+  )
+  return (
+    <Card>
+      <QueryView query={query} skeleton={<SkeletonBlock $height={42} />}>
+        {({ monthCallCount, averageFeedback, lastCallDate }) => (
+          <FigureRow
+            figures={[
+              {
+                value: t('figures.progress', { monthCallCount, target: getMonthlyCallTarget(doctor) }),
+                label: t('figures.monthCalls'),
+              },
+              {
+                value: averageFeedback === null ? t('figures.noValue') : formatNumber(averageFeedback),
+                label: t('figures.averageFeedback'),
+              },
+              {
+                value: lastCallDate ? formatDay(lastCallDate) : t('figures.noValue'),
+                label: t('figures.lastCall'),
+              },
+            ]}
+          />
+        )}
+      </QueryView>
+    </Card>
+  )
+}

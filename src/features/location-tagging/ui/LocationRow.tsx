@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import type { Doctor } from '@/shared/database'
+import { formatDate } from '@/shared/i18n'
+import { hasCoordinates, joinDetails } from '@/shared/lib'
+import { IconTile, ListRow, requestConfirmation, Sheet, TextButton, useSheet } from '@/shared/ui'
+import { useLocationTagging, type TaggableTable } from '../model/useLocationTagging'
+import { TaggingProgress } from './TaggingProgress'
+
+interface LocationRowProps {
+  table: TaggableTable
+  record: Pick<Doctor, 'id' | 'name' | 'address' | 'lat' | 'lng' | 'taggedAt'>
+  /** The name of the premises. Without it, the address is the title. */
+  title?: string
+}
+
+/** Displays the address and tag of a doctor or chemist, with the button that tags the current position. */
+export function LocationRow({ table, record, title }: LocationRowProps) {
+  const { t } = useTranslation('location')
+  const sheet = useSheet()
+  const { state, startTagging, cancelTagging } = useLocationTagging(table, record.id)
+  const isTagged = hasCoordinates(record)
+  const taggedText = record.taggedAt
+    ? t('tagging.taggedOn', { date: formatDate(record.taggedAt) })
+    : t('tagging.tagged')
+
+  const confirmRetagging = () =>
+    requestConfirmation({
+      icon: 'map-pin',
+      title: t('tagging.retagTitle'),
+      message: t('tagging.retagMessage', { name: record.name }),
+      confirmLabel: t('tagging.retagConfirm'),
+    })
+
+  async function openSheet() {
+    if (!isTagged || (await confirmRetagging())) {
+      startTagging()
+      sheet.open()
+    }
+  }
+
+  function closeSheet() {
+    cancelTagging()
+    sheet.close()
+  }
+
+  return (
+    <>
+      <ListRow
+        title={title || record.address || t('tagging.noAddress')}
+        subtitle={joinDetails(title && record.address, isTagged ? taggedText : t('tagging.notTagged'))}
+        leading={<IconTile icon='map-pin' tone={isTagged ? 'primary' : 'neutral'} />}
+        trailing={
+          <TextButton
+            label={t(isTagged ? 'tagging.retag' : 'tagging.tag')}
+            accessibilityLabel={t(isTagged ? 'tagging.retagLocation' : 'tagging.tagLocation')}
+            onPress={openSheet}
+          />
+        }
+      />
+      <Sheet isOpen={sheet.props.isOpen} onClose={closeSheet} title={t('tagging.tagLocation')}>
+        <TaggingProgress state={state} onRetry={startTagging} onClose={closeSheet} />
+      </Sheet>
+    </>
+  )
+}
