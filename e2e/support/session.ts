@@ -24,3 +24,10 @@ export async function signIn(page: Page, credentials: Credentials) {
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).click()
 }
+
+/** Waits until the header's sync indicator shows `status`. After `signIn`, call history is still loading. */
+export async function waitForSyncStatus(page: Page, status = 'Synced') {
+  await expect(page.getByRole('button', { name: `Sync status: ${status}`, exact: true })).toBeVisible({
+    timeout: FIRST_SYNC_TIMEOUT_MS,
+  })
+}
