@@ -5,6 +5,7 @@ import { CallReportScreen } from '@/screens/CallReport'
 import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
 import { LateCallScreen } from '@/screens/LateCall'
+import { SyncScreen } from '@/screens/Sync'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
 
@@ -12,6 +13,7 @@ export function MainStack() {
   return (
     <StackNavigator>
       <Stack.Screen name='Tabs' component={MainTabs} />
+      <Stack.Screen name='Sync' component={SyncScreen} />
       <Stack.Screen name='Call' component={CallScreen} />
       <Stack.Screen name='CallDetail' component={CallDetailScreen} />
       <Stack.Screen name='CallList' component={CallListScreen} />

@@ -158,3 +158,7 @@ export function isPushedType(type: RecordType): type is PushedType {
 export function isEditableTable(table: SQLiteTable): table is EditableTable {
   return 'changedFields' in table
 }
+
+export function getPushedType(name: PushedTypeName): PushedType {
+  return pushedTypes.find(type => type.name === name)!
+}

@@ -6,7 +6,7 @@ import { useConnectionType } from '@/shared/services'
 import { Banner, Button, Card, IconTile, ListRow, ProgressBar, Row, RowGroup, Text } from '@/shared/ui'
 import { countMasterRecords } from '../api/countMasterRecords'
 import { usePullProgress, useSyncRunner, useSyncStatus } from '../model/hooks'
-import { getRunErrorText } from './errorTexts'
+import { getRunErrorText } from './texts'
 
 const ROWS = [
   { name: 'doctors', icon: 'users' },

@@ -1,0 +1,36 @@
+import type { PushedTypeName } from '@/entities/sync-record'
+import type { Database } from '@/shared/database'
+import type { useAppNavigation } from '@/shared/navigation'
+import type { IconName } from '@/shared/ui'
+
+interface ItemAppearance {
+  icon: IconName
+  /** Opens the form in which the user corrects a rejected record. */
+  openForm?(id: string, navigation: ReturnType<typeof useAppNavigation>, database: Database): unknown
+}
+
+export const ITEM_APPEARANCES: Record<PushedTypeName, ItemAppearance> = {
+  doctors: {
+    icon: 'user',
+    openForm: (doctorId, navigation) => navigation.navigate('DoctorForm', { doctorId }),
+  },
+  chemists: {
+    icon: 'shopping-bag',
+    openForm: (chemistId, navigation) => navigation.navigate('ChemistForm', { chemistId }),
+  },
+  callPlans: { icon: 'calendar' },
+  geofences: {
+    icon: 'map-pin',
+    openForm: (geofenceId, navigation) => navigation.navigate('GeofenceForm', { geofenceId }),
+  },
+  calls: {
+    icon: 'clipboard',
+    openForm: (callId, navigation) => navigation.navigate('CallDetail', { callId }),
+  },
+  rcpaEntries: {
+    icon: 'shopping-bag',
+    openForm: (entryId, navigation) => navigation.navigate('RcpaEntry', { entryId }),
+  },
+  viewEvents: { icon: 'book-open' },
+  callVoids: { icon: 'slash' },
+}
