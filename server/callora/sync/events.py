@@ -23,7 +23,7 @@ def emit_sync_to_affected(
     """Notify the users who can read the records of `user_ids` or `territory_ids`."""
     # Socket.IO treats an empty list of rooms as a broadcast.
     if rooms := [get_user_room(user_id) for user_id in list_reader_ids(user_ids, territory_ids)]:
-        socketio.emit("sync", {"scope": scope}, to=rooms)
+        socketio.emit("sync", {"scope": scope}, to=rooms)  # type: ignore[arg-type]
 
 
 def emit_sync_for_changes(changes: Sequence[Change]) -> None:

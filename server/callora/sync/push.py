@@ -119,6 +119,10 @@ class Batch:
         return changes
 
     def build_new_row(self, pushed: ValidRecord, rules: PushRules) -> Row:
+        # A new record with edit times may be a pulled copy that a restore removed from the server.
+        # If it is someone else's, it must not fall back to this user's ownership.
+        if pushed.row.get("field_updated_at") and pushed.row[self.record_type.owner_key]:
+            self.require_write_access(pushed.row)
         row = rules.build_new_row(pushed.row)
         self.require_write_access(row)
         if not isinstance(pushed.record, EditableRecord):

@@ -30,7 +30,7 @@ DATABASE_CHANGED_RESPONSE: Any = {
     }
 }
 
-blueprint = APIBlueprint("sync", __name__, url_prefix="/sync")
+blueprint = APIBlueprint("sync", __name__, url_prefix="/sync", cli_group="sync")
 
 
 class DatabaseChangedError(Exception):

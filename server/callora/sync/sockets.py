@@ -58,7 +58,7 @@ def authenticate_socket(auth: object = None) -> None:
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         client_manager=SocketManager(settings.redis_url, channel=f"{settings.redis_namespace}:socketio"),
         # Phones send the API's public address as their origin. Behind a proxy, only these headers hold it.
