@@ -1,5 +1,6 @@
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
+import { getStorageUsage } from '../api/localCopies'
 import { findAvailableCollateral, listAvailableCollateral } from '../api/queries'
 
 export function useAvailableCollateral() {
@@ -19,4 +20,8 @@ export function useCollateral(collateralId: string) {
     executor => findAvailableCollateral(executor, collateralId, date),
     { keepsPreviousData: true },
   )
+}
+
+export function useStorageUsage() {
+  return useDatabaseQuery(['storageUsage'], getStorageUsage)
 }

@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 
 export type Transfer =
   | { status: 'queued' }
@@ -10,4 +11,13 @@ export const useTransferStore = create<Record<string, Transfer | undefined>>(() 
 
 export function setTransfer(collateralId: string, transfer: Transfer | undefined): void {
   useTransferStore.setState({ [collateralId]: transfer })
+}
+
+/** Returns the IDs of the items that are queued or downloading. */
+export function useActiveDownloadIds(): string[] {
+  return useTransferStore(
+    useShallow(transfers =>
+      Object.keys(transfers).filter(id => transfers[id] && transfers[id].status !== 'failed'),
+    ),
+  )
 }
