@@ -1,0 +1,2 @@
+export { useViewEventRecovery } from './model/useViewTracking'
+export * from './ui/CollateralPresenter'

@@ -1,0 +1,88 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useId, useState, useSyncExternalStore } from 'react'
+import { StyleSheet } from 'react-native'
+import { useDownloadManager } from '@/entities/collateral'
+import { useDatabaseQuery } from '@/shared/database'
+import { useToday } from '@/shared/lib'
+import { useDeviceServices } from '@/shared/services'
+import { Column, ErrorState, Screen } from '@/shared/ui'
+import { findPresentation } from '../api/presentation'
+import type { Viewer } from '../model/viewer'
+import { PresenterFrame } from './PresenterFrame'
+import { DownloadStatus, NotFoundStatus, StatusLayout } from './StatusViews'
+import { TrackedViewer } from './TrackedViewer'
+
+interface CollateralPresenterProps {
+  collateralId: string
+  callId?: string
+  /** Opens the next item of the call's playlist. */
+  onOpenItem?: (collateralId: string) => void
+  onClose: () => void
+}
+
+type ItemPresenterProps = CollateralPresenterProps &
+  Pick<Viewer, 'isPaused' | 'onOpenForm' | 'onFormComplete'>
+
+function ItemPresenter({ collateralId, ...props }: ItemPresenterProps) {
+  const { callId, onClose } = props
+  const date = useToday()
+  // The key is unique per mount, because a cached result could name a directory that has been deleted since.
+  const query = useDatabaseQuery(
+    ['presentation', useId(), collateralId, callId, date],
+    executor => findPresentation(executor, { collateralId, callId, date }),
+    { keepsPreviousData: true },
+  )
+  const presentation = query.data
+
+  if (presentation && presentation.slides.length > 0) {
+    return <TrackedViewer {...props} presentation={presentation} />
+  }
+  return (
+    <StatusLayout onClose={onClose}>
+      {presentation && <DownloadStatus item={presentation.item} onClose={onClose} />}
+      {presentation === null && <NotFoundStatus onClose={onClose} />}
+      {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
+    </StatusLayout>
+  )
+}
+
+/** Presents an item. A form that a slide opens covers it and is timed as an item of its own. */
+export function CollateralPresenter(props: CollateralPresenterProps) {
+  const { lifecycle } = useDeviceServices()
+  const { storage } = useDownloadManager()
+  const isInForeground = useSyncExternalStore(lifecycle.addForegroundListener, lifecycle.isInForeground)
+  const isPaused = !useIsFocused() || !isInForeground
+  const [formId, setFormId] = useState<string | null>(null)
+  const isFormOpen = formId !== null
+  const closeForm = () => setFormId(null)
+
+  useEffect(() => storage.retainFiles(), [storage])
+  // Android's back button closes the form first.
+  usePreventRemove(isFormOpen, closeForm)
+
+  return (
+    <PresenterFrame>
+      <Column flex={1} aria-hidden={isFormOpen}>
+        <ItemPresenter
+          key={props.collateralId}
+          {...props}
+          isPaused={isPaused || isFormOpen}
+          onOpenForm={setFormId}
+        />
+      </Column>
+      {isFormOpen && (
+        <Screen style={StyleSheet.absoluteFill}>
+          <ItemPresenter
+            key={formId}
+            collateralId={formId}
+            callId={props.callId}
+            isPaused={isPaused}
+            onOpenForm={setFormId}
+            onFormComplete={closeForm}
+            onClose={closeForm}
+          />
+        </Screen>
+      )}
+    </PresenterFrame>
+  )
+}

@@ -1,0 +1,169 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { addPublishedVersion, createPublishedCollateral, updateCollateral } from '@test/collateralFactories'
+import { createTestApp } from '@test/createTestApp'
+import { createCall, createDoctor } from '@test/database'
+import { formAnswers, localCopies, playlistItems, viewEvents } from '@/shared/database'
+
+const HTML_SLIDES = [
+  { kind: 'html', file: 'first.html' },
+  { kind: 'html', file: 'second.html' },
+]
+
+async function createPresenterApp({ user, doctor = {}, ...itemFields } = {}) {
+  const app = await createTestApp({ user })
+  const { id: doctorId } = await createDoctor(app.database, doctor)
+  const { id: callId } = await createCall(app.database, { doctorId, status: 'draft', note: 'Private' })
+  const { id: collateralId } = await createPublishedCollateral(app.database, itemFields)
+  async function openPresenter() {
+    await app.renderScreen('Presenter', { collateralId, callId })
+  }
+  return { ...app, callId, collateralId, openPresenter }
+}
+
+async function renderPresenter(options) {
+  const app = await createPresenterApp(options)
+  await app.openPresenter()
+  await screen.findByRole('button', { name: 'Like' })
+  return app
+}
+
+const getWebView = slideIndex => screen.UNSAFE_getAllByType('WebView')[slideIndex - 1]
+const postMessage = (slideIndex, message) =>
+  act(async () => getWebView(slideIndex).props.onMessage(JSON.stringify(message)))
+const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+
+test('only the adjacent slide is preloaded', async () => {
+  await renderPresenter({ slideFields: [1, 2, 3].map(page => ({ kind: 'pdf', page })) })
+
+  expect(screen.UNSAFE_getAllByType('PdfView').map(view => view.props.page)).toEqual([1, 2])
+})
+
+test("the strip marks a slide that matches the doctor's interests", async () => {
+  await renderPresenter({
+    doctor: { interests: ['Hypertension'] },
+    slideFields: [{}, { topics: ['Hypertension'] }],
+  })
+
+  expect(screen.getByRole('tab', { name: /matches/ })).toHaveAccessibleName('Slide 2, matches Hypertension')
+})
+
+test('a preloaded slide cannot change the slide', async () => {
+  await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await postMessage(2, { type: 'goToSlide', index: 2 })
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen()
+})
+
+test('a slide index past the end is ignored', async () => {
+  await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await postMessage(1, { type: 'goToSlide', index: 3 })
+
+  expect(screen.getByText('1 / 2')).toBeOnTheScreen()
+})
+
+test('a link to another slide changes the slide instead of loading', async () => {
+  await renderPresenter({ slideFields: HTML_SLIDES })
+
+  const isLoaded = await act(async () =>
+    getWebView(1).props.shouldLoadUrl('file:///content/copy/files/second.html'),
+  )
+
+  expect(isLoaded).toBe(false)
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen()
+})
+
+test('a second answer to a question replaces the first', async () => {
+  const { database } = await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await postMessage(1, { type: 'saveAnswer', question: 'Dose', answers: ['20 mg'] })
+  await postMessage(1, { type: 'saveAnswer', question: 'Dose', answers: ['40 mg'] })
+
+  await waitFor(async () =>
+    expect(await database.reader.select().from(formAnswers)).toMatchObject([{ answers: ['40 mg'] }]),
+  )
+})
+
+test('a broken slide shows an error and the next slide still opens', async () => {
+  await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await act(async () => getWebView(1).props.onError())
+  expect(screen.getByText('This slide cannot be shown.')).toBeOnTheScreen()
+
+  await pressButton('Next slide')
+  expect(screen.getByText('2 / 2')).toBeOnTheScreen()
+})
+
+test('a video pauses in the background', async () => {
+  const { deviceStore } = await renderPresenter({ slideFields: [{ kind: 'video', durationSeconds: 30 }] })
+  expect(screen.UNSAFE_getByType('VideoView').props.isPaused).toBe(false)
+
+  await act(async () => deviceStore.setState({ isInForeground: false }))
+
+  expect(screen.UNSAFE_getByType('VideoView').props.isPaused).toBe(true)
+})
+
+test('the next item skips an archived one', async () => {
+  const { database, callId, collateralId, openPresenter } = await createPresenterApp()
+  const archivedItem = await createPublishedCollateral(database, { status: 'archived' })
+  const lastItem = await createPublishedCollateral(database, { title: 'Renal study' })
+  const rows = [collateralId, archivedItem.id, lastItem.id].map((id, sortOrder) => ({
+    collateralId: id,
+    callId,
+    sortOrder,
+  }))
+  await database.runTransaction(executor => executor.insert(playlistItems).values(rows))
+
+  await openPresenter()
+
+  expect(await screen.findByRole('button', { name: 'Up next: Renal study' })).toBeOnTheScreen()
+})
+
+test('a version that arrives during a presentation does not replace its slides', async () => {
+  const { database, callId, collateralId } = await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await act(async () => {
+    await addPublishedVersion(database, collateralId, { version: 2 })
+    const nextItem = await createPublishedCollateral(database)
+    await database.runTransaction(async executor => {
+      await executor.update(localCopies).set({ version: 2, path: 'newer' })
+      await executor.insert(playlistItems).values([
+        { collateralId, callId, sortOrder: 0 },
+        { collateralId: nextItem.id, callId, sortOrder: 1 },
+      ])
+    })
+  })
+  await pressButton('Next slide')
+  // The button proves that the presenter has read the transaction.
+  await screen.findByRole('button', { name: /Up next/ })
+
+  expect(getWebView(2).props.uri).toBe('file:///content/copy/files/second.html')
+})
+
+test('an item that is archived during a presentation leaves the screen', async () => {
+  const { database, collateralId } = await renderPresenter()
+
+  await act(() => updateCollateral(database, collateralId, { status: 'archived' }))
+
+  expect(await screen.findByText('Content not found')).toBeOnTheScreen()
+})
+
+test('an item without a local copy is not available offline', async () => {
+  const { openPresenter } = await createPresenterApp({ isDownloaded: false })
+
+  await openPresenter()
+
+  expect(await screen.findByRole('heading', { name: 'Not available offline' })).toBeOnTheScreen()
+})
+
+test.each([
+  ['rep', 1],
+  ['admin', 0],
+])('a presentation by the role %s stores %i view events', async (role, expectedCount) => {
+  const { database } = await renderPresenter({ user: { role } })
+
+  await pressButton('Exit presentation')
+
+  expect(await database.reader.select().from(viewEvents)).toHaveLength(expectedCount)
+})

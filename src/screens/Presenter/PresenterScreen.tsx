@@ -1,0 +1,27 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import { CollateralPresenter } from '@/features/presenter'
+import type { ScreenProps } from '@/shared/navigation'
+import { themes } from '@/shared/theme'
+
+export const PRESENTER_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'fullScreenModal',
+  animation: 'fade',
+  // iOS would treat a swipe to the previous slide as a back gesture.
+  gestureEnabled: false,
+  orientation: 'all',
+  statusBarHidden: true,
+  statusBarStyle: 'light',
+  navigationBarHidden: true,
+  autoHideHomeIndicator: true,
+  contentStyle: { backgroundColor: themes.dark.colors.background },
+}
+
+export function PresenterScreen({ navigation, route }: ScreenProps<'Presenter'>) {
+  return (
+    <CollateralPresenter
+      {...route.params}
+      onOpenItem={collateralId => navigation.setParams({ collateralId })}
+      onClose={() => navigation.goBack()}
+    />
+  )
+}
