@@ -6,21 +6,28 @@ import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
 import { LateCallScreen } from '@/screens/LateCall'
 import { SyncScreen } from '@/screens/Sync'
+import { LinkNotFoundScreen } from '@/screens/LinkNotFound'
+import { PRESENTER_OPTIONS, PresenterScreen } from '@/screens/Presenter'
+import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
 
 export function MainStack() {
   return (
-    <StackNavigator>
-      <Stack.Screen name='Tabs' component={MainTabs} />
-      <Stack.Screen name='Sync' component={SyncScreen} />
-      <Stack.Screen name='Call' component={CallScreen} />
-      <Stack.Screen name='CallDetail' component={CallDetailScreen} />
-      <Stack.Screen name='CallList' component={CallListScreen} />
-      <Stack.Screen name='CallReport' component={CallReportScreen} />
-      <Stack.Screen name='LateCall' component={LateCallScreen} />
-      <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
-      <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
-    </StackNavigator>
+    <ContentProvider>
+      <StackNavigator>
+        <Stack.Screen name='Tabs' component={MainTabs} />
+        <Stack.Screen name='Sync' component={SyncScreen} />
+        <Stack.Screen name='Call' component={CallScreen} />
+        <Stack.Screen name='CallDetail' component={CallDetailScreen} />
+        <Stack.Screen name='CallList' component={CallListScreen} />
+        <Stack.Screen name='CallReport' component={CallReportScreen} />
+        <Stack.Screen name='LateCall' component={LateCallScreen} />
+        <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
+        <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
+        <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />
+        <Stack.Screen name='Presenter' component={PresenterScreen} options={PRESENTER_OPTIONS} />
+      </StackNavigator>
+    </ContentProvider>
   )
 }

@@ -12,6 +12,7 @@ import { PeopleScreen } from '@/screens/People'
 import { ReportsScreen } from '@/screens/Reports'
 import type { TabParamList } from '@/shared/navigation'
 import { useIsTablet } from '@/shared/theme'
+import { usePendingLinkNavigation } from './PendingLinkProvider'
 import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabParamList>()
@@ -25,6 +26,7 @@ function TabInsets({ children }: { children: ReactNode }) {
 }
 
 export function MainTabs() {
+  usePendingLinkNavigation()
   const { role } = useCurrentUser()
   const isTablet = useIsTablet()
   return (

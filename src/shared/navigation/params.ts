@@ -35,6 +35,7 @@ export type RootParamList = {
   GeofenceForm: { geofenceId?: string; doctorId?: string } | undefined
 
   Presenter: { collateralId: string; callId?: string }
+  LinkNotFound: { reason: 'unknown' | 'forbidden' }
 
   Chemists: undefined
   ChemistDetail: { chemistId: string }
