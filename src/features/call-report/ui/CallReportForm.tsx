@@ -1,33 +1,54 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useEffect } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
-import { useDatabaseMutation } from '@/shared/database'
-import { saveReportDraft, type ReportDraft } from '../api/reportDraft'
+import { useTranslation } from 'react-i18next'
+import { Button, Footer, FormContent, Icon, Row, Text } from '@/shared/ui'
+import type { ReportDraft } from '../api/reportDraft'
 import { submitCall } from '../api/submitCall'
 import { reportSchema, type ReportValues } from '../model/reportSchema'
+import { useDraftAutosave } from '../model/useDraftAutosave'
 import { useReportSubmission } from '../model/useReportSubmission'
-import { ReportFormLayout } from './ReportFormLayout'
+import { ReportFields } from './ReportFields'
+
+function DraftAutosave({ callId }: { callId: string }) {
+  const { t } = useTranslation('calls')
+  const { isPending, isError } = useDraftAutosave(callId)
+  const color = isError ? 'error' : 'textSecondary'
+  const label = t(isError ? 'report.autosaveFailed' : 'report.autosave')
+  return (
+    <Row
+      accessible
+      role='status'
+      aria-label={label}
+      aria-busy={isPending}
+      gap='xs'
+      justify='center'
+      paddingY='sm'
+    >
+      <Icon name={isError ? 'alert-circle' : 'check'} size={14} color={color} />
+      <Text variant='caption' color={color}>
+        {label}
+      </Text>
+    </Row>
+  )
+}
 
 /** Saves each change at once, so leaving the form needs no confirmation. */
 export function CallReportForm({ draft }: { draft: ReportDraft }) {
+  const { t } = useTranslation('calls')
   const callId = draft.call.id
   const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: draft.values })
-  const { subscribe } = form
-  const { mutate: saveDraft } = useDatabaseMutation((executor, values: ReportValues) =>
-    saveReportDraft(executor, callId, values),
-  )
   const submitReport = useReportSubmission(callId, (executor, values: ReportValues) =>
     submitCall(executor, callId, values),
   )
-
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft(values) }),
-    [subscribe, saveDraft],
-  )
-
   return (
     <FormProvider {...form}>
-      <ReportFormLayout shownProducts={draft.shownProducts} onSubmit={form.handleSubmit(submitReport)} />
+      <FormContent>
+        <ReportFields shownProducts={draft.shownProducts} />
+        <DraftAutosave callId={callId} />
+      </FormContent>
+      <Footer>
+        <Button label={t('report.submit')} flex={1} onPress={form.handleSubmit(submitReport)} />
+      </Footer>
     </FormProvider>
   )
 }

@@ -1,19 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
 import { addDays, createId, getToday } from '@/shared/lib'
-import { useDiscardGuard } from '@/shared/ui'
+import { Button, Footer, FormContent, useDiscardGuard } from '@/shared/ui'
 import { submitLateCall } from '../api/submitCall'
 import { lateCallSchema, type LateCallValues } from '../model/lateCallSchema'
 import { EMPTY_REPORT } from '../model/reportSchema'
 import { useReportSubmission } from '../model/useReportSubmission'
 import { LateCallFields } from './LateCallFields'
-import { ReportFormLayout } from './ReportFormLayout'
+import { ReportFields } from './ReportFields'
 
 const DEFAULT_DURATION_MINUTES = 5
 
 export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
+  const { t } = useTranslation('calls')
   const user = useCurrentUser()
   const [callId] = useState(createId)
   const form = useForm({
@@ -34,9 +36,13 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
   )
   return (
     <FormProvider {...form}>
-      <ReportFormLayout onSubmit={form.handleSubmit(submitReport)}>
+      <FormContent>
         <LateCallFields />
-      </ReportFormLayout>
+        <ReportFields />
+      </FormContent>
+      <Footer>
+        <Button label={t('report.submit')} flex={1} onPress={form.handleSubmit(submitReport)} />
+      </Footer>
     </FormProvider>
   )
 }
