@@ -24,8 +24,7 @@ test('a call from check-in to its detail', async ({ page, demo, device }) => {
   await captureSheet(page, /^Move or remove/, 'calls/playlist-item-actions')
 
   await pressButton(page, 'Present')
-  await pressButton(page, 'Slides')
-  await pressButton(page, /^Slide 5/)
+  await page.getByRole('tab', { name: /^Slide 4/ }).click()
   await pressButton(page, 'Like')
   await pressButton(page, 'Exit presentation')
   await device.setConnectionType('none')
@@ -106,13 +105,14 @@ test('the call list and a late call', async ({ page, demo }) => {
 
 test('a manager voids a call', async ({ page, demo }) => {
   await signIn(page, demo.manager)
+  await waitForSyncStatus(page)
   await openDoctorCalls(page, 'Dr. Anita Rao')
   await captureState(page, 'calls/list-manager')
   await captureSheet(page, 'Person', 'calls/list-person')
   await pressButton(page, /Feedback \d of 5/)
   await pressButton(page, 'Void call')
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Entered for the wrong doctor')
   await captureState(page, 'calls/void')
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Entered for the wrong doctor')
   await pressButton(page, 'Void this call')
   await page.setViewportSize(TALL_VIEWPORT)
   await captureState(page, 'calls/detail-voided')

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
 import { useViewedSlides } from '@/entities/call'
 import { useOpenCollateral } from '@/entities/collateral'
-import { DoctorAvatar, useDoctor } from '@/entities/doctor'
 import { findNextEntry, Playlist, usePlaylist } from '@/features/call-playlist'
 import { useContinueCall, useEndCall } from '@/features/call-report'
 import { CallBrief, CallTimer, CheckInStatus, CloseCallButton } from '@/features/call-session'
 import type { Call } from '@/shared/database'
-import { joinDetails } from '@/shared/lib'
 import { useConnectionType } from '@/shared/services'
 import { spacing, useIsTablet } from '@/shared/theme'
-import { Button, Column, Footer, Header, ListRow, Row, RowGroup, Screen, ScrollContent } from '@/shared/ui'
+import { Button, Column, Footer, Header, Row, Screen, ScrollContent } from '@/shared/ui'
+import { DoctorCard } from './DoctorCard'
 
 const HeaderActions = styled(Row)`
   margin-right: -${spacing.md}px;
@@ -21,21 +20,6 @@ const BriefPane = styled(Column)`
   border-right-width: 1px;
   border-color: ${({ theme }) => theme.colors.border};
 `
-
-function DoctorCard({ doctorId }: { doctorId: string }) {
-  const { data: doctor } = useDoctor(doctorId)
-  return (
-    doctor && (
-      <RowGroup>
-        <ListRow
-          title={doctor.specialty}
-          subtitle={joinDetails(doctor.clinic, doctor.address)}
-          leading={<DoctorAvatar doctor={doctor} />}
-        />
-      </RowGroup>
-    )
-  )
-}
 
 export function OpenCall({ call }: { call: Call }) {
   const { t } = useTranslation('calls')

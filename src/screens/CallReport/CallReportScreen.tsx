@@ -11,7 +11,7 @@ export function CallReportScreen() {
       <Header
         title={t('report.title')}
         actions={
-          <Text color='textSecondary' align='right' flex={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text color='textSecondary' align='right' flex={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {query.data?.call.doctorName}
           </Text>
         }

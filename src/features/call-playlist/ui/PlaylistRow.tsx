@@ -8,7 +8,7 @@ import {
   formatCollateralType,
   useDownloadState,
 } from '@/entities/collateral'
-import { formatDate, formatTimer } from '@/shared/i18n'
+import { formatDate, formatTimer, i18n } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import { radius, sizes, spacing } from '@/shared/theme'
 import {
@@ -24,6 +24,7 @@ import {
 } from '@/shared/ui'
 import type { PlaylistEntry } from '../api/loadPlaylist'
 
+const MAX_REASON_COUNT = 2
 const THUMBNAIL_WIDTH_FRACTION = 0.22
 const MAX_THUMBNAIL_WIDTH = 128
 
@@ -44,6 +45,18 @@ const HandleArea = styled(Column)`
   width: ${sizes.button}px;
   height: ${sizes.field}px;
 `
+
+function formatReasons(reasons: string[]): string {
+  if (reasons.length === 0) {
+    return i18n.t('calls:playlist.addedByYou')
+  }
+  const terms = reasons.slice(0, MAX_REASON_COUNT).join(', ')
+  const hiddenCount = reasons.length - MAX_REASON_COUNT
+  return i18n.t(hiddenCount > 0 ? 'calls:playlist.matchesMore' : 'calls:playlist.matches', {
+    terms,
+    hiddenCount,
+  })
+}
 
 function ViewBadges({ entry }: { entry: PlaylistEntry }) {
   const { t } = useTranslation('calls')
@@ -89,9 +102,7 @@ export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
     entry.type === 'presentation'
       ? t('playlist.slideCount', { count: entry.slideCount })
       : formatCollateralType(entry.type),
-    entry.reasons.length > 0
-      ? t('playlist.matches', { terms: entry.reasons.join(', ') })
-      : t('playlist.addedByYou'),
+    formatReasons(entry.reasons),
   )
   return (
     <Container role='listitem'>

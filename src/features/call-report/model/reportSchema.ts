@@ -3,7 +3,7 @@ import { formatDate, i18n } from '@/shared/i18n'
 import { addDays, getToday } from '@/shared/lib'
 import { noteSchema } from '@/shared/validation'
 
-export const FEEDBACK_SCORES = [1, 2, 3, 4, 5]
+const FEEDBACK_SCORES = [1, 2, 3, 4, 5]
 export const MAX_SAMPLE_QUANTITY = 999
 
 /** A next visit is never on the day of its call, whose plan is done, nor in the past, where it reads as missed. */

@@ -1,41 +1,7 @@
 import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import Svg, { Polygon } from 'react-native-svg'
-import styled, { useTheme } from 'styled-components/native'
-import { radius, sizes, spacing } from '@/shared/theme'
-import { FormField, FormTextField, Row, SectionHeader, Text, Touchable } from '@/shared/ui'
-import { FEEDBACK_SCORES, type ReportValues } from '../model/reportSchema'
-
-const STAR_POINTS = '12,2.5 14.9,8.6 21.5,9.4 16.7,14 17.9,20.6 12,17.4 6.1,20.6 7.3,14 2.5,9.4 9.1,8.6'
-
-const ScoreButton = styled(Touchable)<{ $isSelected: boolean }>`
-  flex: 1;
-  flex-flow: row wrap;
-  align-items: center;
-  align-content: center;
-  justify-content: center;
-  gap: ${spacing.xs}px;
-  min-height: ${sizes.button}px;
-  border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};
-  border-radius: ${radius.control}px;
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primaryTint : theme.colors.card)};
-`
-
-// The icon font has no filled star.
-function Star({ isFilled }: { isFilled: boolean }) {
-  const { colors } = useTheme()
-  return (
-    <Svg width={18} height={18} viewBox='0 0 24 24'>
-      <Polygon
-        points={STAR_POINTS}
-        fill={isFilled ? colors.rating : 'none'}
-        stroke={isFilled ? colors.rating : colors.textSecondary}
-        strokeWidth={1.8}
-        strokeLinejoin='round'
-      />
-    </Svg>
-  )
-}
+import { FormField, FormTextField, RatingInput, SectionHeader } from '@/shared/ui'
+import type { ReportValues } from '../model/reportSchema'
 
 export function FeedbackField() {
   const { t } = useTranslation('calls')
@@ -45,23 +11,12 @@ export function FeedbackField() {
       <SectionHeader title={t('report.feedback')} />
       <FormField control={control} name='feedbackScore'>
         {({ value, onChange }) => (
-          <Row role='radiogroup' aria-label={t('report.feedback')} gap='sm'>
-            {FEEDBACK_SCORES.map(score => (
-              <ScoreButton
-                key={score}
-                role='radio'
-                aria-label={t('feedbackOutOfFive', { score })}
-                aria-checked={score === value}
-                $isSelected={score === value}
-                onPress={() => onChange(score)}
-              >
-                <Star isFilled={value !== null && score <= value} />
-                <Text variant='rowTitle' color={score === value ? 'primary' : 'text'}>
-                  {score}
-                </Text>
-              </ScoreButton>
-            ))}
-          </Row>
+          <RatingInput
+            label={t('report.feedback')}
+            getScoreLabel={score => t('feedbackOutOfFive', { score })}
+            value={value}
+            onChange={onChange}
+          />
         )}
       </FormField>
       <FormTextField control={control} name='note' label={t('report.note')} multiline />

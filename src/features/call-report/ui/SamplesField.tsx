@@ -24,6 +24,12 @@ const LineContainer = styled.View`
   padding: ${spacing.md}px ${spacing.xs}px ${spacing.md}px ${spacing.lg}px;
 `
 
+// With a large font, the minimum width moves the stepper to its own line.
+const ProductName = styled(Text)`
+  flex: 1;
+  min-width: 72px;
+`
+
 function SampleLineField({
   index,
   product,
@@ -39,10 +45,8 @@ function SampleLineField({
     <LineContainer>
       <FormField control={control} name={`sampleLines.${index}.qty`}>
         {input => (
-          <Row gap='xs'>
-            <Text variant='rowTitle' flex={1}>
-              {product}
-            </Text>
+          <Row gap='xs' wrap>
+            <ProductName variant='rowTitle'>{product}</ProductName>
             <Stepper
               {...input}
               label={t('report.sampleQuantity', { product })}

@@ -7,17 +7,18 @@ import { Badge, Card, Column, Icon, QueryView, Row, Skeleton, Text, Touchable } 
 
 function LastCall({ summary }: { summary: LastCallSummary }) {
   const { t } = useTranslation('calls')
+  const quoteText = (text: string) => t('brief.quote', { text })
   const discussed = t('brief.discussed', { products: summary.productsDiscussed.join(', ') })
   return (
     <>
       <Text variant='rowTitle' numberOfLines={6}>
-        {summary.note ? t('brief.note', { note: summary.note }) : discussed}
+        {summary.note ? quoteText(summary.note) : discussed}
       </Text>
       {summary.likedSlideTitles.length > 0 && (
         <Row gap='sm'>
           <Icon name='heart' size={14} color='error' />
           <Text color='textSecondary' numberOfLines={2}>
-            {t('brief.liked', { titles: summary.likedSlideTitles.join(', ') })}
+            {t('brief.liked', { titles: summary.likedSlideTitles.map(quoteText).join(', ') })}
           </Text>
         </Row>
       )}
