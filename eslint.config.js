@@ -54,6 +54,13 @@ module.exports = [
     },
   },
   { files: ['**/*.mjs'], languageOptions: { ecmaVersion: 'latest', sourceType: 'module' } },
+  {
+    // These scripts run inside slides.
+    files: ['server/callora/collateral/bridge/*.js'],
+    languageOptions: {
+      globals: { CSS: 'readonly', MutationObserver: 'readonly', getComputedStyle: 'readonly' },
+    },
+  },
   { files: testFiles, languageOptions: { globals: { jest: 'readonly', afterEach: 'readonly' } } },
   {
     files: ['src/**/*.{ts,tsx}'],

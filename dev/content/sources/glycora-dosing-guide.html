@@ -44,7 +44,7 @@
       <div class="row fill">
         <div class="card filled">
           <p class="figure">8 in 10</p>
-          <p>patients reach their target on 10 mg</p>
+          <p>reach their target on 10 mg</p>
         </div>
         <div class="card">
           <h3>Missed a dose?</h3>

@@ -25,7 +25,7 @@
         <div class="column">
           <div class="card">
             <p class="figure">2.4×</p>
-            <p>the risk of admission for heart failure</p>
+            <p>the risk of heart failure</p>
           </div>
           <div class="card">
             <p class="figure">48%</p>

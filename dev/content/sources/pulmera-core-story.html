@@ -85,11 +85,11 @@
         <div class="column">
           <div class="card">
             <p class="figure">30%</p>
-            <p>fewer exacerbations in COPD</p>
+            <p>fewer flare-ups in COPD</p>
           </div>
           <div class="card">
             <p class="figure">38%</p>
-            <p>fewer exacerbations in asthma</p>
+            <p>fewer flare-ups in asthma</p>
           </div>
         </div>
       </div>

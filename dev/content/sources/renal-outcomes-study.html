@@ -17,8 +17,11 @@
       h1 {
         font-size: 76px;
       }
+      .cover::after {
+        top: 60px;
+      }
       h3 {
-        margin-bottom: -14px;
+        margin-bottom: -12px;
         font-size: 22px;
       }
       .card {

@@ -8,7 +8,7 @@
   <body class="tensora">
     <section class="slide">
       <p class="eyebrow">In daily practice</p>
-      <h2>One tablet a day keeps patients on treatment</h2>
+      <h2>Patients stay with one tablet a day</h2>
       <div class="row fill">
         <div class="card centered">
           <b class="ring" style="--value: 91%">91%</b>

@@ -8,7 +8,7 @@
   <body class="tensora">
     <section class="slide">
       <p class="eyebrow">Renal outcomes</p>
-      <h2>Less albuminuria at every stage of kidney disease</h2>
+      <h2>Less albuminuria, slower kidney decline</h2>
       <div class="row fill">
         <div class="bars wide">
           <h3>eGFR 60 or above</h3>

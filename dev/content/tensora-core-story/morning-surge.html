@@ -9,17 +9,17 @@
   <body class="tensora">
     <section class="slide">
       <p class="eyebrow">The unmet need</p>
-      <h2>6 in 10 treated patients lose control before their next dose</h2>
+      <h2>6 in 10 patients lose control by morning</h2>
       <div class="row fill">
         <figure class="wide" data-pictogram="6" aria-label="6 of 10 patients"></figure>
         <div class="column">
           <div class="card">
             <p class="figure">+24</p>
-            <p>mmHg mean systolic rise on waking</p>
+            <p>mmHg systolic rise on waking</p>
           </div>
           <div class="card">
             <p class="figure">1.8×</p>
-            <p>cardiac events between 6 am and noon</p>
+            <p>the cardiac risk before noon</p>
           </div>
         </div>
       </div>

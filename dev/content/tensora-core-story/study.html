@@ -9,7 +9,7 @@
   <body class="tensora">
     <section class="slide">
       <p class="eyebrow">STEADY-24 study</p>
-      <h2>One dose holds systolic pressure under 135 mmHg, day and night</h2>
+      <h2>One dose holds systolic pressure under 135&nbsp;mmHg, day and night</h2>
       <div class="row fill">
         <figure
           class="wide"
@@ -23,7 +23,7 @@
         <div class="column">
           <div class="card filled">
             <p class="figure">−18</p>
-            <p>mmHg against standard care at hour 24</p>
+            <p>mmHg difference at hour 24</p>
           </div>
           <div class="card">
             <p class="figure">78%</p>

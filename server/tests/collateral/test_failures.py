@@ -189,6 +189,12 @@ def test_package_over_10000_entries_is_refused(admin):
     assert get_code_and_limit(item) == ("too_many_entries", 10_000)
 
 
+def test_package_of_10000_entries_is_accepted(admin):
+    item = admin.create_draft(build_zip({"a.html": ""} | {f"{index}.txt": "" for index in range(9_999)}))
+
+    assert item["processingState"] == "ready"
+
+
 @pytest.mark.parametrize("build_upload", [build_image_deck, build_pdf])
 def test_upload_over_500_slides_is_refused(admin, build_upload):
     assert get_code_and_limit(admin.create_draft(build_upload(501))) == ("too_many_slides", 500)

@@ -1,4 +1,4 @@
-const PLOT_MARGIN = { top: 56, right: 24, bottom: 36, left: 52 }
+const PLOT_MARGIN = { top: 56, right: 42, bottom: 36, left: 52 }
 const SERIES_COLORS = ['var(--accent)', 'var(--comparator)']
 const LEGEND_PITCH = 210
 const PERSON_SHAPE = '<circle cx="40" cy="22" r="20"/><path d="M6 116V82a34 34 0 0 1 68 0v34z"/>'

@@ -67,6 +67,10 @@ h3 {
   font-size: 27px;
   line-height: 1.2;
 }
+h2,
+.subtitle {
+  text-wrap: balance;
+}
 small {
   color: var(--muted);
   font-size: 18px;
@@ -77,7 +81,7 @@ small {
   position: relative;
   display: flex;
   flex-direction: column;
-  gap: 26px;
+  gap: 22px;
   width: 1024px;
   height: 768px;
   padding: 60px 72px 92px;
@@ -104,7 +108,7 @@ small {
   font-size: 15px;
 }
 .eyebrow {
-  margin-bottom: -16px;
+  margin-bottom: -12px;
   color: var(--muted);
   font-size: 18px;
   font-weight: 700;
@@ -122,11 +126,11 @@ small {
 .cover::before {
   content: '';
   z-index: -1;
-  right: -490px;
-  bottom: -540px;
-  width: 1130px;
-  height: 1130px;
-  border-radius: 50%;
+  right: 0;
+  bottom: 0;
+  width: 630px;
+  height: 590px;
+  border-radius: 590px 0 0;
   background: var(--accent);
 }
 .cover::after {
@@ -151,6 +155,7 @@ small {
   bottom: 96px;
   width: 420px;
   height: 400px;
+  overflow: visible;
   fill: white;
   stroke-linecap: round;
   stroke-linejoin: round;
@@ -194,11 +199,12 @@ small {
   flex-direction: column;
   justify-content: center;
   gap: 8px;
-  padding: 26px 28px;
+  padding: 20px 28px;
   border-radius: 24px;
   background: var(--tint);
 }
 .card.top-aligned {
+  padding: 26px 28px;
   justify-content: flex-start;
 }
 .card.centered {
@@ -246,7 +252,7 @@ table {
 }
 th,
 td {
-  padding: 0.6em 0.9em;
+  padding: 0.6em 22px;
   border-bottom: 2px solid var(--rule);
   text-align: left;
 }

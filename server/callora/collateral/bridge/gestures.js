@@ -1,7 +1,8 @@
 // Reports the swipes and taps that the page does not use, since the web view consumes all touches.
 {
-  const SWIPE_MIN_WIDTH_FRACTION = 0.08
-  const TAP_MAX_WIDTH_FRACTION = 0.03
+  // In screen points, which do not depend on the scale of the stage.
+  const MIN_SWIPE_DISTANCE = 40
+  const MAX_TAP_DISTANCE = 10
   const INTERACTIVE_SELECTOR = `a[href], button, input, select, textarea, label, summary, audio,
     video[controls], [contenteditable], [onclick], [draggable="true"], [role="button"], [role="link"],
     [role="slider"], [role="tab"], [data-callora-interactive]`
@@ -29,8 +30,8 @@
   }
 
   const measureGesture = point => ({
-    deltaX: (point.clientX - gesture.x) / getStageWidth(),
-    deltaY: (point.clientY - gesture.y) / getStageWidth(),
+    deltaX: (point.clientX - gesture.x) * window.visualViewport.scale,
+    deltaY: (point.clientY - gesture.y) * window.visualViewport.scale,
   })
 
   const reportSwipe = (event, point) => {
@@ -38,7 +39,7 @@
       return
     }
     const { deltaX, deltaY } = measureGesture(point)
-    if (Math.abs(deltaX) > Math.max(SWIPE_MIN_WIDTH_FRACTION, 1.5 * Math.abs(deltaY))) {
+    if (Math.abs(deltaX) > Math.max(MIN_SWIPE_DISTANCE, 1.5 * Math.abs(deltaY))) {
       sendMessage({ type: 'swipe', direction: deltaX < 0 ? 'next' : 'previous' })
     }
   }
@@ -53,7 +54,7 @@
       return
     }
     const { deltaX, deltaY } = measureGesture(event)
-    if (Math.hypot(deltaX, deltaY) < TAP_MAX_WIDTH_FRACTION) {
+    if (Math.hypot(deltaX, deltaY) < MAX_TAP_DISTANCE) {
       sendMessage({ type: 'tap' })
     }
   }

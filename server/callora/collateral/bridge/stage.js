@@ -3,15 +3,23 @@
   const stageWidth = Number(document.currentScript.dataset.stageWidth)
   const stageHeight = Number(document.currentScript.dataset.stageHeight)
 
-  const viewport = Object.assign(document.createElement('meta'), {
-    name: 'viewport',
-    content: `width=${stageWidth}, minimum-scale=0.1`,
-  })
   const stageStyle = document.createElement('style')
-  document.head.append(viewport, stageStyle)
+  document.head.append(
+    Object.assign(document.createElement('meta'), { name: 'viewport', content: `width=${stageWidth}` }),
+    stageStyle,
+  )
 
-  // The scale is 1 where the viewport tag applies. An iPad in desktop mode ignores the tag.
+  // Includes the page's own tags. An explicit scale makes the web view fit the stage after a resize.
+  const updateViewportTags = () => {
+    const scale = Math.round(window.visualViewport.width * window.visualViewport.scale) / stageWidth
+    for (const tag of document.querySelectorAll('meta[name="viewport" i]')) {
+      tag.content = `width=${stageWidth}, initial-scale=${scale}, minimum-scale=${scale}`
+    }
+  }
+
+  // The transform's scale is 1 where the viewport tag applies. An iPad in desktop mode can ignore the tag.
   const fitStage = () => {
+    updateViewportTags()
     const viewportElement = document.compatMode === 'BackCompat' ? document.body : document.documentElement
     stageStyle.textContent = `html {
       width: ${stageWidth}px !important;
@@ -26,9 +34,6 @@
   }
 
   document.addEventListener('DOMContentLoaded', () => {
-    for (const tag of document.querySelectorAll('meta[name="viewport" i]')) {
-      tag.content = viewport.content
-    }
     fitStage()
     window.addEventListener('resize', fitStage)
   })

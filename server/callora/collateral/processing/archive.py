@@ -30,10 +30,10 @@ class UnpackedTotals:
     entry_count: int = 0
     size_bytes: int = 0
 
-    def add_entries(self, entries: list[ZipInfo]) -> None:
-        self.entry_count += len(entries)
+    def add_entry(self, entry: ZipInfo) -> None:
+        self.entry_count += 1
         # ZipFile never returns more bytes than an entry declares.
-        self.size_bytes += sum(entry.file_size for entry in entries)
+        self.size_bytes += entry.file_size
         check_limit(FailureCode.TOO_MANY_ENTRIES, "entry count", self.entry_count, limits.MAX_ENTRY_COUNT)
         check_limit(
             FailureCode.PACKAGE_TOO_LARGE, "unpacked size", self.size_bytes, limits.MAX_UNPACKED_BYTES
@@ -70,7 +70,7 @@ def check_entry(entry: ZipInfo, path: str) -> None:
         raise ProcessingError(FailureCode.UNSUPPORTED_COMPRESSION, message, path=path)
 
 
-def list_file_entries(archive: ZipFile) -> dict[PurePosixPath, ZipInfo]:
+def list_file_entries(archive: ZipFile, totals: UnpackedTotals) -> dict[PurePosixPath, ZipInfo]:
     if OFFICE_ENTRY_NAMES.intersection(archive.namelist()):
         raise create_office_error()
     entries = {}
@@ -79,6 +79,7 @@ def list_file_entries(archive: ZipFile) -> dict[PurePosixPath, ZipInfo]:
         path = normalize_path(name)
         if not name.endswith(("/", "\\")) and not is_ignored_path(path):
             check_entry(entry, str(path))
+            totals.add_entry(entry)
             entries[path] = entry
     return entries
 
@@ -96,8 +97,7 @@ def strip_parent_directories(entries: dict[PurePosixPath, ZipInfo]) -> dict[Pure
 def extract_entries(file: IO[bytes], output_directory: Path, totals: UnpackedTotals, depth: int) -> None:
     check_limit(FailureCode.NESTING_TOO_DEEP, "zip nesting depth", depth, limits.MAX_NESTING_DEPTH)
     with ZipFile(file) as archive:
-        entries = strip_parent_directories(list_file_entries(archive))
-        totals.add_entries(list(entries.values()))
+        entries = strip_parent_directories(list_file_entries(archive, totals))
         for path, entry in entries.items():
             with archive.open(entry) as source:
                 if path.suffix.lower() == ".zip":

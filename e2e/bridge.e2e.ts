@@ -1,0 +1,207 @@
+import { writeFile } from 'node:fs/promises'
+import { pathToFileURL } from 'node:url'
+import type { Page } from '@playwright/test'
+import { unzipSync } from 'fflate'
+import { test as baseTest, createPackage, expect, publishCollateral } from './support'
+
+const CALL_CONTEXT = {
+  doctor: { name: `Dr. <b>"O'Neil"</b>`, specialty: 'Cardiology', clinic: 'Lakeview' },
+  rep: { name: 'Asha Verma' },
+  interests: ['Type 2 diabetes'],
+}
+const LIBRARY_CONTEXT = { doctor: null, rep: null, interests: [] }
+const FULL_STAGE_STYLE = 'position: absolute; top: 0; left: 0; width: 1024px; height: 768px;'
+
+/** Opens a processed page from file:// in a touch browser, as the native web view does. */
+const test = baseTest.extend<{ openSlide: (html: string, files?: Record<string, string>) => Promise<void> }>({
+  openSlide: ({ page, server, team }, provide, testInfo) =>
+    provide(async (html, files = {}) => {
+      const file = createPackage({ 'slide.html': html, ...files })
+      const { id } = await publishCollateral(server, team.admin, { file })
+      const api = await server.createApiClient(team.rep)
+      const response = await api.get(`/collateral/${id}/file`, { responseType: 'arraybuffer' })
+      for (const [name, bytes] of Object.entries(unzipSync(new Uint8Array(response.data)))) {
+        await writeFile(testInfo.outputPath(name), bytes)
+      }
+      await page.addInitScript(`
+        window.messages = []
+        window.ReactNativeWebView = { postMessage: text => messages.push(JSON.parse(text)) }
+        window.violations = []
+        addEventListener('securitypolicyviolation', event => violations.push(event.effectiveDirective))
+      `)
+      await page.goto(pathToFileURL(testInfo.outputPath('slide.html')).href)
+    }),
+})
+
+test.use({ isMobile: true, viewport: { width: 400, height: 300 } })
+
+const getMessagesAfterReady = (page: Page) => page.evaluate('messages.slice(1)')
+
+const setContext = (page: Page, context: object) =>
+  page.evaluate(`calloraHost.setContext(${JSON.stringify(context)})`)
+
+const getStageToViewRatio = (page: Page) =>
+  page.locator('main').evaluate(main => main.getBoundingClientRect().width / window.visualViewport!.width)
+
+/** The deltas are in screen points. The protocol takes CSS pixels. */
+async function dragTouch(page: Page, deltaX: number, deltaY = 0) {
+  const session = await page.context().newCDPSession(page)
+  const scale = await page.evaluate(() => window.visualViewport!.scale)
+  const getTouchPoints = (fraction: number) => [
+    { x: (200 + deltaX * fraction) / scale, y: (100 + deltaY * fraction) / scale },
+  ]
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) })
+  for (const fraction of [0.5, 1]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: getTouchPoints(fraction),
+    })
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+}
+
+test('bridge: reports that the page is ready', async ({ page, openSlide }) => {
+  await openSlide('<p>Slide</p>')
+
+  expect(await page.evaluate('messages')).toEqual([{ type: 'ready' }])
+})
+
+test('bridge: fills the fields as text', async ({ page, openSlide }) => {
+  await openSlide('<p data-callora-field="doctor.name"></p><p data-callora-field="rep.name"></p>')
+
+  await setContext(page, CALL_CONTEXT)
+
+  await expect(page.locator('p')).toHaveText([CALL_CONTEXT.doctor.name, 'Asha Verma'])
+})
+
+test('bridge: fills a field that the page adds later', async ({ page, openSlide }) => {
+  await openSlide('<body></body>')
+  await setContext(page, CALL_CONTEXT)
+
+  await page.evaluate(`document.body.innerHTML = '<p data-callora-field="doctor.clinic"></p>'`)
+
+  await expect(page.locator('p')).toHaveText('Lakeview')
+})
+
+test('bridge: keeps the text of a field outside a call', async ({ page, openSlide }) => {
+  await openSlide('<p data-callora-field="doctor.name">Doctor</p>')
+
+  await setContext(page, LIBRARY_CONTEXT)
+
+  await expect(page.locator('p')).toHaveText('Doctor')
+})
+
+test("bridge: shows only the elements of the doctor's interests", async ({ page, openSlide }) => {
+  await openSlide('<p data-callora-interest="Asthma">A</p><p data-callora-interest="Type 2 diabetes">B</p>')
+
+  await setContext(page, CALL_CONTEXT)
+
+  await expect(page.locator('p:visible')).toHaveText(['B'])
+})
+
+test('bridge: resolves a context request of the first script', async ({ page, openSlide }) => {
+  await openSlide('<script src="slide.js"></script>', { 'slide.js': 'window.request = callora.getContext()' })
+
+  await setContext(page, CALL_CONTEXT)
+
+  expect(await page.evaluate('request')).toEqual(CALL_CONTEXT)
+})
+
+test('bridge: sends a message for each API call', async ({ page, openSlide }) => {
+  await openSlide('<p>Slide</p>')
+
+  await page.evaluate(`callora.goToSlide(3); callora.openForm('form-1'); callora.saveAnswer('Dose', 40)`)
+
+  expect(await getMessagesAfterReady(page)).toEqual([
+    { type: 'goToSlide', index: 3 },
+    { type: 'openForm', formId: 'form-1' },
+    { type: 'saveAnswer', question: 'Dose', answers: ['40'] },
+  ])
+})
+
+test('bridge: the policy blocks network requests', async ({ page, server, openSlide }) => {
+  await openSlide(`<script>fetch('${server.url}').catch(() => {})</script>
+    <img src="${server.url}"><script src="${server.url}"></script><iframe src="${server.url}"></iframe>`)
+
+  await expect
+    .poll(() => page.evaluate('[...new Set(violations)].sort()'))
+    .toEqual(['connect-src', 'frame-src', 'img-src', 'script-src-elem'])
+})
+
+test('bridge: reports a tap', async ({ page, openSlide }) => {
+  await openSlide('<p>Slide</p>')
+
+  await page.touchscreen.tap(200, 200)
+
+  await expect.poll(() => getMessagesAfterReady(page)).toEqual([{ type: 'tap' }])
+})
+
+test('bridge: does not report a tap on a button', async ({ page, openSlide }) => {
+  await openSlide(`<button style="${FULL_STAGE_STYLE}" onclick="callora.goToSlide(2)">Next</button>`)
+
+  await page.touchscreen.tap(200, 200)
+
+  await expect.poll(() => getMessagesAfterReady(page)).toEqual([{ type: 'goToSlide', index: 2 }])
+})
+
+test('bridge: reports the direction of horizontal swipes only', async ({ page, openSlide }) => {
+  await openSlide('<p>Slide</p>')
+
+  await dragTouch(page, -60)
+  await dragTouch(page, -50, 150)
+  await dragTouch(page, 60)
+
+  await expect
+    .poll(() => getMessagesAfterReady(page))
+    .toEqual([
+      { type: 'swipe', direction: 'next' },
+      { type: 'swipe', direction: 'previous' },
+    ])
+})
+
+for (const [name, html] of Object.entries({
+  'a slider': `<input type="range" style="${FULL_STAGE_STYLE}">`,
+  'a horizontal scroller': `<div style="${FULL_STAGE_STYLE} overflow: auto"><p style="width: 3000px">Wide</p></div>`,
+  'an element that handles touches': `<div style="${FULL_STAGE_STYLE}" ontouchmove="event.preventDefault()"></div>`,
+})) {
+  test(`bridge: does not report a swipe on ${name}`, async ({ page, openSlide }) => {
+    await openSlide(html)
+
+    await dragTouch(page, -120)
+
+    expect(await getMessagesAfterReady(page)).toEqual([])
+  })
+}
+
+test('bridge: does not report a swipe while zoomed in', async ({ page, openSlide }) => {
+  await openSlide('<p>Slide</p>')
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setPageScaleFactor', { pageScaleFactor: 1 })
+
+  await dragTouch(page, -120)
+
+  expect(await getMessagesAfterReady(page)).toEqual([])
+})
+
+for (const isMobile of [true, false]) {
+  test.describe(isMobile ? 'viewport tag applied' : 'viewport tag ignored', () => {
+    test.use({ isMobile })
+
+    test.beforeEach(({ openSlide }) =>
+      openSlide(`<!doctype html><meta name="viewport" content="width=device-width, initial-scale=1">
+        <main style="${FULL_STAGE_STYLE}"></main>`),
+    )
+
+    test('bridge: scales the stage to the view', async ({ page }) => {
+      await expect.poll(() => getStageToViewRatio(page)).toBeCloseTo(1)
+    })
+
+    for (const width of [320, 800]) {
+      test(`bridge: scales the stage after the view is resized to ${width}`, async ({ page }) => {
+        await page.setViewportSize({ width, height: width * 0.75 })
+
+        await expect.poll(() => getStageToViewRatio(page)).toBeCloseTo(1)
+      })
+    }
+  })
+}
