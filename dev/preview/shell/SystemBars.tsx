@@ -10,7 +10,7 @@ const REFRESH_INTERVAL_MS = 300
 
 const formatCurrentTime = () => moment().format('H:mm')
 
-/** The web build of the navigator ignores `statusBarStyle`, so the bars read the color behind them. */
+/** The web build of the navigator ignores `statusBarStyle`, so the status bar reads the color behind it. */
 function hasDarkBackground(element: Element): boolean {
   const { left, top, width } = element.getBoundingClientRect()
   const opaqueColor = document

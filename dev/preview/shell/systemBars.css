@@ -1,12 +1,11 @@
 .system-bars {
-  --bar-color: #1a1a1a;
   position: absolute;
   inset: 0;
   pointer-events: none;
 }
 
-.system-bars[data-dark='true'] {
-  --bar-color: #fff;
+[data-dark='true'] .status-bar {
+  color: #fff;
 }
 
 .status-bar {
@@ -14,7 +13,7 @@
   align-items: center;
   gap: 7px;
   padding: 2px 24px 0;
-  color: var(--bar-color);
+  color: #1a1a1a;
   font: 13px Roboto-Medium;
 }
 
@@ -64,7 +63,8 @@
   width: 132px;
   height: 5px;
   border-radius: 3px;
-  background: var(--bar-color);
+  background: #fff;
+  mix-blend-mode: difference;
 }
 
 .system-bars .notification {
