@@ -5,6 +5,7 @@ import { useDeviceServices } from '@/shared/services'
 import { ErrorState, QueryView, Screen } from '@/shared/ui'
 import type { AppRuntime } from './createAppRuntime'
 import { FirstSyncNavigator } from './navigation/FirstSyncNavigator'
+import { PendingLinkProvider } from './navigation/PendingLinkProvider'
 import { SignedInNavigator } from './navigation/SignedInNavigator'
 import { SignedOutNavigator } from './navigation/SignedOutNavigator'
 import { AppProviders } from './providers/AppProviders'
@@ -63,7 +64,9 @@ function SessionSwitch({ runtime }: { runtime: AppRuntime }) {
 export function App({ runtime }: { runtime: AppRuntime }) {
   return (
     <AppProviders runtime={runtime}>
-      <SessionSwitch runtime={runtime} />
+      <PendingLinkProvider>
+        <SessionSwitch runtime={runtime} />
+      </PendingLinkProvider>
     </AppProviders>
   )
 }

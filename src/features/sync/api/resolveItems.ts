@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm'
 import { getPushedType, matchFailed, replaceChildren } from '@/entities/sync-record'
 import {
   supersededEdits,
+  syncCursors,
   syncRejections,
   updateRecord,
   type EditableTable,
@@ -10,15 +11,20 @@ import {
 import { matchRejections } from './rejections'
 import { deleteRows, markRowsSynced } from './storePushResults'
 import { matchSupersededEdits } from './supersededEdits'
-import type { SupersededItem, SyncItem } from './syncItems'
+import type { RejectedItem, SupersededItem, SyncItem } from './syncItems'
 
 type ItemKey = Pick<SyncItem, 'typeName' | 'id'>
+
+/** A call report is never discarded. After `too_large`, it is unknown whether the server has a copy. */
+export function canDiscardItem({ typeName, code }: RejectedItem): boolean {
+  return typeName !== 'calls' && code !== 'too_large'
+}
 
 /** Restores the server's copy, or deletes the row if there is none. Does nothing if the row is no longer rejected. */
 export async function discardRejectedItem(executor: Executor, { typeName, id }: ItemKey): Promise<void> {
   const type = getPushedType(typeName)
   const [rejection] = await executor
-    .select({ serverRecord: syncRejections.serverRecord })
+    .select({ code: syncRejections.code, serverRecord: syncRejections.serverRecord })
     .from(syncRejections)
     .innerJoin(type.table, eq(type.table.id, syncRejections.recordId))
     .where(and(matchRejections(type, [id]), matchFailed(type)))
@@ -26,6 +32,10 @@ export async function discardRejectedItem(executor: Executor, { typeName, id }: 
     await markRowsSynced(executor, type, [id], [rejection.serverRecord])
   } else if (rejection) {
     await deleteRows(executor, type, [id])
+  }
+  if (rejection?.code === 'forbidden') {
+    // If access has returned since the last pull, only a pull from the start delivers the row again.
+    await executor.delete(syncCursors).where(eq(syncCursors.scope, type.scope))
   }
 }
 

@@ -77,6 +77,8 @@ export async function pullChanges(session: Session, scope: SyncScope): Promise<v
   while (hasMore) {
     const storedCursor = await findCursor(database.reader, scope)
     const page = await requestPull(session, scope, storedCursor?.cursor)
+    // The user's own time changes with every run, and would refresh the team's screens each time.
+    page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== session.userId)
     await database.runTransaction(executor => storePage(executor, scope, page))
     hasMore = page.hasMore
   }

@@ -10,7 +10,7 @@ import {
   Text,
   type SheetVisibility,
 } from '@/shared/ui'
-import { discardRejectedItem } from '../api/resolveItems'
+import { canDiscardItem, discardRejectedItem } from '../api/resolveItems'
 import type { RejectedItem } from '../api/syncItems'
 import { ITEM_APPEARANCES } from './itemAppearances'
 import { getItemTitle, getRejectionText } from './texts'
@@ -22,8 +22,6 @@ export function RejectedItemSheet({ item, ...visibility }: SheetVisibility & { i
   const discard = useDatabaseMutation(discardRejectedItem, { onSuccess: () => showToast(t('discarded')) })
   const { openForm } = ITEM_APPEARANCES[item.typeName]
   const canCorrect = !!openForm && !item.isDeleted && item.code !== 'forbidden'
-  // A call report is never discarded. After `too_large`, it is unknown whether the server has a copy.
-  const canDiscard = item.typeName !== 'calls' && item.code !== 'too_large'
 
   async function correctItem(): Promise<void> {
     visibility.onClose()
@@ -49,7 +47,7 @@ export function RejectedItemSheet({ item, ...visibility }: SheetVisibility & { i
       <Banner icon='alert-circle' tone='error' title={getRejectionText(item)} />
       <Text color='textSecondary'>{t(canCorrect ? 'correctableMessage' : 'message')}</Text>
       {canCorrect && <Button label={t('correct')} icon='edit-2' onPress={correctItem} />}
-      {canDiscard && <Button label={t('discard')} variant='danger' onPress={confirmAndDiscard} />}
+      {canDiscardItem(item) && <Button label={t('discard')} variant='danger' onPress={confirmAndDiscard} />}
     </Sheet>
   )
 }

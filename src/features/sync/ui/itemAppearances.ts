@@ -1,3 +1,4 @@
+import { reopenRejectedCall } from '@/entities/call'
 import type { PushedTypeName } from '@/entities/sync-record'
 import type { Database } from '@/shared/database'
 import type { useAppNavigation } from '@/shared/navigation'
@@ -25,7 +26,10 @@ export const ITEM_APPEARANCES: Record<PushedTypeName, ItemAppearance> = {
   },
   calls: {
     icon: 'clipboard',
-    openForm: (callId, navigation) => navigation.navigate('CallDetail', { callId }),
+    async openForm(callId, navigation, database) {
+      await database.runTransaction(executor => reopenRejectedCall(executor, callId))
+      navigation.navigate('CallReport')
+    },
   },
   rcpaEntries: {
     icon: 'shopping-bag',

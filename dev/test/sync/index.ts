@@ -1,0 +1,4 @@
+export * from './edits'
+export * from './faults'
+export * from './setUpServer'
+export * from './TestDevice'
