@@ -1,0 +1,72 @@
+import { expect, signIn, test } from './support'
+import { getButton, openDoctor } from './support/doctors'
+
+const COORDINATES_QUERY = 'select lat, lng from doctors'
+const POSITION_TIMEOUT_MS = 15_000
+
+test.beforeEach(async ({ page, server, team }) => {
+  await server.createDoctor(team.rep)
+  await page.clock.install()
+  await signIn(page, team.rep)
+  await openDoctor(page)
+})
+
+test('acceptance 03: without permission, Tag explains and saves no coordinates', async ({
+  page,
+  device,
+  server,
+}) => {
+  await device.setPermission('location', 'denied')
+
+  await getButton(page, 'Tag location').click()
+
+  await expect(page.getByText('Callora needs your location to tag this place.')).toBeVisible()
+  await expect(page.getByText('Not tagged yet')).toBeVisible()
+  await getButton(page, 'Open settings').click()
+  await expect.poll(() => device.getOpenedSettings()).toEqual(['app'])
+  expect(await server.queryRows(COORDINATES_QUERY)).toEqual([{ lat: null, lng: null }])
+})
+
+test('with location turned off, the settings button opens the location settings', async ({
+  page,
+  device,
+}) => {
+  await device.setLocationEnabled(false)
+
+  await getButton(page, 'Tag location').click()
+  await getButton(page, 'Open settings').click()
+
+  await expect.poll(() => device.getOpenedSettings()).toEqual(['location'])
+})
+
+test('a position accurate to 3,000 m does not tag', async ({ page, device }) => {
+  await device.setPosition({ lat: 12, lng: 77, accuracyM: 3000 })
+
+  await getButton(page, 'Tag location').click()
+  await expect(page.getByText('Accurate to 3,000 m so far.')).toBeVisible()
+  await page.clock.fastForward(POSITION_TIMEOUT_MS)
+
+  await expect(page.getByText('Your position is not accurate enough')).toBeVisible()
+  await expect(page.getByText('Not tagged yet')).toBeVisible()
+})
+
+test('a position that is ten minutes old does not tag', async ({ page, device }) => {
+  await device.setPosition({ lat: 12, lng: 77, ageMs: 600_000 })
+
+  await getButton(page, 'Tag location').click()
+  await expect(page.getByText('Finding your position')).toBeVisible()
+  await page.clock.fastForward(POSITION_TIMEOUT_MS)
+
+  await expect(page.getByText('Your position was not found')).toBeVisible()
+  await expect(page.getByText('Not tagged yet')).toBeVisible()
+})
+
+test('latitude and longitude 0 count as tagged', async ({ page, device, server }) => {
+  await device.setPosition({ lat: 0, lng: 0 })
+
+  await getButton(page, 'Tag location').click()
+  await getButton(page, 'Done').click()
+
+  await expect(getButton(page, 'Re-tag location')).toBeVisible()
+  await expect.poll(() => server.queryRows(COORDINATES_QUERY)).toEqual([{ lat: 0, lng: 0 }])
+})
