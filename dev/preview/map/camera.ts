@@ -75,7 +75,7 @@ export function getVisibleRegion(camera: Camera, { width, height }: Size): MapRe
 }
 
 /** Moves the center by `offset` pixels. */
-export function panCamera({ x, y, pixelsPerMeter }: Camera, offset: Point): Camera {
+function panCamera({ x, y, pixelsPerMeter }: Camera, offset: Point): Camera {
   return { x: x + offset.x / pixelsPerMeter, y: y + offset.y / pixelsPerMeter, pixelsPerMeter }
 }
 
