@@ -1,4 +1,4 @@
-import { captureScreen, captureState, expect, openTab, signIn, test } from '../support'
+import { captureScreen, captureState, expect, openTab, signIn, test, waitForSyncStatus } from '../support'
 import {
   fillRequiredFields,
   getButton,
@@ -12,6 +12,7 @@ import {
 
 test('doctor list', async ({ page, demo, device }) => {
   await signIn(page, demo.rep)
+  await waitForSyncStatus(page)
   await captureScreen(page, 'doctors/home')
   await openTab(page, 'Doctors')
   await captureScreen(page, 'doctors/list')
@@ -32,6 +33,7 @@ test('doctor list', async ({ page, demo, device }) => {
 
 test('doctor detail', async ({ page, demo }) => {
   await signIn(page, demo.rep)
+  await waitForSyncStatus(page)
   await openTab(page, 'Doctors')
   await page.getByRole('searchbox').fill('Anita Rao')
   await getDoctorRow(page, 'Dr. Anita Rao').click()

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useToday } from '@/shared/lib'
 import { formatDistanceTo, LocationUnavailableState } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
+import { useIsTablet } from '@/shared/theme'
 import {
   Banner,
   Button,
@@ -67,8 +68,9 @@ function DoctorRows({ list, selectedDoctorId, onSelectDoctor }: DoctorListProps 
   }
   return (
     <CardList
-      // A new order starts at the top, and a new date renders the rows' relative dates again.
-      key={`${list.sortOrder}/${list.showsInactive}/${today}`}
+      // The memoized rows display dates relative to `today`.
+      key={today}
+      scrollResetKey={JSON.stringify([list.searchText, list.filters, list.sortOrder, list.showsInactive])}
       items={list.visibleDoctors}
       getKey={doctor => doctor.id}
       renderRow={doctor => (
@@ -89,16 +91,32 @@ function DoctorRows({ list, selectedDoctorId, onSelectDoctor }: DoctorListProps 
 }
 
 export function DoctorList(props: DoctorListProps) {
-  const { t } = useTranslation('doctors')
+  const { t } = useTranslation(['doctors', 'common'])
   const navigation = useAppNavigation()
+  const isTablet = useIsTablet()
   const list = useDoctorList()
+  // The empty state has its own button.
+  const hasAddButton = !!list.query.data?.length && !list.showsInactive
+  const openForm = () => navigation.navigate('DoctorForm')
   return (
     <Screen>
-      <DoctorListHeader list={list} />
+      <DoctorListHeader
+        list={list}
+        addButton={
+          hasAddButton &&
+          isTablet && (
+            <Button
+              label={t('common:actions.add')}
+              accessibilityLabel={t('actions.add')}
+              icon='plus'
+              isCompact
+              onPress={openForm}
+            />
+          )
+        }
+      />
       <QueryView query={list.query}>{() => <DoctorRows {...props} list={list} />}</QueryView>
-      {!!list.query.data?.length && !list.showsInactive && (
-        <FloatingButton label={t('actions.add')} onPress={() => navigation.navigate('DoctorForm')} />
-      )}
+      {hasAddButton && !isTablet && <FloatingButton label={t('actions.add')} onPress={openForm} />}
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { DoctorFilterChips, useDoctors } from '@/entities/doctor'
 import { useTerritories } from '@/entities/user'
@@ -66,7 +67,8 @@ function ListMenu({ list }: { list: DoctorListState }) {
   )
 }
 
-export function DoctorListHeader({ list }: { list: DoctorListState }) {
+/** `addButton` replaces the doctor count. */
+export function DoctorListHeader({ list, addButton }: { list: DoctorListState; addButton: ReactNode }) {
   const { t } = useTranslation(['doctors', 'common'])
   const territories = useTerritories().data ?? []
   const doctors = list.query.data ?? []
@@ -77,7 +79,8 @@ export function DoctorListHeader({ list }: { list: DoctorListState }) {
       title={t('common:tabs.Doctors')}
       actions={
         <>
-          {doctors.length > 0 && (
+          {addButton}
+          {!addButton && doctors.length > 0 && (
             <Text color='textSecondary' aria-live='polite'>
               {t('list.count', { count, value: formatNumber(count) })}
             </Text>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import type { Doctor } from '@/shared/database'
 import { formatDate } from '@/shared/i18n'
-import { hasCoordinates, joinDetails } from '@/shared/lib'
-import { IconTile, ListRow, requestConfirmation, Sheet, TextButton, useSheet } from '@/shared/ui'
+import { hasCoordinates } from '@/shared/lib'
+import { Column, IconTile, requestConfirmation, Row, Sheet, Text, TextButton, useSheet } from '@/shared/ui'
 import { useLocationTagging, type TaggableTable } from '../model/useLocationTagging'
 import { TaggingProgress } from './TaggingProgress'
 
@@ -45,18 +45,27 @@ export function LocationRow({ table, record, title }: LocationRowProps) {
 
   return (
     <>
-      <ListRow
-        title={title || record.address || t('tagging.noAddress')}
-        subtitle={joinDetails(title && record.address, isTagged ? taggedText : t('tagging.notTagged'))}
-        leading={<IconTile icon='map-pin' tone={isTagged ? 'primary' : 'neutral'} />}
-        trailing={
-          <TextButton
-            label={t(isTagged ? 'tagging.retag' : 'tagging.tag')}
-            accessibilityLabel={t(isTagged ? 'tagging.retagLocation' : 'tagging.tagLocation')}
-            onPress={openSheet}
-          />
-        }
-      />
+      <Row gap='md' paddingX='lg' paddingY='md'>
+        <IconTile icon='map-pin' tone={isTagged ? 'primary' : 'neutral'} />
+        <Column flex={1} gap='xxs'>
+          <Text variant='rowTitle' selectable>
+            {title || record.address || t('tagging.noAddress')}
+          </Text>
+          {!!title && !!record.address && (
+            <Text color='textSecondary' selectable>
+              {record.address}
+            </Text>
+          )}
+          <Text variant='caption' color={isTagged ? 'textSecondary' : 'warning'}>
+            {isTagged ? taggedText : t('tagging.notTagged')}
+          </Text>
+        </Column>
+        <TextButton
+          label={t(isTagged ? 'tagging.retag' : 'tagging.tag')}
+          accessibilityLabel={t(isTagged ? 'tagging.retagLocation' : 'tagging.tagLocation')}
+          onPress={openSheet}
+        />
+      </Row>
       <Sheet isOpen={sheet.props.isOpen} onClose={closeSheet} title={t('tagging.tagLocation')}>
         <TaggingProgress state={state} onRetry={startTagging} onClose={closeSheet} />
       </Sheet>

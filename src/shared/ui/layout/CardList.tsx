@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useEffect, useRef, type ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
 import { radius, sizes, spacing } from '@/shared/theme'
@@ -35,6 +35,8 @@ interface CardListProps<Item> {
   footer?: ReactElement
   emptyState?: ReactElement
   hasFloatingButton?: boolean
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: string
   onRefresh?: () => Promise<unknown>
   onEndReached?: () => void
 }
@@ -45,8 +47,13 @@ export function CardList<Item>(props: CardListProps<Item>) {
     props
   const paddingBottom = useBottomClearance(hasFloatingButton) + spacing.lg
   const refreshControl = useRefreshControl(onRefresh)
+  const listRef = useRef<FlatList<Item>>(null)
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [props.scrollResetKey])
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
