@@ -13,6 +13,7 @@ from callora.database import Base
 from callora.extensions import db, socketio
 from callora.sync.database_id import rotate_database_id
 from callora.sync.departures import record_departure
+from callora.sync.events import disconnect_user
 from callora.sync.lock import acquire_sync_lock
 from callora.users.models import User
 from dev.databases import delete_all_rows
@@ -60,6 +61,7 @@ def reassign_user(user_id: str, territory_id: str, manager_id: str) -> None:
 
 COMMANDS: dict[str, Callable[..., object]] = {
     "broadcast_sync_event": broadcast_sync_event,
+    "disconnect_user": disconnect_user,
     "insert_rows": insert_rows,
     "load_demo_company": load_demo_company,
     "reassign_user": reassign_user,
