@@ -1,2 +1,2 @@
-export type { Fields, Row, TestUser } from './factories'
+export type { TestUser } from './factories'
 export { startTestServer, type TestServer } from './startTestServer'
