@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, Keyboard, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
 import { radius, sizes, spacing } from '@/shared/theme'
 import { Divider } from './Card'
@@ -68,7 +68,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={emptyState}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      keyboardDismissMode='on-drag'
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps='handled'
       initialNumToRender={14}
       windowSize={7}
