@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { useSessionManager, useSessionState } from '@/entities/session'
+import { restoreAppearance } from '@/features/settings'
 import { useHasMasterData } from '@/features/sync'
 import { useDeviceServices } from '@/shared/services'
 import { ErrorState, QueryView, Screen } from '@/shared/ui'
@@ -25,13 +26,15 @@ function FirstSyncGate() {
 }
 
 function SessionSwitch({ runtime }: { runtime: AppRuntime }) {
-  const { display } = useDeviceServices()
+  const services = useDeviceServices()
   const sessionManager = useSessionManager()
   const state = useSessionState()
 
   useEffect(() => {
-    void sessionManager.restoreSession().then(display.hideSplashScreen)
-  }, [sessionManager, display])
+    void restoreAppearance(services)
+      .then(() => sessionManager.restoreSession())
+      .then(services.display.hideSplashScreen)
+  }, [sessionManager, services])
 
   switch (state.status) {
     case 'restoring':

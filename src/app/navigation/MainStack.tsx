@@ -8,6 +8,7 @@ import { LateCallScreen } from '@/screens/LateCall'
 import { SyncScreen } from '@/screens/Sync'
 import { LinkNotFoundScreen } from '@/screens/LinkNotFound'
 import { PRESENTER_OPTIONS, PresenterScreen } from '@/screens/Presenter'
+import { ProfileScreen } from '@/screens/Profile'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -18,6 +19,7 @@ export function MainStack() {
       <StackNavigator>
         <Stack.Screen name='Tabs' component={MainTabs} />
         <Stack.Screen name='Sync' component={SyncScreen} />
+        <Stack.Screen name='Profile' component={ProfileScreen} />
         <Stack.Screen name='Call' component={CallScreen} />
         <Stack.Screen name='CallDetail' component={CallDetailScreen} />
         <Stack.Screen name='CallList' component={CallListScreen} />

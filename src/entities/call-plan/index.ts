@@ -1,2 +1,4 @@
-export * from './api/listDayPlans'
+export * from './api/queries'
 export * from './api/savePlan'
+export * from './model/hooks'
+export * from './model/planStatus'

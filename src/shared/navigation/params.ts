@@ -17,6 +17,7 @@ export type RootParamList = {
   FirstSync: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Sync: undefined
+  Profile: undefined
 
   DoctorDetail: { doctorId: string }
   DoctorForm: { doctorId?: string } | undefined

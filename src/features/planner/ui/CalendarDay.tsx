@@ -1,0 +1,63 @@
+import moment from 'moment'
+import { useTranslation } from 'react-i18next'
+import { styled } from 'styled-components/native'
+import type { PlanCounts } from '@/entities/call-plan'
+import { formatLongDate } from '@/shared/i18n'
+import { radius, sizes, spacing } from '@/shared/theme'
+import { Text, Touchable } from '@/shared/ui'
+
+/** Seven columns leave no room for a larger font. */
+export const CalendarText = styled(Text).attrs({ maxFontSizeMultiplier: 1.2, align: 'center', numberOfLines: 1 })``
+
+const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTall: boolean }>`
+  flex: 1;
+  justify-content: center;
+  min-height: ${sizes.touchTarget}px;
+  padding: ${({ $isTall }) => ($isTall ? spacing.sm : spacing.xxs)}px 0;
+  border: 1px solid ${({ theme, $isToday }) => ($isToday ? theme.colors.primary : 'transparent')};
+  border-radius: ${({ $isTall }) => ($isTall ? radius.card : radius.control)}px;
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : 'transparent')};
+  opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
+`
+
+interface CalendarDayProps {
+  date: string
+  today: string
+  counts?: PlanCounts
+  isSelected: boolean
+  isDisabled: boolean
+  showsWeekday: boolean
+  onPress: () => void
+}
+
+export function CalendarDay({ date, today, counts, isSelected, isDisabled, showsWeekday, onPress }: CalendarDayProps) {
+  const { t } = useTranslation('planner', { keyPrefix: 'calendar' })
+  const { planCount = 0, doneCount = 0 } = counts ?? {}
+  const showsResult = date < today && planCount > 0
+  const countColor = showsResult && doneCount < planCount ? 'warning' : 'textSecondary'
+  const summary = showsResult ? t('doneCount', { doneCount, planCount }) : t('planCount', { count: planCount })
+  return (
+    <Cell
+      role='radio'
+      aria-label={`${formatLongDate(date)}: ${summary}`}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      $isSelected={isSelected}
+      $isToday={date === today}
+      $isTall={showsWeekday}
+    >
+      {showsWeekday && (
+        <CalendarText variant='caption' color={isSelected ? 'onPrimary' : 'text'}>
+          {moment(date).format('ddd')}
+        </CalendarText>
+      )}
+      <CalendarText variant={showsWeekday ? 'heading' : 'section'} color={isSelected ? 'onPrimary' : 'text'}>
+        {moment(date).format('D')}
+      </CalendarText>
+      <CalendarText variant='caption' color={isSelected ? 'onPrimary' : countColor}>
+        {showsResult ? `${doneCount}/${planCount}` : planCount || '–'}
+      </CalendarText>
+    </Cell>
+  )
+}

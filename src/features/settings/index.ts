@@ -1,0 +1,3 @@
+export { restoreAppearance } from './model/appearance'
+export * from './ui/AppearanceRow'
+export * from './ui/StorageRow'

@@ -1,0 +1,18 @@
+import type { ComponentType } from 'react'
+import { AppearanceRow, StorageRow } from '@/features/settings'
+import type { User } from '@/shared/database'
+import { CallReportsRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
+
+interface MenuEntry {
+  Row: ComponentType
+  /** Omitted for a row that every role sees. */
+  roles?: User['role'][]
+}
+
+/** Each section is one card, in this order. */
+export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
+  profile: [{ Row: ProfileRow }],
+  work: [{ Row: CallReportsRow, roles: ['rep', 'manager'] }],
+  settings: [{ Row: SyncRow }, { Row: AppearanceRow }, { Row: StorageRow }],
+  account: [{ Row: SignOutRow }],
+}
