@@ -13,7 +13,7 @@ from callora.auth.service import load_valid_session
 from callora.errors import ApiError
 from callora.users.models import Role, User
 
-PUBLIC_ENDPOINTS = {"auth.log_in"}
+PUBLIC_ENDPOINTS = {"auth.log_in", "health.check_liveness"}
 REFRESH_TOKEN_ENDPOINTS = {"auth.refresh_access_token", "auth.log_out"}
 
 

@@ -42,7 +42,7 @@ export type ConnectionType = 'wifi' | 'cellular' | 'none'
 
 export interface Network {
   getConnectionType(): Promise<ConnectionType>
-  /** Calls `listener` after each change. */
+  /** Calls `listener` after each change, and when the current connection becomes usable again. */
   addConnectionListener(listener: (connectionType: ConnectionType) => void): Unsubscribe
 }
 

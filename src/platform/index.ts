@@ -1,0 +1,2 @@
+export { registerBackgroundFetch } from './backgroundFetch'
+export { createDeviceServices } from './createDeviceServices'
