@@ -3,10 +3,10 @@ const { systolic, systolicText, kidneyFunction, age, dose, reason, saveButton } 
 
 function calculateDose() {
   if (kidneyFunction.value === 'reduced') {
-    return { milligrams: 20, explanation: 'Start low when eGFR is under 45.' }
+    return { milligrams: 20, explanation: 'Start low in reduced kidney function.' }
   }
   if (age.value === 'elderly') {
-    return { milligrams: 20, explanation: 'Start low from the age of 75.' }
+    return { milligrams: 20, explanation: 'Start low from age 75.' }
   }
   return systolic.valueAsNumber >= 170
     ? { milligrams: 80, explanation: 'Full dose from 170 mmHg.' }
