@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import Animated, { useAnimatedRef } from 'react-native-reanimated'
-import Sortable from 'react-native-sortables'
-import styled from 'styled-components/native'
 import { savePlaylist } from '@/entities/call'
 import { useDatabaseMutation, type Call } from '@/shared/database'
 import {
   Button,
   Card,
   Column,
-  Divider,
   EmptyState,
   QueryView,
   SectionHeader,
   Skeleton,
+  SortableList,
   TextButton,
   useSheet,
   type SheetAction,
@@ -21,13 +19,6 @@ import {
 import { usePlaylist } from '../model/usePlaylist'
 import { AddToPlaylistSheet } from './AddToPlaylistSheet'
 import { PlaylistRow } from './PlaylistRow'
-
-// It takes no height, so a row measures the same at every index.
-const RowDivider = styled(Divider)`
-  position: absolute;
-  left: 0;
-  right: 0;
-`
 
 interface PlaylistProps {
   call: Pick<Call, 'id' | 'doctorId'>
@@ -46,27 +37,12 @@ export function Playlist({ call, header, onPresent }: PlaylistProps) {
     savePlaylist(executor, call.id, ids),
   )
 
-  function getRowActions(collateralId: string): SheetAction[] {
-    const index = collateralIds.indexOf(collateralId)
-    const otherIds = collateralIds.filter(id => id !== collateralId)
-    const moveToIndex = (targetIndex: number) =>
-      saveOrder([...otherIds.slice(0, targetIndex), collateralId, ...otherIds.slice(targetIndex)])
-    const actions: (SheetAction | false)[] = [
-      index > 0 && { icon: 'arrow-up', label: t('playlist.moveUp'), onPress: () => moveToIndex(index - 1) },
-      index < otherIds.length && {
-        icon: 'arrow-down',
-        label: t('playlist.moveDown'),
-        onPress: () => moveToIndex(index + 1),
-      },
-      {
-        icon: 'minus-circle',
-        label: t('playlist.remove'),
-        isDestructive: true,
-        onPress: () => saveOrder(otherIds),
-      },
-    ]
-    return actions.filter(action => action !== false)
-  }
+  const getRemoveAction = (collateralId: string): SheetAction => ({
+    icon: 'minus-circle',
+    label: t('playlist.remove'),
+    isDestructive: true,
+    onPress: () => saveOrder(collateralIds.filter(id => id !== collateralId)),
+  })
 
   return (
     <Animated.ScrollView ref={scrollRef}>
@@ -99,26 +75,19 @@ export function Playlist({ call, header, onPresent }: PlaylistProps) {
                 </EmptyState>
               </Card>
             ) : (
-              <Card role='list' aria-label={t('playlist.title')} padding='none'>
-                <Sortable.Grid
-                  data={entries}
-                  customHandle
-                  overDrag='vertical'
-                  activeItemScale={1.02}
-                  scrollableRef={scrollRef}
-                  onDragEnd={({ data }) => saveOrder(data.map(entry => entry.id))}
-                  renderItem={({ item, index }) => (
-                    <>
-                      <PlaylistRow
-                        entry={item}
-                        actions={getRowActions(item.id)}
-                        onPress={() => onPresent(item.id)}
-                      />
-                      {index > 0 && <RowDivider $isInset />}
-                    </>
-                  )}
-                />
-              </Card>
+              <SortableList
+                label={t('playlist.title')}
+                items={entries}
+                scrollRef={scrollRef}
+                onReorder={saveOrder}
+                renderRow={(entry, moveActions) => (
+                  <PlaylistRow
+                    entry={entry}
+                    actions={[...moveActions, getRemoveAction(entry.id)]}
+                    onPress={() => onPresent(entry.id)}
+                  />
+                )}
+              />
             )
           }
         </QueryView>

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
-import Sortable from 'react-native-sortables'
-import styled from 'styled-components/native'
 import {
   CollateralThumbnail,
   DownloadBadge,
@@ -10,41 +8,12 @@ import {
 } from '@/entities/collateral'
 import { formatDate, formatTimer, i18n } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
-import { radius, sizes, spacing } from '@/shared/theme'
-import {
-  ActionSheet,
-  Badge,
-  Column,
-  Icon,
-  Row,
-  Text,
-  Touchable,
-  useSheet,
-  type SheetAction,
-} from '@/shared/ui'
+import { Badge, Column, Row, SortableRow, Text, type SheetAction } from '@/shared/ui'
 import type { PlaylistEntry } from '../api/loadPlaylist'
 
 const MAX_REASON_COUNT = 2
 const THUMBNAIL_WIDTH_FRACTION = 0.22
 const MAX_THUMBNAIL_WIDTH = 128
-
-const Container = styled(Row)`
-  border-radius: ${radius.card}px;
-  background-color: ${({ theme }) => theme.colors.card};
-`
-
-const Content = styled(Touchable)`
-  flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: ${spacing.md}px;
-  padding: ${spacing.md}px 0 ${spacing.md}px ${spacing.lg}px;
-`
-
-const HandleArea = styled(Column)`
-  width: ${sizes.button}px;
-  height: ${sizes.field}px;
-`
 
 function formatReasons(reasons: string[]): string {
   if (reasons.length === 0) {
@@ -85,14 +54,12 @@ function ViewBadges({ entry }: { entry: PlaylistEntry }) {
 
 interface PlaylistRowProps {
   entry: PlaylistEntry
-  /** The alternatives to dragging. A tap on the handle lists them, and so does a screen reader. */
   actions: SheetAction[]
   onPress: () => void
 }
 
 export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
   const { t } = useTranslation('calls')
-  const sheet = useSheet()
   const { status } = useDownloadState(entry)
   const thumbnailWidth = Math.min(
     Math.round(useSafeAreaFrame().width * THUMBNAIL_WIDTH_FRACTION),
@@ -105,43 +72,20 @@ export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
     formatReasons(entry.reasons),
   )
   return (
-    <Container role='listitem'>
-      <Content
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={event =>
-          actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()
-        }
-        onPress={onPress}
-      >
-        <CollateralThumbnail item={entry} width={thumbnailWidth} />
-        <Column flex={1} gap='xs'>
-          <Text variant='rowTitle' numberOfLines={2}>
-            {entry.title}
-          </Text>
-          <Text variant='caption' color='textSecondary' numberOfLines={3}>
-            {details}
-          </Text>
-          <Row gap='xs' wrap>
-            {status !== 'unavailableOffline' && <ViewBadges entry={entry} />}
-            {status !== 'downloaded' && <DownloadBadge item={entry} />}
-          </Row>
-        </Column>
-      </Content>
-      <Sortable.Handle>
-        <Sortable.Touchable
-          accessible
-          role='button'
-          aria-label={t('playlist.arrange', { title: entry.title })}
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={sheet.open}
-          onTap={sheet.open}
-        >
-          <HandleArea align='center' justify='center'>
-            <Icon name='menu' color='textSecondary' />
-          </HandleArea>
-        </Sortable.Touchable>
-      </Sortable.Handle>
-      <ActionSheet {...sheet.props} title={entry.title} actions={actions} />
-    </Container>
+    <SortableRow title={entry.title} actions={actions} onPress={onPress}>
+      <CollateralThumbnail item={entry} width={thumbnailWidth} />
+      <Column flex={1} gap='xs'>
+        <Text variant='rowTitle' numberOfLines={2}>
+          {entry.title}
+        </Text>
+        <Text variant='caption' color='textSecondary' numberOfLines={3}>
+          {details}
+        </Text>
+        <Row gap='xs' wrap>
+          {status !== 'unavailableOffline' && <ViewBadges entry={entry} />}
+          {status !== 'downloaded' && <DownloadBadge item={entry} />}
+        </Row>
+      </Column>
+    </SortableRow>
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import type { ComponentProps, ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { sizes, spacing } from '@/shared/theme'
@@ -13,6 +13,7 @@ export function useBottomClearance(hasFloatingButton = false): number {
 }
 
 interface ScrollContentProps {
+  ref?: ComponentProps<typeof ScrollView>['ref']
   children: ReactNode
   /** Uses the full width on a tablet. */
   isWide?: boolean
@@ -20,12 +21,13 @@ interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>
 }
 
-export function ScrollContent({ children, isWide, hasFloatingButton, onRefresh }: ScrollContentProps) {
+export function ScrollContent({ ref, children, isWide, hasFloatingButton, onRefresh }: ScrollContentProps) {
   const paddingBottom = useBottomClearance(hasFloatingButton)
   const refreshControl = useRefreshControl(onRefresh)
   const Container = isWide ? Column : ReadableColumn
   return (
     <ScrollView
+      ref={ref}
       contentContainerStyle={{ paddingBottom }}
       keyboardShouldPersistTaps='handled'
       refreshControl={refreshControl}
