@@ -8,6 +8,8 @@ import { LateCallScreen } from '@/screens/LateCall'
 import { SyncScreen } from '@/screens/Sync'
 import { LinkNotFoundScreen } from '@/screens/LinkNotFound'
 import { PRESENTER_OPTIONS, PresenterScreen } from '@/screens/Presenter'
+import { DueDoctorsScreen } from '@/screens/DueDoctors'
+import { PlannerScreen } from '@/screens/Planner'
 import { ProfileScreen } from '@/screens/Profile'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
@@ -20,6 +22,8 @@ export function MainStack() {
         <Stack.Screen name='Tabs' component={MainTabs} />
         <Stack.Screen name='Sync' component={SyncScreen} />
         <Stack.Screen name='Profile' component={ProfileScreen} />
+        <Stack.Screen name='Planner' component={PlannerScreen} />
+        <Stack.Screen name='DueDoctors' component={DueDoctorsScreen} />
         <Stack.Screen name='Call' component={CallScreen} />
         <Stack.Screen name='CallDetail' component={CallDetailScreen} />
         <Stack.Screen name='CallList' component={CallListScreen} />

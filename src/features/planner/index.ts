@@ -1,1 +1,8 @@
+export type { CalendarUnit } from './model/calendar'
+export * from './model/usePlanOwners'
+export * from './ui/DayPlanner'
+export * from './ui/DueDoctorList'
+export * from './ui/DueDoctorsBanner'
+export * from './ui/PlanCalendar'
 export * from './ui/PlanDoctorSheet'
+export * from './ui/RepField'

@@ -11,7 +11,12 @@ export function DoctorButtons({ doctor, isInFooter }: { doctor: Doctor; isInFoot
   const planSheet = useSheet()
   return (
     <>
-      <Button label={t('planner:actions.plan')} icon='calendar' variant='secondary' onPress={planSheet.open} />
+      <Button
+        label={t('planner:actions.plan')}
+        icon='calendar'
+        variant='secondary'
+        onPress={planSheet.open}
+      />
       <Button
         label={t('actions.startCall')}
         icon='play'

@@ -3,11 +3,13 @@ import { useCurrentUser } from '@/entities/session'
 import { CallSubmittedSheet } from '@/features/call-report'
 import { OpenCallBanner, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
+import { DueDoctorsBanner } from '@/features/planner'
 import { SyncIndicator } from '@/features/sync'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
 import { Header, Screen } from '@/shared/ui'
+import { AddRecordButton } from './AddRecordButton'
 
 export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const { t } = useTranslation('home')
@@ -22,7 +24,8 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         title={t('greeting', { firstName })}
         actions={<SyncIndicator />}
       />
-      <DayOverview banner={<OpenCallBanner />} onStartCall={startCall} />
+      <DayOverview banner={<OpenCallBanner />} alerts={<DueDoctorsBanner />} onStartCall={startCall} />
+      <AddRecordButton />
       <CallSubmittedSheet
         callId={route.params?.submittedCallId}
         onClose={() => navigation.setParams({ submittedCallId: undefined })}

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react'
 import { AppearanceRow, StorageRow } from '@/features/settings'
 import type { User } from '@/shared/database'
-import { CallReportsRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
+import { CallReportsRow, PlannerRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
 
 interface MenuEntry {
   Row: ComponentType
@@ -12,7 +12,10 @@ interface MenuEntry {
 /** Each section is one card, in this order. */
 export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
   profile: [{ Row: ProfileRow }],
-  work: [{ Row: CallReportsRow, roles: ['rep', 'manager'] }],
+  work: [
+    { Row: PlannerRow, roles: ['rep', 'manager'] },
+    { Row: CallReportsRow, roles: ['rep', 'manager'] },
+  ],
   settings: [{ Row: SyncRow }, { Row: AppearanceRow }, { Row: StorageRow }],
   account: [{ Row: SignOutRow }],
 }

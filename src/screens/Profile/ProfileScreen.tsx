@@ -3,7 +3,19 @@ import { useCurrentUser } from '@/entities/session'
 import { useTeamMembers, useTerritories, useUsers } from '@/entities/user'
 import type { User } from '@/shared/database'
 import { joinDetails } from '@/shared/lib'
-import { Avatar, Badge, Card, Header, ListRow, MenuRow, RowGroup, Screen, ScrollContent, SectionHeader, Text } from '@/shared/ui'
+import {
+  Avatar,
+  Badge,
+  Card,
+  Header,
+  ListRow,
+  MenuRow,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  Text,
+} from '@/shared/ui'
 
 function UserSection({ title, users }: { title: string; users: User[] }) {
   if (users.length === 0) {
@@ -43,7 +55,11 @@ export function ProfileScreen() {
         <RowGroup>
           <MenuRow icon='mail' title={t('profile.email')} subtitle={user.email} />
           {territory && (
-            <MenuRow icon='map-pin' title={t('profile.territory')} subtitle={joinDetails(territory.name, parentTerritory?.name)} />
+            <MenuRow
+              icon='map-pin'
+              title={t('profile.territory')}
+              subtitle={joinDetails(territory.name, parentTerritory?.name)}
+            />
           )}
         </RowGroup>
         <UserSection title={t('profile.manager')} users={users.filter(({ id }) => id === user.managerId)} />

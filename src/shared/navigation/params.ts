@@ -31,6 +31,7 @@ export type RootParamList = {
     | undefined
 
   Planner: { date?: string; repId?: string } | undefined
+  DueDoctors: undefined
 
   Geofences: undefined
   GeofenceForm: { geofenceId?: string; doctorId?: string } | undefined

@@ -16,7 +16,10 @@ export interface PlanCounts {
 export const isActiveDoctor = and(eq(doctors.active, true), isNull(doctors.deletedAt))
 
 /** Excludes tombstones and the pending plans of inactive or deleted doctors. The query must join `doctors`. */
-export const isCountedPlan = and(isNull(callPlans.deletedAt), or(ne(callPlans.status, 'planned'), isActiveDoctor))
+export const isCountedPlan = and(
+  isNull(callPlans.deletedAt),
+  or(ne(callPlans.status, 'planned'), isActiveDoctor),
+)
 
 /** Returns the day's plans in visiting order, each with the status from `getPlanStatus`. */
 export async function listDayPlans(executor: Executor, repId: string, date: string): Promise<DayPlan[]> {
@@ -45,6 +48,8 @@ export function countPlansByDate(executor: Executor, repId: string, range: DateR
     })
     .from(callPlans)
     .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
-    .where(and(eq(callPlans.repId, repId), between(callPlans.date, range.startDate, range.endDate), isCountedPlan))
+    .where(
+      and(eq(callPlans.repId, repId), between(callPlans.date, range.startDate, range.endDate), isCountedPlan),
+    )
     .groupBy(callPlans.date)
 }

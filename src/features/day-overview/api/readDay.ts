@@ -1,11 +1,12 @@
-import { and, desc, eq } from 'drizzle-orm'
+import { and, desc, eq, isNull } from 'drizzle-orm'
 import { listDayPlans, type DayPlan } from '@/entities/call-plan'
-import { calls, isCountedCall, type Call, type Executor } from '@/shared/database'
+import { calls, doctors, isCountedCall, type Call, type Executor } from '@/shared/database'
 
 export interface Day {
   plans: DayPlan[]
   /** Newest first. */
   calls: Call[]
+  hasDoctors: boolean
 }
 
 export async function readDay(executor: Executor, repId: string, date: string): Promise<Day> {
@@ -16,5 +17,6 @@ export async function readDay(executor: Executor, repId: string, date: string): 
       .from(calls)
       .where(and(eq(calls.repId, repId), eq(calls.callDate, date), isCountedCall))
       .orderBy(desc(calls.checkInAt)),
+    hasDoctors: (await executor.$count(doctors, isNull(doctors.deletedAt))) > 0,
   }
 }

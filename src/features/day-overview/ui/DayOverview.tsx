@@ -5,64 +5,68 @@ import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import { formatDistanceTo, useCurrentPosition } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
-import { Button, Card, EmptyState, QueryView, ScrollContent, Skeleton } from '@/shared/ui'
+import { QueryView, ScrollContent, Skeleton, TextButton, TwoColumns } from '@/shared/ui'
 import { readDay, type Day } from '../api/readDay'
 import { summarizeDay } from '../model/summarizeDay'
 import { DayHero } from './DayHero'
 import { DoneSection, PlanSection } from './DaySections'
 import { NextCallCard } from './NextCallCard'
+import { NoPendingPlansCard } from './NoPendingPlansCard'
 
 interface DayOverviewProps {
   /** Displayed above the hero card. */
   banner?: ReactNode
+  /** Displayed below the next call. */
+  alerts?: ReactNode
   onStartCall: (doctorId: string) => unknown
 }
 
-function NoPendingPlansCard({ hasPlans }: { hasPlans: boolean }) {
+function DayContent({ day, banner, alerts, onStartCall }: DayOverviewProps & { day: Day }) {
   const { t } = useTranslation('home')
   const navigation = useAppNavigation()
-  const state = hasPlans ? 'finished' : 'empty'
-  return (
-    <Card>
-      <EmptyState
-        icon={hasPlans ? 'check-circle' : 'calendar'}
-        title={t(`${state}.title`)}
-        message={t(`${state}.message`)}
-        isCompact
-      >
-        <Button
-          label={t('openDoctors')}
-          icon='users'
-          variant={hasPlans ? 'secondary' : 'primary'}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Doctors' })}
-        />
-      </EmptyState>
-    </Card>
-  )
-}
-
-function DayContent({ day, banner, onStartCall }: DayOverviewProps & { day: Day }) {
-  const { t } = useTranslation('home')
   const hasPendingPlan = day.plans.some(plan => plan.status === 'planned')
   const { position } = useCurrentPosition({ canPrompt: false, isEnabled: hasPendingPlan })
   const summary = summarizeDay(day, position)
   const [nextPlan, ...laterPlans] = summary.pendingPlans
-  return (
-    <ScrollContent>
-      {banner}
-      <DayHero summary={summary} />
-      {nextPlan ? (
-        <NextCallCard
-          doctor={nextPlan.doctor}
-          distanceText={formatDistanceTo(position, nextPlan.doctor)}
-          onStartCall={() => onStartCall(nextPlan.doctor.id)}
+  const hasSections = day.plans.length > 0 || day.calls.length > 0
+  const plannerLink = <TextButton label={t('openPlanner')} onPress={() => navigation.navigate('Planner')} />
+  const sections = (
+    <>
+      {nextPlan && (
+        <PlanSection
+          title={t('sections.later')}
+          action={plannerLink}
+          plans={laterPlans}
+          position={position}
         />
-      ) : (
-        <NoPendingPlansCard hasPlans={summary.planCount > 0} />
       )}
-      <PlanSection title={t('sections.later')} plans={laterPlans} position={position} />
       <DoneSection calls={day.calls} />
-      <PlanSection title={t('sections.missed')} plans={summary.missedPlans} position={null} />
+      {summary.missedPlans.length > 0 && (
+        <PlanSection
+          title={t('sections.missed')}
+          action={<TextButton label={t('replan')} onPress={() => navigation.navigate('Planner')} />}
+          plans={summary.missedPlans}
+          position={null}
+        />
+      )}
+    </>
+  )
+  return (
+    <ScrollContent isWide={hasSections} hasFloatingButton>
+      {banner}
+      <TwoColumns isEnabled={hasSections} secondColumn={sections}>
+        <DayHero summary={summary} />
+        {nextPlan ? (
+          <NextCallCard
+            doctor={nextPlan.doctor}
+            distanceText={formatDistanceTo(position, nextPlan.doctor)}
+            onStartCall={() => onStartCall(nextPlan.doctor.id)}
+          />
+        ) : (
+          <NoPendingPlansCard day={day} />
+        )}
+        {alerts}
+      </TwoColumns>
     </ScrollContent>
   )
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { DayPlan } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
@@ -7,23 +8,23 @@ import { joinDetails } from '@/shared/lib'
 import { formatDistanceTo } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
 import type { Coordinates } from '@/shared/services'
-import { Badge, ListRow, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
+import { Badge, ListRow, MenuRow, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
 
 interface PlanSectionProps {
   title: string
+  action: ReactNode
   plans: DayPlan[]
   position: Coordinates | null
 }
 
-export function PlanSection({ title, plans, position }: PlanSectionProps) {
+export function PlanSection({ title, action, plans, position }: PlanSectionProps) {
+  const { t } = useTranslation('home')
   const navigation = useAppNavigation()
-  if (plans.length === 0) {
-    return null
-  }
   return (
     <>
-      <SectionHeader title={title} />
+      <SectionHeader title={title}>{action}</SectionHeader>
       <RowGroup>
+        {plans.length === 0 && <MenuRow icon='flag' tone='neutral' title={t('noLaterPlans')} />}
         {plans.map(({ id, doctor }) => (
           <ListRow
             key={id}

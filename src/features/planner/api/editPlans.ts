@@ -1,6 +1,13 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm'
 import { getPlanStatus, isActiveDoctor, listDayPlans, savePlan } from '@/entities/call-plan'
-import { callPlans, deleteRecord, doctors, updateRecord, type CallPlan, type Executor } from '@/shared/database'
+import {
+  callPlans,
+  deleteRecord,
+  doctors,
+  updateRecord,
+  type CallPlan,
+  type Executor,
+} from '@/shared/database'
 import { AppError, getToday } from '@/shared/lib'
 
 export const MAX_PLANS_PER_DAY = 40
@@ -19,7 +26,10 @@ export async function addPlans(executor: Executor, { repId, date, doctorIds }: N
   const existingPlans = await listDayPlans(executor, repId, date)
   const planCount = new Set([...existingPlans.map(plan => plan.doctor.id), ...doctorIds]).size
   if (planCount > MAX_PLANS_PER_DAY) {
-    throw new AppError('plan_limit_exceeded', `planCount ${planCount} exceeds ${MAX_PLANS_PER_DAY} on ${date}`)
+    throw new AppError(
+      'plan_limit_exceeded',
+      `planCount ${planCount} exceeds ${MAX_PLANS_PER_DAY} on ${date}`,
+    )
   }
   const activeCount = await executor.$count(doctors, and(inArray(doctors.id, doctorIds), isActiveDoctor))
   if (activeCount < doctorIds.length) {
@@ -35,7 +45,11 @@ export async function addPlans(executor: Executor, { repId, date, doctorIds }: N
 
 /** Deletes a pending plan and returns it. Throws for a done or missed plan. */
 export async function removePlan(executor: Executor, planId: string): Promise<CallPlan> {
-  const plan = await executor.select().from(callPlans).where(and(eq(callPlans.id, planId), isNull(callPlans.deletedAt))).get()
+  const plan = await executor
+    .select()
+    .from(callPlans)
+    .where(and(eq(callPlans.id, planId), isNull(callPlans.deletedAt)))
+    .get()
   if (!plan) {
     throw new AppError('not_found', `call_plans has no row with id ${planId}`)
   }
@@ -48,7 +62,10 @@ export async function removePlan(executor: Executor, planId: string): Promise<Ca
 }
 
 /** A plan's ID derives from its date, so a move is a tombstone and a new plan. */
-export async function movePlan(executor: Executor, { planId, date }: { planId: string; date: string }): Promise<void> {
+export async function movePlan(
+  executor: Executor,
+  { planId, date }: { planId: string; date: string },
+): Promise<void> {
   const { repId, doctorId } = await removePlan(executor, planId)
   await addPlans(executor, { repId, date, doctorIds: [doctorId] })
 }

@@ -7,7 +7,11 @@ import { radius, sizes, spacing } from '@/shared/theme'
 import { Text, Touchable } from '@/shared/ui'
 
 /** Seven columns leave no room for a larger font. */
-export const CalendarText = styled(Text).attrs({ maxFontSizeMultiplier: 1.2, align: 'center', numberOfLines: 1 })``
+export const CalendarText = styled(Text).attrs({
+  maxFontSizeMultiplier: 1.2,
+  align: 'center',
+  numberOfLines: 1,
+})``
 
 const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTall: boolean }>`
   flex: 1;
@@ -30,12 +34,22 @@ interface CalendarDayProps {
   onPress: () => void
 }
 
-export function CalendarDay({ date, today, counts, isSelected, isDisabled, showsWeekday, onPress }: CalendarDayProps) {
+export function CalendarDay({
+  date,
+  today,
+  counts,
+  isSelected,
+  isDisabled,
+  showsWeekday,
+  onPress,
+}: CalendarDayProps) {
   const { t } = useTranslation('planner', { keyPrefix: 'calendar' })
   const { planCount = 0, doneCount = 0 } = counts ?? {}
   const showsResult = date < today && planCount > 0
   const countColor = showsResult && doneCount < planCount ? 'warning' : 'textSecondary'
-  const summary = showsResult ? t('doneCount', { doneCount, planCount }) : t('planCount', { count: planCount })
+  const summary = showsResult
+    ? t('doneCount', { doneCount, planCount })
+    : t('planCount', { count: planCount })
   return (
     <Cell
       role='radio'

@@ -1,5 +1,7 @@
 import moment from 'moment'
 import { useTranslation } from 'react-i18next'
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
+import { scheduleOnRN } from 'react-native-worklets'
 import { styled } from 'styled-components/native'
 import { usePlanCounts } from '@/entities/call-plan'
 import { formatDate } from '@/shared/i18n'
@@ -8,6 +10,9 @@ import { spacing } from '@/shared/theme'
 import { Column, IconButton, Row, Text, TextButton } from '@/shared/ui'
 import { getCalendarRange, listWeeks, shiftDate, type CalendarUnit } from '../model/calendar'
 import { CalendarDay, CalendarText } from './CalendarDay'
+
+const SWIPE_ACTIVATION_DISTANCE = 16
+const SWIPE_COMMIT_DISTANCE = 40
 
 // The negative margin keeps each day a full touch target at a width of 320.
 const Container = styled(Column)`
@@ -23,11 +28,14 @@ interface PlanCalendarProps {
   unit: CalendarUnit
   value: string
   onChange: (date: string) => void
+  /** Called after `onChange` when the user taps a day, but not when they change the period. */
+  onDayPress?: () => void
   disablesPastDates?: boolean
 }
 
 /** The week or month of `value`, with the number of plans on each day. */
-export function PlanCalendar({ repId, unit, value, onChange, disablesPastDates = false }: PlanCalendarProps) {
+export function PlanCalendar(props: PlanCalendarProps) {
+  const { repId, unit, value, onChange, onDayPress, disablesPastDates = false } = props
   const { t } = useTranslation(['planner', 'common'])
   const today = useToday()
   const range = getCalendarRange(value, unit)
@@ -39,6 +47,22 @@ export function PlanCalendar({ repId, unit, value, onChange, disablesPastDates =
     const date = shiftDate(value, offset, unit)
     onChange(isDisabled(date) ? today : date)
   }
+
+  function selectDay(date: string) {
+    onChange(date)
+    onDayPress?.()
+  }
+
+  const swipeGesture = usePanGesture({
+    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    onDeactivate: ({ translationX, canceled }) => {
+      'worklet'
+      if (!canceled && Math.abs(translationX) > SWIPE_COMMIT_DISTANCE) {
+        scheduleOnRN(shiftPeriod, -Math.sign(translationX))
+      }
+    },
+  })
 
   const renderDay = (date: string) =>
     date < range.startDate || date > range.endDate ? (
@@ -52,7 +76,7 @@ export function PlanCalendar({ repId, unit, value, onChange, disablesPastDates =
         isSelected={date === value}
         isDisabled={isDisabled(date)}
         showsWeekday={unit === 'week'}
-        onPress={() => onChange(date)}
+        onPress={() => selectDay(date)}
       />
     )
 
@@ -60,7 +84,9 @@ export function PlanCalendar({ repId, unit, value, onChange, disablesPastDates =
     <Container>
       <Toolbar>
         <Text variant='label' flex={1} aria-live='polite'>
-          {unit === 'week' ? `${formatDate(range.startDate)} – ${formatDate(range.endDate)}` : moment(value).format('MMMM YYYY')}
+          {unit === 'week'
+            ? `${formatDate(range.startDate)} – ${formatDate(range.endDate)}`
+            : moment(value).format('MMMM YYYY')}
         </Text>
         {value !== today && <TextButton label={t('common:dates.today')} onPress={() => onChange(today)} />}
         <IconButton
@@ -80,11 +106,13 @@ export function PlanCalendar({ repId, unit, value, onChange, disablesPastDates =
           ))}
         </Row>
       )}
-      <Column role='radiogroup' aria-label={t('calendar.label')}>
-        {weeks.map(dates => (
-          <Row key={dates[0]}>{dates.map(renderDay)}</Row>
-        ))}
-      </Column>
+      <GestureDetector gesture={swipeGesture}>
+        <Column role='radiogroup' aria-label={t('calendar.label')}>
+          {weeks.map(dates => (
+            <Row key={dates[0]}>{dates.map(renderDay)}</Row>
+          ))}
+        </Column>
+      </GestureDetector>
     </Container>
   )
 }

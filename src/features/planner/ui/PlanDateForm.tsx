@@ -18,7 +18,9 @@ interface PlanDateFormProps {
 export function PlanDateForm({ repId, doctorId, action, initialDate, onSubmit }: PlanDateFormProps) {
   const { t } = useTranslation('planner', { keyPrefix: 'dateForm' })
   const [date, setDate] = useState(initialDate)
-  const { data: upcomingPlans = [] } = useDatabaseQuery(['upcomingPlans', repId], executor => listUpcomingPlans(executor, repId))
+  const { data: upcomingPlans = [] } = useDatabaseQuery(['upcomingPlans', repId], executor =>
+    listUpcomingPlans(executor, repId),
+  )
   const doctorPlans = upcomingPlans.filter(plan => plan.doctorId === doctorId)
   const pendingDates = doctorPlans.filter(plan => plan.status === 'planned').map(plan => plan.date)
   const existingStatus = doctorPlans.find(plan => plan.date === date)?.status
@@ -26,7 +28,11 @@ export function PlanDateForm({ repId, doctorId, action, initialDate, onSubmit }:
   return (
     <>
       {pendingDates.length > 0 && (
-        <Banner icon='calendar' tone='info' title={t('pendingDates', { dates: pendingDates.map(formatPlanDate).join(', ') })} />
+        <Banner
+          icon='calendar'
+          tone='info'
+          title={t('pendingDates', { dates: pendingDates.map(formatPlanDate).join(', ') })}
+        />
       )}
       <PlanCalendar repId={repId} unit='month' value={date} onChange={setDate} disablesPastDates />
       <Button

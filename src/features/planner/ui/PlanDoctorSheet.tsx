@@ -38,7 +38,11 @@ export function PlanDoctorSheet(props: PlanDoctorSheetProps) {
   const { t } = useTranslation('planner')
   const query = usePlanOwners()
   return (
-    <Sheet isOpen={props.isOpen} onClose={props.onClose} title={t('sheets.plan', { name: props.doctor.name })}>
+    <Sheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={t('sheets.plan', { name: props.doctor.name })}
+    >
       <QueryView query={query} skeleton={<Skeleton isInline />}>
         {planOwners => <PlanDoctorForm {...props} planOwners={planOwners} />}
       </QueryView>

@@ -23,7 +23,13 @@ export function AppearanceRow() {
         valueText={appearance && t(`${appearance}.label`)}
         onPress={sheet.open}
       />
-      <OptionSheet {...sheet.props} title={t('title')} options={options} value={appearance} onChange={saveAppearance} />
+      <OptionSheet
+        {...sheet.props}
+        title={t('title')}
+        options={options}
+        value={appearance}
+        onChange={saveAppearance}
+      />
     </>
   )
 }

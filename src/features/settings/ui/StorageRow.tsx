@@ -38,13 +38,26 @@ export function StorageRow() {
 
   return (
     <>
-      <MenuRow icon='hard-drive' tone='neutral' title={t('title')} valueText={sizeText} onPress={sheet.open} />
+      <MenuRow
+        icon='hard-drive'
+        tone='neutral'
+        title={t('title')}
+        valueText={sizeText}
+        onPress={sheet.open}
+      />
       <Sheet {...sheet.props} title={t('title')} layout='rows'>
-        <MenuRow icon='download' title={t('downloads')} subtitle={t('itemCount', { count: itemCount })} valueText={sizeText} />
+        <MenuRow
+          icon='download'
+          title={t('downloads')}
+          subtitle={t('itemCount', { count: itemCount })}
+          valueText={sizeText}
+        />
         <FreeSpaceRow />
         <Column gap='md' paddingX='lg' paddingY='sm'>
           <Button label={t('openLibrary')} icon='book-open' variant='secondary' onPress={openLibrary} />
-          {itemCount > 0 && <Button label={t('removeAll')} icon='trash-2' variant='danger' onPress={requestRemoval} />}
+          {itemCount > 0 && (
+            <Button label={t('removeAll')} icon='trash-2' variant='danger' onPress={requestRemoval} />
+          )}
         </Column>
       </Sheet>
     </>

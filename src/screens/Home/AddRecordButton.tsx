@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next'
+import type { DoctorSummary } from '@/entities/doctor'
+import { useStartCall } from '@/features/call-session'
+import { PlanDoctorSheet } from '@/features/planner'
+import { useAppNavigation } from '@/shared/navigation'
+import { ActionSheet, FloatingButton, useItemSheet, useSheet, type SheetAction } from '@/shared/ui'
+import { DoctorPickerSheet, type DoctorPicker } from './DoctorPickerSheet'
+
+export function AddRecordButton() {
+  const { t } = useTranslation('home', { keyPrefix: 'addRecord' })
+  const navigation = useAppNavigation()
+  const startCall = useStartCall()
+  const actionSheet = useSheet()
+  const pickerSheet = useItemSheet<DoctorPicker>()
+  const planSheet = useItemSheet<DoctorSummary>()
+
+  const actions: SheetAction[] = [
+    {
+      icon: 'play',
+      label: t('call.label'),
+      description: t('call.description'),
+      onPress: () =>
+        pickerSheet.open({ title: t('call.pickerTitle'), onSelect: doctor => startCall(doctor.id) }),
+    },
+    {
+      icon: 'clock',
+      label: t('lateCall.label'),
+      description: t('lateCall.description'),
+      onPress: () => navigation.navigate('LateCall'),
+    },
+    {
+      icon: 'calendar',
+      label: t('plan.label'),
+      description: t('plan.description'),
+      onPress: () => pickerSheet.open({ title: t('plan.pickerTitle'), onSelect: planSheet.open }),
+    },
+    {
+      icon: 'user-plus',
+      label: t('doctor.label'),
+      description: t('doctor.description'),
+      onPress: () => navigation.navigate('DoctorForm'),
+    },
+  ]
+
+  return (
+    <>
+      <FloatingButton label={t('title')} onPress={actionSheet.open} />
+      <ActionSheet {...actionSheet.props} title={t('title')} actions={actions} />
+      {pickerSheet.item && <DoctorPickerSheet {...pickerSheet.props} {...pickerSheet.item} />}
+      {planSheet.item && <PlanDoctorSheet {...planSheet.props} doctor={planSheet.item} />}
+    </>
+  )
+}
