@@ -1,3 +1,4 @@
+export * from './api/editPlans'
 export * from './api/queries'
 export * from './api/savePlan'
 export * from './model/hooks'

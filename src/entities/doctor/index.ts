@@ -1,4 +1,5 @@
 export * from './api/queries'
+export * from './model/canReadDoctor'
 export * from './model/filters'
 export * from './model/hooks'
 export * from './model/targeting'

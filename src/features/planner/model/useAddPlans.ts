@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { addPlans } from '@/entities/call-plan'
 import { useDatabaseMutation } from '@/shared/database'
 import { showToast } from '@/shared/ui'
-import { addPlans } from '../api/editPlans'
 import { formatPlanDate } from './calendar'
 
 export function useAddPlans(onAdded?: () => void) {

@@ -1,8 +1,8 @@
+import { canReadDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery, type User } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import { listPlannableDoctors } from '../api/listPlannableDoctors'
-import { canReadDoctor } from './canReadDoctor'
 
 export function usePlannableDoctors(rep: Pick<User, 'id' | 'territoryId'>) {
   const isOwnPlan = useCurrentUser().id === rep.id

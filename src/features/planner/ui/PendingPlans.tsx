@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
-import type { DayPlan } from '@/entities/call-plan'
+import { movePlan, removePlan, savePlanOrder, type DayPlan } from '@/entities/call-plan'
 import { useDatabaseMutation } from '@/shared/database'
 import { formatDistance } from '@/shared/i18n'
 import { addDays, hasCoordinates, joinDetails } from '@/shared/lib'
@@ -20,7 +20,6 @@ import {
   type SheetVisibility,
   type SortableScrollRef,
 } from '@/shared/ui'
-import { movePlan, removePlan, savePlanOrder } from '../api/editPlans'
 import { formatPlanDate } from '../model/calendar'
 import { describeDoctor } from '../model/reasons'
 import { measureRouteM, sortByShortestRoute } from '../model/route'

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { canReadDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import type { Doctor, User } from '@/shared/database'
 import { getToday } from '@/shared/lib'
 import { QueryView, Sheet, Skeleton, type SheetVisibility } from '@/shared/ui'
-import { canReadDoctor } from '../model/canReadDoctor'
 import { useAddPlans } from '../model/useAddPlans'
 import { usePlanOwners } from '../model/usePlanOwners'
 import { PlanDateForm } from './PlanDateForm'
@@ -12,12 +12,15 @@ import { RepField } from './RepField'
 
 interface PlanDoctorSheetProps extends SheetVisibility {
   doctor: Pick<Doctor, 'id' | 'name' | 'ownerId' | 'territoryId'>
+  /** Defaults to the doctor's owner. */
+  initialRepId?: string
 }
 
-function PlanDoctorForm({ doctor, planOwners, onClose }: PlanDoctorSheetProps & { planOwners: User[] }) {
+function PlanDoctorForm(props: PlanDoctorSheetProps & { planOwners: User[] }) {
+  const { doctor, initialRepId = doctor.ownerId, planOwners, onClose } = props
   const user = useCurrentUser()
   const reps = planOwners.filter(rep => rep.id === user.id || canReadDoctor(rep, doctor))
-  const [repId, setRepId] = useState(reps.some(rep => rep.id === doctor.ownerId) ? doctor.ownerId : user.id)
+  const [repId, setRepId] = useState(reps.some(rep => rep.id === initialRepId) ? initialRepId : user.id)
   const { mutateAsync: addPlans } = useAddPlans(onClose)
   return (
     <>
@@ -33,7 +36,7 @@ function PlanDoctorForm({ doctor, planOwners, onClose }: PlanDoctorSheetProps & 
   )
 }
 
-/** Plans one doctor for a date. A manager also chooses the representative, by default the doctor's owner. */
+/** Plans one doctor for a date. A manager also chooses the representative. */
 export function PlanDoctorSheet(props: PlanDoctorSheetProps) {
   const { t } = useTranslation('planner')
   const query = usePlanOwners()

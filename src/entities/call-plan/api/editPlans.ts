@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm'
-import { getPlanStatus, isActiveDoctor, listDayPlans, savePlan } from '@/entities/call-plan'
 import {
   callPlans,
   deleteRecord,
@@ -9,10 +8,13 @@ import {
   type Executor,
 } from '@/shared/database'
 import { AppError, getToday } from '@/shared/lib'
+import { getPlanStatus } from '../model/planStatus'
+import { isActiveDoctor, listDayPlans } from './queries'
+import { savePlan } from './savePlan'
 
 export const MAX_PLANS_PER_DAY = 40
 
-export interface NewPlans {
+interface NewPlans {
   repId: string
   date: string
   doctorIds: string[]
