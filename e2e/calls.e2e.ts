@@ -182,7 +182,7 @@ test("manager: voiding a call shows the reason on the representative's phone", a
   await expect(repPage.getByText(/Reason: Wrong doctor/)).toBeVisible()
 })
 
-test.describe('calls: the handle of a playlist item', () => {
+test.describe('calls: a playlist item', () => {
   test.beforeEach(async ({ page, server, team }) => {
     await publishCollateral(server, team.admin, { title: 'First deck', tags: ['ProductX'], priority: 2 })
     await publishCollateral(server, team.admin, { title: 'Second deck', tags: ['ProductX'], priority: 1 })
@@ -190,7 +190,15 @@ test.describe('calls: the handle of a playlist item', () => {
     await startCall(page)
   })
 
-  test('drags it to a new index', async ({ page }) => {
+  test('is marked as shown after it was presented', async ({ page }) => {
+    await page.getByRole('button', { name: 'Present', exact: true }).click()
+    await page.getByRole('button', { name: 'Next slide' }).click()
+    await page.getByRole('button', { name: 'Exit presentation' }).click()
+
+    await expect(getPlaylistRows(page)).toContainText([/First deck.*Shown/, /Second deck.*Not seen yet/])
+  })
+
+  test('is dragged to a new index by its handle', async ({ page }) => {
     const firstRow = getPlaylistRows(page).first()
     const initialWidth = (await firstRow.boundingBox())!.width
     const handle = page.getByRole('button', { name: 'Move or remove First deck' })
@@ -206,7 +214,7 @@ test.describe('calls: the handle of a playlist item', () => {
     await expect(getPlaylistRows(page)).toContainText(['Second deck', 'First deck'])
   })
 
-  test('offers to remove it', async ({ page }) => {
+  test('is removed through its handle', async ({ page }) => {
     await page.getByRole('button', { name: 'Move or remove First deck' }).click()
     await page.getByRole('button', { name: 'Remove from playlist' }).click()
 

@@ -28,6 +28,7 @@ test('a call from check-in to its detail', async ({ page, demo, device }) => {
   await pressButton(page, 'Like')
   await pressButton(page, 'Exit presentation')
   await device.setConnectionType('none')
+  await expect(page.getByText(/^Shown /)).toBeVisible()
   await captureState(page, 'calls/call-presented')
 
   await pressButton(page, 'End call')

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { findOpenCall } from '@/entities/call'
 import { createOpenCall, createPlaylistItem, createViewEvent } from '@test/callFactories'
 import { createCollateral, createLocalCopy } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
@@ -39,6 +40,19 @@ describe('check-in', () => {
     await act(async () => deviceStore.setState({ position: createDistantPosition() }))
 
     expect(await screen.findByText(/Off-location, 1.1 km from the clinic/)).toBeOnTheScreen()
+  })
+
+  test('attaches a position that arrives after the user returned to Home', async () => {
+    const { renderScreen, deviceStore, database } = await createAppWithCall()
+    await renderScreen('Call')
+    await screen.findByText(/Finding your location/)
+    await pressButton('Back')
+
+    await act(async () => deviceStore.setState({ position: createDistantPosition() }))
+
+    await waitFor(async () =>
+      expect(await findOpenCall(database.reader)).toMatchObject({ offLocation: true }),
+    )
   })
 
   test('ignores a position that is ten minutes old', async () => {

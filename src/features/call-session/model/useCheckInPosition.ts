@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query'
-import { useEffect, useEffectEvent } from 'react'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { useDatabaseMutation, type Call } from '@/shared/database'
 import { hasCoordinates } from '@/shared/lib'
 import { requestFreshPosition, type PositionResult } from '@/shared/location'
@@ -10,39 +10,54 @@ const REQUIRED_ACCURACY_M = 30
 // A first position indoors can take this long, and nothing waits for it.
 const TIMEOUT_MS = 60_000
 
+type RequestStatus = PositionResult['status'] | 'locating' | 'skipped'
+
 /**
- * Attaches a position to a new `call`. The request outlives the screen, and is repeated when the user returns
- * from the system settings. The result is undefined if no request was necessary.
+ * Attaches a position to a new `call`, and retries when the user returns from the system settings.
+ * All callers share one request, which ends when the last of them unmounts.
  */
-export function useCheckInPosition(call: Call): PositionResult['status'] | 'locating' | undefined {
+export function useCheckInPosition(call: Call): RequestStatus | undefined {
   const services = useDeviceServices()
   const { mutate: savePosition } = useDatabaseMutation((executor, position: Position) =>
     attachPosition(executor, call.id, position),
   )
-  const request = useMutation({
-    mutationFn: () =>
-      requestFreshPosition(services, {
-        requiredAccuracyM: REQUIRED_ACCURACY_M,
-        timeoutMs: TIMEOUT_MS,
-        onProgress: savePosition,
-      }),
-    onSuccess: ({ position }) => position && savePosition(position),
-  })
 
-  const requestMissingPosition = useEffectEvent(() => {
-    if (!request.isPending && !hasCoordinates(call) && isWithinCheckInWindow(call, Date.now())) {
-      request.mutate()
+  async function requestMissingPosition(signal: AbortSignal): Promise<RequestStatus> {
+    if (hasCoordinates(call) || !isWithinCheckInWindow(call, Date.now())) {
+      return 'skipped'
     }
-  })
-  useEffect(() => {
-    requestMissingPosition()
-    // Android's permission prompt moves the app to the background, so a request on every return would loop.
-    return services.lifecycle.addForegroundListener(async isInForeground => {
-      if (isInForeground && (await services.permissions.checkPermission('location')) === 'granted') {
-        requestMissingPosition()
-      }
+    const { status, position } = await requestFreshPosition(services, {
+      requiredAccuracyM: REQUIRED_ACCURACY_M,
+      timeoutMs: TIMEOUT_MS,
+      signal,
+      onProgress: savePosition,
     })
-  }, [services])
+    if (position) {
+      savePosition(position)
+    }
+    return status
+  }
 
-  return request.isPending ? 'locating' : request.data?.status
+  const {
+    data: status,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['checkInPosition', call.id],
+    queryFn: ({ signal }) => requestMissingPosition(signal),
+    staleTime: Infinity,
+  })
+
+  useEffect(
+    () =>
+      services.lifecycle.addForegroundListener(async isInForeground => {
+        // Android's permission prompt moves the app to the background, so a request on every return would loop.
+        if (isInForeground && (await services.permissions.checkPermission('location')) === 'granted') {
+          await refetch({ cancelRefetch: false })
+        }
+      }),
+    [services, refetch],
+  )
+
+  return isFetching ? 'locating' : status
 }

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { useOpenCall } from '@/entities/call'
+import type { Call } from '@/shared/database'
 import { formatDateTime } from '@/shared/i18n'
 import { Banner } from '@/shared/ui'
+import { useCheckInPosition } from '../model/useCheckInPosition'
 import { useResumeCall } from '../model/useStartCall'
 
-/** Renders nothing unless a call is open. */
-export function OpenCallBanner() {
+function ResumeBanner({ call }: { call: Call }) {
   const { t } = useTranslation('calls')
-  const { data: call } = useOpenCall()
   const resumeCall = useResumeCall()
-  if (!call) {
-    return null
-  }
+  // Keeps the position request running if the user leaves the Call screen before a position arrives.
+  useCheckInPosition(call)
   return (
     <Banner
       icon={call.checkOutAt ? 'edit-3' : 'play-circle'}
@@ -21,4 +20,10 @@ export function OpenCallBanner() {
       onPress={() => resumeCall(call)}
     />
   )
+}
+
+/** Renders nothing unless a call is open. */
+export function OpenCallBanner() {
+  const { data: call } = useOpenCall()
+  return call && <ResumeBanner call={call} />
 }
