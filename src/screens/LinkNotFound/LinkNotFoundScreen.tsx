@@ -10,7 +10,7 @@ export function LinkNotFoundScreen({ navigation, route }: ScreenProps<'LinkNotFo
       <EmptyState
         icon='link'
         tone='neutral'
-        title={t('link.title')}
+        title={t(`link.${route.params.reason}Title`)}
         message={t(`link.${route.params.reason}`)}
       >
         <Button label={t('link.close')} onPress={() => navigation.goBack()} />

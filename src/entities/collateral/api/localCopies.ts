@@ -1,4 +1,4 @@
-import { and, between, eq, isNull, notInArray } from 'drizzle-orm'
+import { and, between, eq, exists, isNull, lt, notInArray } from 'drizzle-orm'
 import {
   callPlans,
   collateral,
@@ -14,6 +14,11 @@ import { addDays, AppError, getToday, sumBy } from '@/shared/lib'
 import { getMatchReasons } from '../model/suggestions'
 import type { ContentSource } from './downloadContent'
 import { listAvailableCollateral, listSlides } from './queries'
+
+const isLocalVersion = and(
+  eq(collateralVersions.collateralId, localCopies.collateralId),
+  eq(collateralVersions.version, localCopies.version),
+)
 
 export async function getContentSource(
   executor: Executor,
@@ -71,6 +76,12 @@ export async function pruneLocalCopies(executor: Executor): Promise<LocalCopy[]>
     .from(collateral)
     .where(isAvailableCollateral(getToday()))
   await executor.delete(localCopies).where(notInArray(localCopies.collateralId, availableIds))
+  // A server restored from a backup may no longer have the downloaded version.
+  const olderRecords = executor
+    .select({ id: collateral.id })
+    .from(collateral)
+    .where(and(eq(collateral.id, localCopies.collateralId), lt(collateral.version, localCopies.version)))
+  await executor.delete(localCopies).where(exists(olderRecords))
   await executor.delete(downloadRequests).where(notInArray(downloadRequests.collateralId, availableIds))
   return executor.select().from(localCopies)
 }
@@ -108,12 +119,6 @@ export async function getStorageUsage(executor: Executor): Promise<{ itemCount: 
   const rows = await executor
     .select({ sizeBytes: collateralVersions.sizeBytes })
     .from(localCopies)
-    .innerJoin(
-      collateralVersions,
-      and(
-        eq(collateralVersions.collateralId, localCopies.collateralId),
-        eq(collateralVersions.version, localCopies.version),
-      ),
-    )
+    .innerJoin(collateralVersions, isLocalVersion)
   return { itemCount: rows.length, sizeBytes: sumBy(rows, row => row.sizeBytes) }
 }

@@ -155,6 +155,17 @@ test.each([
   expect(files.size).toBe(0)
 })
 
+test('cleanup deletes the local copy of a version that the server no longer has', async () => {
+  const { manager, id, database, publishVersion, readLocalCopy } = await createTestDownloads()
+  await publishVersion(2)
+  await manager.downloadItem(id)
+  await updateCollateral(database, id, { version: 1 })
+
+  await manager.storage.deleteUnusedContent()
+
+  expect(await readLocalCopy()).toBeNull()
+})
+
 test('cleanup deletes the partial download of an earlier process', async () => {
   const { manager, files } = await createTestDownloads()
   files.set('user/collateral/abandoned/file.download', 'vers')

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next'
 import { useActiveDownloadIds, useDownloadManager, type CollateralSummary } from '@/entities/collateral'
 import { formatFileSize } from '@/shared/i18n'
 import { sumBy } from '@/shared/lib'
-import { useConnectionType } from '@/shared/services'
+import { useDeviceServices } from '@/shared/services'
 import { requestConfirmation, showErrorToast, showToast, TextButton } from '@/shared/ui'
 
 /** Downloads the `items` that are missing or outdated. While downloads run, it stops them instead. */
 export function DownloadAllButton({ items }: { items: CollateralSummary[] }) {
   const { t } = useTranslation('library')
   const manager = useDownloadManager()
-  const connectionType = useConnectionType()
+  const { network } = useDeviceServices()
   const activeIds = useActiveDownloadIds()
   const missingItems = items.filter(item => item.localVersion !== item.version)
 
@@ -25,6 +25,7 @@ export function DownloadAllButton({ items }: { items: CollateralSummary[] }) {
     })
 
   async function downloadAll() {
+    const connectionType = await network.getConnectionType()
     if (connectionType === 'cellular' && !(await confirmCellularUse())) {
       return
     }

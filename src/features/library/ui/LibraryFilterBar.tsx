@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { formatCollateralType, type CollateralSummary } from '@/entities/collateral'
 import type { Collateral } from '@/shared/database'
-import { Chip, ChipScroller, OptionSheet, SearchField, useSheet } from '@/shared/ui'
+import { ChipScroller, SearchField, SelectChip } from '@/shared/ui'
 import { FACETS, listFacetValues, type Facet, type LibraryFilters } from '../model/filters'
 
 interface LibraryFilterBarProps {
@@ -12,29 +12,19 @@ interface LibraryFilterBarProps {
 
 function FacetChip({ facet, items, filters, onChange }: LibraryFilterBarProps & { facet: Facet }) {
   const { t } = useTranslation('library')
-  const sheet = useSheet()
-  const title = t(`facets.${facet}`)
-  const formatValue = (value: string) =>
-    facet === 'type' ? formatCollateralType(value as Collateral['type']) : value
-  const selectionText = filters[facet].map(formatValue).join(', ')
+  // A selected value stays an option after its last item is archived, so that it can be cleared.
+  const values = new Set([...listFacetValues(items, facet), ...filters[facet]])
   return (
-    <>
-      <Chip
-        label={selectionText || title}
-        accessibilityLabel={selectionText ? `${title}: ${selectionText}` : title}
-        trailingIcon='chevron-down'
-        isSelected={selectionText !== ''}
-        onPress={sheet.open}
-      />
-      <OptionSheet
-        {...sheet.props}
-        title={title}
-        options={listFacetValues(items, facet).map(value => ({ value, label: formatValue(value) }))}
-        isMultiple
-        value={filters[facet]}
-        onChange={values => onChange({ ...filters, [facet]: values })}
-      />
-    </>
+    <SelectChip
+      isMultiple
+      label={t(`facets.${facet}`)}
+      options={[...values].map(value => ({
+        value,
+        label: facet === 'type' ? formatCollateralType(value as Collateral['type']) : value,
+      }))}
+      value={filters[facet]}
+      onChange={selection => onChange({ ...filters, [facet]: selection })}
+    />
   )
 }
 

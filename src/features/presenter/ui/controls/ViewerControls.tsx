@@ -18,7 +18,7 @@ const TABLET_CELL_WIDTH = 96
 const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   counter: { paddingHorizontal: spacing.lg },
-  nextItem: { width: 240 },
+  nextItem: { width: 272 },
 })
 
 const isLandscape = (stage: Size) => stage.width > stage.height
@@ -80,7 +80,11 @@ export function ViewerControls(props: ViewerControlsProps) {
   return (
     <>
       <Row gap='md' justify='space-between' paddingX='lg' paddingY='md' style={styles.overlay}>
-        <RoundButton icon='x' label={t('close')} onPress={viewer.onClose} />
+        <RoundButton
+          icon='x'
+          label={t(viewer.onFormComplete ? 'form.close' : 'close')}
+          onPress={viewer.onClose}
+        />
         {!isWide && slide.kind !== 'form' && (
           <Text
             role='heading'

@@ -42,7 +42,7 @@ export function HotspotButton({ hotspot, slideSize, onNavigate, onOpenForm }: Ho
 
   return (
     <Pressable
-      role='link'
+      role='button'
       aria-label={formId ? t('hotspot.openForm') : t('hotspot.goToSlide', { index: targetIndex })}
       hitSlop={{ left: slopX, right: slopX, top: slopY, bottom: slopY }}
       style={({ pressed }) => [styles.hotspot, bounds, pressed && styles.pressed]}
