@@ -43,4 +43,9 @@ export type RootParamList = {
   ChemistDetail: { chemistId: string }
   ChemistForm: { chemistId?: string } | undefined
   RcpaEntry: { entryId?: string; chemistId?: string; doctorId?: string } | undefined
+  RcpaDetail: { entryId: string }
+  RcpaHistory: { doctorId: string }
+
+  TeamMember: { repId: string }
+  Targeting: { repId?: string } | undefined
 }

@@ -1,0 +1,7 @@
+export * from './api/queries'
+export * from './model/brands'
+export * from './model/hooks'
+export * from './model/share'
+export * from './ui/OwnShareBadge'
+export * from './ui/RcpaEntryRow'
+export * from './ui/ShareBar'

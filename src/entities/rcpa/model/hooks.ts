@@ -1,0 +1,16 @@
+import { useDatabaseQuery } from '@/shared/database'
+import { listRcpaEntries, readUnitTotals, type RcpaFilter } from '../api/queries'
+
+export function useRcpaEntries(filter: RcpaFilter, limit: number) {
+  return useDatabaseQuery(
+    ['rcpaEntries', filter, limit],
+    executor => listRcpaEntries(executor, filter, limit),
+    {
+      keepsPreviousData: true,
+    },
+  )
+}
+
+export function useUnitTotals(filter: RcpaFilter) {
+  return useDatabaseQuery(['rcpaUnitTotals', filter], executor => readUnitTotals(executor, filter))
+}
