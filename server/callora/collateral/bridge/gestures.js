@@ -15,10 +15,6 @@
     ((element.scrollWidth > element.clientWidth && /auto|scroll/.test(getComputedStyle(element).overflowX)) ||
       isInHorizontalScroller(element.parentElement))
 
-  const getStageWidth = () => document.documentElement.getBoundingClientRect().width
-
-  const isZoomed = () => window.visualViewport.width < getStageWidth() * 0.95
-
   // The gesture in progress, or null if it belongs to the page.
   let gesture = null
 
@@ -26,7 +22,7 @@
     const belongsToPage = event.touches?.length > 1 || isInteractive(event.target)
     gesture = belongsToPage
       ? null
-      : { x: point.clientX, y: point.clientY, canSwipe: !isZoomed() && !isInHorizontalScroller(event.target) }
+      : { x: point.clientX, y: point.clientY, canSwipe: !isInHorizontalScroller(event.target) }
   }
 
   const measureGesture = point => ({

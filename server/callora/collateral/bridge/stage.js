@@ -10,10 +10,11 @@
   )
 
   // Includes the page's own tags. An explicit scale makes the web view fit the stage after a resize.
+  // The scale is fixed because the app zooms the web view together with its hotspots.
   const updateViewportTags = () => {
     const scale = Math.round(window.visualViewport.width * window.visualViewport.scale) / stageWidth
     for (const tag of document.querySelectorAll('meta[name="viewport" i]')) {
-      tag.content = `width=${stageWidth}, initial-scale=${scale}, minimum-scale=${scale}`
+      tag.content = `width=${stageWidth}, initial-scale=${scale}, minimum-scale=${scale}, maximum-scale=${scale}`
     }
   }
 
