@@ -2,6 +2,7 @@ import notifee, { AndroidImportance, AndroidStyle, type NotificationAndroid } fr
 import { escape } from 'html-escaper'
 import { Platform } from 'react-native'
 import { i18n } from '@/shared/i18n'
+import { createId } from '@/shared/lib'
 import type { Notifications } from '@/shared/services'
 import { themes } from '@/shared/theme'
 
@@ -33,7 +34,7 @@ export const notifications: Notifications = {
       title: formatText(title),
       body: formatText(body),
       // `id` may recur on another day. `deliveryId` lets `createLinks` report each tap once.
-      data: { url, deliveryId: `${id}/${Date.now()}` },
+      data: { url, deliveryId: createId() },
       android: {
         ...(await createAndroidOptions('reminders', AndroidImportance.HIGH)),
         style: { type: AndroidStyle.BIGTEXT, text: formatText(body) },

@@ -36,17 +36,17 @@ async function checkNativeStatus(name: PermissionName): Promise<PermissionStatus
 }
 
 async function requestNativeStatus(name: PermissionName): Promise<PermissionStatus> {
+  // Both systems offer background access only after foreground access was granted.
+  const prerequisiteStatus = name === 'backgroundLocation' ? await requestNativeStatus('location') : 'granted'
+  if (prerequisiteStatus !== 'granted') {
+    return prerequisiteStatus
+  }
   // On Android, even a request without a prompt can move the app to the background.
   if ((await checkNativeStatus(name)) === 'granted') {
     return 'granted'
   }
   if (name === 'notifications') {
     return toPermissionStatus([(await NativePermissions.requestNotifications(['alert', 'sound'])).status])
-  }
-  // Both systems offer background access only after foreground access was granted.
-  const prerequisiteStatus = name === 'backgroundLocation' ? await requestNativeStatus('location') : 'granted'
-  if (prerequisiteStatus !== 'granted') {
-    return prerequisiteStatus
   }
   return toPermissionStatus(
     Object.values(await NativePermissions.requestMultiple(listNativePermissions(name))),
