@@ -61,7 +61,10 @@ module.exports = [
       globals: { CSS: 'readonly', MutationObserver: 'readonly', getComputedStyle: 'readonly' },
     },
   },
-  { files: testFiles, languageOptions: { globals: { jest: 'readonly', afterEach: 'readonly' } } },
+  {
+    files: testFiles,
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly', afterEach: 'readonly' } },
+  },
   {
     files: ['src/**/*.{ts,tsx}'],
     ignores: testFiles,
