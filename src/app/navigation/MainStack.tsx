@@ -2,6 +2,16 @@ import { CallScreen } from '@/screens/Call'
 import { CallDetailScreen } from '@/screens/CallDetail'
 import { CallListScreen } from '@/screens/CallList'
 import { CallReportScreen } from '@/screens/CallReport'
+import {
+  ContentDetailsScreen,
+  ContentItemScreen,
+  ContentPreviewScreen,
+  ContentSlidesScreen,
+  ContentVersionsScreen,
+  FormBuilderScreen,
+  SLIDE_EDITOR_OPTIONS,
+  SlideEditorScreen,
+} from '@/screens/Content'
 import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
 import { LateCallScreen } from '@/screens/LateCall'
@@ -29,6 +39,13 @@ export function MainStack() {
         <Stack.Screen name='CallList' component={CallListScreen} />
         <Stack.Screen name='CallReport' component={CallReportScreen} />
         <Stack.Screen name='LateCall' component={LateCallScreen} />
+        <Stack.Screen name='ContentItem' component={ContentItemScreen} />
+        <Stack.Screen name='ContentDetails' component={ContentDetailsScreen} />
+        <Stack.Screen name='ContentPreview' component={ContentPreviewScreen} options={PRESENTER_OPTIONS} />
+        <Stack.Screen name='ContentSlides' component={ContentSlidesScreen} />
+        <Stack.Screen name='ContentVersions' component={ContentVersionsScreen} />
+        <Stack.Screen name='SlideEditor' component={SlideEditorScreen} options={SLIDE_EDITOR_OPTIONS} />
+        <Stack.Screen name='FormBuilder' component={FormBuilderScreen} />
         <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
         <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
         <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />

@@ -1,1 +1,2 @@
 export * from './model/useCatalog'
+export * from './ui/CatalogField'

@@ -1,3 +1,4 @@
+export { downloadContent, type DownloadDependencies } from './api/downloadContent'
 export * from './api/queries'
 export { getFilesDirectory, getThumbnailPath } from './model/contentPaths'
 export * from './model/DownloadProvider'

@@ -1,2 +1,4 @@
 export { useViewEventRecovery } from './model/useViewTracking'
-export * from './ui/CollateralPresenter'
+export { CollateralPresenter } from './ui/CollateralPresenter'
+export * from './ui/DraftPresenter'
+export * from './ui/StaticSlide'

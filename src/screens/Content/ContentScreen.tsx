@@ -1,11 +1,22 @@
-import { useTranslation } from 'react-i18next'
-import { Header, Screen } from '@/shared/ui'
+import { useState } from 'react'
+import { ContentList } from '@/features/content-list'
+import { AddContentSheet } from '@/features/content-upload'
+import { SyncIndicator } from '@/features/sync'
+import type { TabScreenProps } from '@/shared/navigation'
+import { Screen, useSheet } from '@/shared/ui'
 
-export function ContentScreen() {
-  const { t } = useTranslation()
+export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
+  const addSheet = useSheet()
+  // Each upload resets the list's filters and scroll position, which could hide its row.
+  const [uploadCount, setUploadCount] = useState(0)
   return (
     <Screen>
-      <Header isTab title={t('tabs.Content')} />
+      <ContentList key={uploadCount} headerActions={<SyncIndicator />} onAdd={addSheet.open} />
+      <AddContentSheet
+        {...addSheet.props}
+        onUploadStart={() => setUploadCount(uploadCount + 1)}
+        onBuildForm={() => navigation.navigate('FormBuilder')}
+      />
     </Screen>
   )
 }

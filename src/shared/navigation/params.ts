@@ -39,6 +39,14 @@ export type RootParamList = {
   Presenter: { collateralId: string; callId?: string }
   LinkNotFound: { reason: 'unknown' | 'forbidden' }
 
+  ContentItem: { collateralId: string }
+  ContentDetails: { collateralId: string }
+  ContentPreview: { collateralId: string }
+  ContentSlides: { collateralId: string }
+  ContentVersions: { collateralId: string }
+  SlideEditor: { collateralId: string; slideIndex: number }
+  FormBuilder: { collateralId: string } | undefined
+
   Chemists: undefined
   ChemistDetail: { chemistId: string }
   ChemistForm: { chemistId?: string } | undefined

@@ -1,5 +1,5 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native'
-import { useEffect, useId, useState, useSyncExternalStore } from 'react'
+import { useEffect, useId, useState, useSyncExternalStore, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { useDownloadManager } from '@/entities/collateral'
 import { useDatabaseQuery } from '@/shared/database'
@@ -46,8 +46,13 @@ function ItemPresenter({ collateralId, ...props }: ItemPresenterProps) {
   )
 }
 
-/** Presents an item. A form that a slide opens covers it and is timed as an item of its own. */
-export function CollateralPresenter(props: CollateralPresenterProps) {
+interface PresenterHostProps {
+  callId?: string
+  children: (viewerProps: Pick<Viewer, 'isPaused' | 'onOpenForm'>) => ReactNode
+}
+
+/** Frames a viewer. A form that a slide opens covers it and is timed as an item of its own. */
+export function PresenterHost({ callId, children }: PresenterHostProps) {
   const { lifecycle } = useDeviceServices()
   const { storage } = useDownloadManager()
   const isInForeground = useSyncExternalStore(lifecycle.addForegroundListener, lifecycle.isInForeground)
@@ -63,19 +68,14 @@ export function CollateralPresenter(props: CollateralPresenterProps) {
   return (
     <PresenterFrame>
       <Column flex={1} aria-hidden={isFormOpen}>
-        <ItemPresenter
-          key={props.collateralId}
-          {...props}
-          isPaused={isPaused || isFormOpen}
-          onOpenForm={setFormId}
-        />
+        {children({ isPaused: isPaused || isFormOpen, onOpenForm: setFormId })}
       </Column>
       {isFormOpen && (
         <Screen style={StyleSheet.absoluteFill}>
           <ItemPresenter
             key={formId}
             collateralId={formId}
-            callId={props.callId}
+            callId={callId}
             isPaused={isPaused}
             onOpenForm={setFormId}
             onFormComplete={closeForm}
@@ -84,5 +84,13 @@ export function CollateralPresenter(props: CollateralPresenterProps) {
         </Screen>
       )}
     </PresenterFrame>
+  )
+}
+
+export function CollateralPresenter(props: CollateralPresenterProps) {
+  return (
+    <PresenterHost callId={props.callId}>
+      {viewerProps => <ItemPresenter key={props.collateralId} {...props} {...viewerProps} />}
+    </PresenterHost>
   )
 }

@@ -1,0 +1,2 @@
+export * from './model/useDraftFiles'
+export * from './ui/DraftFilesStatus'

@@ -1,0 +1,3 @@
+export * from './ui/ContentMenu'
+export * from './ui/PublishFooter'
+export * from './ui/VersionList'

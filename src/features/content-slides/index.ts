@@ -1,0 +1,2 @@
+export * from './ui/SlideForm'
+export * from './ui/SlideList'

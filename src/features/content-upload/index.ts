@@ -1,0 +1,2 @@
+export * from './ui/AddContentSheet'
+export * from './ui/ReplaceFileSheet'

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
+import { formatCollateralType } from '@/entities/collateral'
+import { titleSchema, useStartUpload } from '@/entities/working-copy'
+import { COLLATERAL_TYPES } from '@/shared/database'
+import { formatFileSize } from '@/shared/i18n'
+import type { PickedFile } from '@/shared/services'
+import { Button, Chip, ChipGroup, Column, FormField, FormTextField, IconTile, Row, Text } from '@/shared/ui'
+import { suggestDetails } from '../model/suggestDetails'
+
+const uploadSchema = z.object({ title: titleSchema, type: z.enum(COLLATERAL_TYPES) })
+const FILE_TYPES = COLLATERAL_TYPES.filter(type => type !== 'form')
+
+export function UploadForm({ file, onStart }: { file: PickedFile; onStart: () => void }) {
+  const { t } = useTranslation('contentAdmin')
+  const startUpload = useStartUpload()
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(uploadSchema),
+    defaultValues: suggestDetails(file.name),
+  })
+  const submitForm = handleSubmit(details => {
+    void startUpload({ ...details, file })
+    onStart()
+  })
+  return (
+    <>
+      <Row gap='md'>
+        <IconTile icon='paperclip' />
+        <Column flex={1}>
+          <Text variant='label' numberOfLines={1}>
+            {file.name}
+          </Text>
+          <Text variant='caption' color='textSecondary'>
+            {formatFileSize(file.sizeBytes)}
+          </Text>
+        </Column>
+      </Row>
+      <FormTextField
+        control={control}
+        name='title'
+        label={t('details.title')}
+        autoComplete='off'
+        returnKeyType='done'
+      />
+      <FormField control={control} name='type'>
+        {({ value, onChange }) => (
+          <ChipGroup role='radiogroup' aria-label={t('details.type')}>
+            {FILE_TYPES.map(type => (
+              <Chip
+                key={type}
+                role='radio'
+                label={formatCollateralType(type)}
+                trailingIcon={value === type ? 'check' : undefined}
+                isSelected={value === type}
+                onPress={() => onChange(type)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </FormField>
+      <Button
+        icon='upload'
+        label={t('upload.start')}
+        isLoading={formState.isSubmitSuccessful}
+        onPress={() => submitForm()}
+      />
+    </>
+  )
+}

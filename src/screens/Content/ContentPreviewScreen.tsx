@@ -1,0 +1,30 @@
+import { OnlineQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
+import { DraftFilesStatus, useDraftFiles } from '@/features/content-files'
+import { DraftPresenter } from '@/features/presenter'
+import type { ScreenProps } from '@/shared/navigation'
+import { ReadableColumn } from '@/shared/ui'
+
+function DraftPreview({ item, onClose }: { item: WorkingCopy; onClose: () => void }) {
+  const files = useDraftFiles(item)
+  const draft = { title: item.title, slides: item.slides, directory: files.directory ?? null }
+  return (
+    <DraftPresenter
+      draft={files.isReady ? draft : undefined}
+      status={
+        <ReadableColumn padding='lg'>
+          <DraftFilesStatus files={files} />
+        </ReadableColumn>
+      }
+      onClose={onClose}
+    />
+  )
+}
+
+export function ContentPreviewScreen({ navigation, route }: ScreenProps<'ContentPreview'>) {
+  const query = useWorkingCopy(route.params.collateralId)
+  return (
+    <OnlineQueryView query={query}>
+      {item => <DraftPreview item={item} onClose={() => navigation.goBack()} />}
+    </OnlineQueryView>
+  )
+}
