@@ -12,7 +12,8 @@ from werkzeug.datastructures import FileStorage
 
 from callora.collateral import drafts
 from callora.collateral.content import CollateralDetails, SlideAnnotations
-from callora.collateral.publishing import publish_draft
+from callora.collateral.models import CollateralStatus
+from callora.collateral.publishing import archive_collateral, publish_draft
 from callora.collateral.queries import get_working_copy, load_collateral, require_ready_content
 from callora.collateral.records import FormField, Hotspot
 from callora.collateral.uploads import process_pending_upload
@@ -21,7 +22,6 @@ from callora.schemas import ApiSchema
 
 CONTENT_DIRECTORY = Path(__file__).parents[2] / "dev" / "content"
 PUBLISHER_NAME = "Brand team"
-APPROVAL_PERIOD = timedelta(days=365)
 
 
 class DemoItem(ApiSchema):
@@ -33,6 +33,12 @@ class DemoItem(ApiSchema):
     slides: list[dict[str, Any]] = Field(default_factory=list)
     # The area of the last slide that opens the form.
     form_hotspot: Hotspot | None = None
+    status: CollateralStatus = CollateralStatus.PUBLISHED
+    days_until_expiry: int = 365
+    # The values that differ from `details` in each earlier version, oldest first.
+    earlier_versions: list[dict[str, Any]] = Field(default_factory=list)
+    # The values that differ from `details` in a pending draft.
+    draft_changes: dict[str, Any] | None = None
 
 
 def upload_source(source_path: Path, details: CollateralDetails) -> UUID:
@@ -56,20 +62,36 @@ def add_hotspot_to_last_slide(collateral_id: UUID, hotspot: Hotspot) -> None:
     drafts.update_slide(collateral_id, slide.index, annotations)
 
 
+def build_details(item: DemoItem, changes: dict[str, Any]) -> CollateralDetails:
+    expiry_date = get_current_time().date() + timedelta(days=item.days_until_expiry)
+    return CollateralDetails(**item.details | changes, expiry_date=expiry_date)
+
+
+def create_history(collateral_id: UUID, item: DemoItem) -> None:
+    for changes in item.earlier_versions:
+        drafts.update_details(collateral_id, build_details(item, changes))
+        publish_draft(collateral_id, PUBLISHER_NAME)
+    drafts.update_details(collateral_id, build_details(item, {}))
+    if item.status != CollateralStatus.DRAFT:
+        publish_draft(collateral_id, PUBLISHER_NAME)
+    if item.status == CollateralStatus.ARCHIVED:
+        archive_collateral(collateral_id)
+    if item.draft_changes:
+        drafts.update_details(collateral_id, build_details(item, item.draft_changes))
+
+
 def publish_demo_content() -> None:
-    expiry_date = (get_current_time() + APPROVAL_PERIOD).date()
     form_id = None
     for item in TypeAdapter(list[DemoItem]).validate_json((CONTENT_DIRECTORY / "items.json").read_bytes()):
-        details = CollateralDetails(**item.details, expiry_date=expiry_date)
+        details = build_details(item, {})
         if item.source:
             collateral_id = upload_source(CONTENT_DIRECTORY / item.source, details)
         else:
             collateral_id = form_id = drafts.create_form_draft(details.title, item.form_fields)
-        drafts.update_details(collateral_id, details)
         for slide_index, annotations in enumerate(item.slides, start=1):
             drafts.update_slide(collateral_id, slide_index, SlideAnnotations(**annotations, hotspots=[]))
         if item.form_hotspot:
             add_hotspot_to_last_slide(
                 collateral_id, item.form_hotspot.model_copy(update={"form_id": form_id})
             )
-        publish_draft(collateral_id, PUBLISHER_NAME)
+        create_history(collateral_id, item)

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from callora.collateral.limits import MEGABYTE
-from callora.collateral.models import Collateral, CollateralType
+from callora.collateral.models import Collateral, CollateralStatus, CollateralType
 from callora.collateral.queries import build_availability_condition
 from callora.extensions import db
 from dev.demo_content import CONTENT_DIRECTORY, publish_demo_content
@@ -12,6 +12,12 @@ def test_demo_content_has_a_published_item_of_every_type():
 
     published_types = db.session.scalars(select(Collateral.type).where(build_availability_condition()))
     assert set(published_types) == set(CollateralType)
+
+
+def test_demo_content_has_an_item_of_every_status():
+    publish_demo_content()
+
+    assert set(db.session.scalars(select(Collateral.status))) == set(CollateralStatus)
 
 
 def test_demo_content_is_under_5_megabytes():
