@@ -202,6 +202,12 @@ test.describe('calls: a playlist item', () => {
     const firstRow = getPlaylistRows(page).first()
     const initialWidth = (await firstRow.boundingBox())!.width
     const handle = page.getByRole('button', { name: 'Move or remove First deck' })
+    // react-native-sortables ignores a press until it has measured the rows and positioned them absolutely.
+    await expect(
+      firstRow
+        .locator('xpath=ancestor::div[ancestor::*[@role="list"]][contains(@style, "position: absolute")]')
+        .first(),
+    ).toBeAttached()
     await handle.hover()
     const { x, y } = (await handle.boundingBox())!
 
