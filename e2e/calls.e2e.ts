@@ -8,6 +8,7 @@ import {
   startCall,
   submitCallReport,
 } from './support/calls'
+import { dragRowDown } from './support/sortableList'
 import { publishCollateral } from './support/collateral'
 
 const CLINIC = { lat: 12.9784, lng: 77.6408 }
@@ -199,23 +200,7 @@ test.describe('calls: a playlist item', () => {
   })
 
   test('is dragged to a new index by its handle', async ({ page }) => {
-    const firstRow = getPlaylistRows(page).first()
-    const initialWidth = (await firstRow.boundingBox())!.width
-    const handle = page.getByRole('button', { name: 'Move or remove First deck' })
-    // react-native-sortables ignores a press until it has measured the rows and positioned them absolutely.
-    await expect(
-      firstRow
-        .locator('xpath=ancestor::div[ancestor::*[@role="list"]][contains(@style, "position: absolute")]')
-        .first(),
-    ).toBeAttached()
-    await handle.hover()
-    const { x, y } = (await handle.boundingBox())!
-
-    await page.mouse.down()
-    // The row grows when the drag activates.
-    await expect.poll(async () => (await firstRow.boundingBox())!.width).toBeGreaterThan(initialWidth)
-    await page.mouse.move(x, y + 160, { steps: 20 })
-    await page.mouse.up()
+    await dragRowDown(getPlaylistRows(page).first(), 160)
 
     await expect(getPlaylistRows(page)).toContainText(['Second deck', 'First deck'])
   })

@@ -28,7 +28,11 @@ export function PlannerScreen({ navigation, route: { params } }: ScreenProps<'Pl
 
   return (
     <Screen>
-      <Header title={t('title')} actions={rep && unitToggle}>
+      <Header
+        title={t('title')}
+        caption={unit === 'month' && repId !== user.id ? rep?.name : undefined}
+        actions={rep && unitToggle}
+      >
         {rep && (
           <ReadableColumn gap='md'>
             {planOwners.length > 1 && unit === 'week' && (

@@ -1,5 +1,4 @@
-import type { DayPlan } from '@/entities/call-plan'
-import { computeRouteDistanceM, hasCoordinates } from '@/shared/lib'
+import { measureRouteM, type DayPlan } from '@/entities/call-plan'
 import type { Coordinates } from '@/shared/services'
 import type { Day } from '../api/readDay'
 
@@ -15,13 +14,13 @@ export interface DaySummary {
 
 export function summarizeDay({ plans, calls }: Day, position: Coordinates | null): DaySummary {
   const pendingPlans = plans.filter(plan => plan.status === 'planned')
-  const waypoints = pendingPlans.map(plan => plan.doctor).filter(hasCoordinates)
+  const stops = pendingPlans.map(plan => plan.doctor)
   return {
     pendingPlans,
     missedPlans: plans.filter(plan => plan.status === 'missed'),
     planCount: plans.length,
     donePlanCount: plans.filter(plan => plan.status === 'done').length,
     unplannedCallCount: calls.filter(call => call.planId === null).length,
-    remainingDistanceM: computeRouteDistanceM(position ? [position, ...waypoints] : waypoints),
+    remainingDistanceM: measureRouteM(stops, position),
   }
 }

@@ -26,8 +26,8 @@ export function shiftDate(date: string, offset: number, unit: CalendarUnit): str
   return toDateString(moment(date).add(offset, unit))
 }
 
-/** "today", "tomorrow" or "Wed 13 Jan", for use inside a sentence. */
+/** "today", "tomorrow" or "Wed 13 Jan" with no-break spaces, for use inside a sentence. */
 export function formatPlanDate(date: string): string {
   const key = RELATIVE_DATE_KEYS[countDaysBetween(getToday(), date)]
-  return key ? i18n.t(key) : moment(date).format('ddd D MMM')
+  return key ? i18n.t(key) : moment(date).format('ddd\u00a0D\u00a0MMM')
 }

@@ -16,7 +16,7 @@ export function describeDoctor(doctor: Pick<Doctor, 'specialty' | 'class'>): str
 export function formatDueReason({ pendingDates, lastCallDate, daysOverdue }: DueDoctor): string {
   const lastPendingDate = pendingDates.at(-1)
   if (lastPendingDate) {
-    return i18n.t('planner:reasons.dueAgain', { date: formatDate(lastPendingDate) })
+    return i18n.t('planner:reasons.lastPlanned', { date: formatDate(lastPendingDate) })
   }
   return lastCallDate
     ? i18n.t('planner:reasons.overdue', { count: Math.ceil(daysOverdue) })

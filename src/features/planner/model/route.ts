@@ -1,19 +1,9 @@
-import { computeDistanceM, computeRouteDistanceM, hasCoordinates } from '@/shared/lib'
+import { measureRouteM, type RouteStop } from '@/entities/call-plan'
+import { computeDistanceM, hasCoordinates } from '@/shared/lib'
 import type { Coordinates } from '@/shared/services'
 
 /** A smaller gain is rounding error, and accepting it could loop forever. */
 const MIN_GAIN_M = 1
-
-interface Stop {
-  lat: number | null
-  lng: number | null
-}
-
-/** Returns the straight-line distance from `origin`, if known, through the tagged `stops`. */
-export function measureRouteM(stops: Stop[], origin: Coordinates | null): number {
-  const waypoints = stops.filter(hasCoordinates)
-  return computeRouteDistanceM(origin ? [origin, ...waypoints] : waypoints)
-}
 
 /** The route is open, so an edge past either end has length 0. */
 function measureEdgeM(from?: Coordinates | null, to?: Coordinates): number {
@@ -57,7 +47,10 @@ function applyTwoOpt<Item extends Coordinates>(stops: Item[], origin: Coordinate
  * Orders `stops` by haversine distance, with untagged stops last. It runs 2-opt on the given order and on the
  * nearest-neighbor route from each stop. The result is not always optimal, but never longer than the input.
  */
-export function sortByShortestRoute<Item extends Stop>(stops: Item[], origin: Coordinates | null): Item[] {
+export function sortByShortestRoute<Item extends RouteStop>(
+  stops: Item[],
+  origin: Coordinates | null,
+): Item[] {
   const taggedStops = stops.filter(hasCoordinates)
   const initialRoutes = [
     taggedStops,

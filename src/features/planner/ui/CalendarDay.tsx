@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
 import type { PlanCounts } from '@/entities/call-plan'
 import { formatLongDate } from '@/shared/i18n'
-import { radius, sizes, spacing } from '@/shared/theme'
+import { radius, sizes, spacing, typography, type Tone } from '@/shared/theme'
 import { Text, Touchable } from '@/shared/ui'
 
 /** Seven columns leave no room for a larger font. */
@@ -15,14 +15,30 @@ export const CalendarText = styled(Text).attrs({
 
 const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTall: boolean }>`
   flex: 1;
+  align-items: center;
   justify-content: center;
   min-height: ${sizes.touchTarget}px;
-  padding: ${({ $isTall }) => ($isTall ? spacing.sm : spacing.xxs)}px 0;
+  padding: ${({ $isTall }) => ($isTall ? spacing.sm : spacing.xs)}px 0;
   border: 1px solid ${({ theme, $isToday }) => ($isToday ? theme.colors.primary : 'transparent')};
   border-radius: ${({ $isTall }) => ($isTall ? radius.card : radius.control)}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : 'transparent')};
   opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
 `
+
+const CountPill = styled.View<{ $tone: Tone | null }>`
+  min-width: 24px;
+  min-height: ${typography.captionMedium.lineHeight}px;
+  padding: 0 ${spacing.xs}px;
+  border-radius: ${radius.pill}px;
+  background-color: ${({ theme, $tone }) => ($tone ? theme.colors[`${$tone}Tint`] : 'transparent')};
+`
+
+function getCountTone({ planCount, doneCount }: PlanCounts, isPast: boolean): Tone {
+  if (!isPast) {
+    return 'primary'
+  }
+  return doneCount < planCount ? 'warning' : 'neutral'
+}
 
 interface CalendarDayProps {
   date: string
@@ -46,7 +62,7 @@ export function CalendarDay({
   const { t } = useTranslation('planner', { keyPrefix: 'calendar' })
   const { planCount = 0, doneCount = 0 } = counts ?? {}
   const showsResult = date < today && planCount > 0
-  const countColor = showsResult && doneCount < planCount ? 'warning' : 'textSecondary'
+  const countTone = counts && !isDisabled ? getCountTone(counts, date < today) : null
   const summary = showsResult
     ? t('doneCount', { doneCount, planCount })
     : t('planCount', { count: planCount })
@@ -69,9 +85,13 @@ export function CalendarDay({
       <CalendarText variant={showsWeekday ? 'heading' : 'section'} color={isSelected ? 'onPrimary' : 'text'}>
         {moment(date).format('D')}
       </CalendarText>
-      <CalendarText variant='caption' color={isSelected ? 'onPrimary' : countColor}>
-        {showsResult ? `${doneCount}/${planCount}` : planCount || '–'}
-      </CalendarText>
+      <CountPill $tone={countTone}>
+        {countTone && (
+          <CalendarText variant='captionMedium' color={countTone} adjustsFontSizeToFit>
+            {showsResult ? `${doneCount}/${planCount}` : planCount}
+          </CalendarText>
+        )}
+      </CountPill>
     </Cell>
   )
 }

@@ -41,23 +41,20 @@ function DayContent(records: DayRecords) {
   const scrollRef = useAnimatedRef<ScrollViewInstance>()
   const fillSheet = useItemSheet<Suggestion[]>()
   const isEmpty = day.plans.length === 0
-  const canFill = day.suggestions.length > 0 && countFreeSlots(day.plans) > 0
+  const hasSuggestions = day.suggestions.length > 0
+  const canFill = hasSuggestions && countFreeSlots(day.plans) > 0
   const fillAction = {
     label: t(day.isOwnPlan ? 'actions.fillOwnDay' : 'actions.fillDay'),
     onPress: () => fillSheet.open(fillDay(day.dueDoctors, day.plans)),
   }
-  const hasSecondColumn = day.suggestions.length > 0
 
   return (
     <>
-      <ScrollContent ref={scrollRef} isWide={hasSecondColumn}>
+      <ScrollContent ref={scrollRef} isWide={hasSuggestions}>
         <TwoColumns
-          isEnabled={hasSecondColumn}
+          isEnabled={hasSuggestions}
           secondColumn={
-            <>
-              <SuggestedDoctors day={day} action={canFill && !isEmpty && <TextButton {...fillAction} />} />
-              <DonePlans day={day} />
-            </>
+            <SuggestedDoctors day={day} action={canFill && !isEmpty && <TextButton {...fillAction} />} />
           }
         >
           {isEmpty && (
@@ -75,6 +72,7 @@ function DayContent(records: DayRecords) {
           )}
           <PendingPlans day={day} scrollRef={scrollRef} />
           <MissedPlans day={day} />
+          <DonePlans day={day} />
         </TwoColumns>
       </ScrollContent>
       {!day.isPast && (

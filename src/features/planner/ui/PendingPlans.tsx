@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
-import { movePlan, removePlan, savePlanOrder, type DayPlan } from '@/entities/call-plan'
+import { measureRouteM, movePlan, removePlan, savePlanOrder, type DayPlan } from '@/entities/call-plan'
 import { useDatabaseMutation } from '@/shared/database'
 import { formatDistance } from '@/shared/i18n'
 import { addDays, hasCoordinates, joinDetails } from '@/shared/lib'
@@ -22,7 +22,7 @@ import {
 } from '@/shared/ui'
 import { formatPlanDate } from '../model/calendar'
 import { describeDoctor } from '../model/reasons'
-import { measureRouteM, sortByShortestRoute } from '../model/route'
+import { sortByShortestRoute } from '../model/route'
 import type { PlannerDay } from '../model/usePlannerDay'
 import { PlanDateForm } from './PlanDateForm'
 

@@ -1,0 +1,16 @@
+import { expect, type Locator } from '@playwright/test'
+
+/** Drags a row of a `SortableList` by its handle. */
+export async function dragRowDown(row: Locator, distancePx: number) {
+  const { mouse } = row.page()
+  const handle = row.getByRole('button', { name: 'Move or remove' })
+  await handle.hover()
+  const initialWidth = (await row.boundingBox())!.width
+  const { x, y } = (await handle.boundingBox())!
+
+  await mouse.down()
+  // The row grows when the drag activates.
+  await expect.poll(async () => (await row.boundingBox())!.width).toBeGreaterThan(initialWidth)
+  await mouse.move(x, y + distancePx, { steps: 20 })
+  await mouse.up()
+}

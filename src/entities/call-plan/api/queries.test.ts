@@ -1,0 +1,50 @@
+import { createTestDatabase, UPDATED_AT, USER_ID } from '@test/database'
+import { getRelativeDate, planDoctor } from '@test/planFactories'
+import { getDateRange, getToday } from '@/shared/lib'
+import { countPlansByDate, listDayPlans } from './queries'
+
+let database
+
+beforeEach(async () => {
+  database = await createTestDatabase()
+})
+
+test.each([
+  { dayOffset: -1, status: 'planned', expectedStatus: 'missed' },
+  { dayOffset: -1, status: 'done', expectedStatus: 'done' },
+  { dayOffset: 0, status: 'planned', expectedStatus: 'planned' },
+])(
+  'status $status at day offset $dayOffset reads as $expectedStatus',
+  async ({ dayOffset, status, expectedStatus }) => {
+    const { date } = await planDoctor(database, { date: getRelativeDate(dayOffset), status })
+
+    expect(await listDayPlans(database.reader, USER_ID, date)).toMatchObject([{ status: expectedStatus }])
+  },
+)
+
+test.each([{ active: false }, { deletedAt: UPDATED_AT }])(
+  'a pending plan is hidden if its doctor has %j',
+  async doctorFields => {
+    await planDoctor(database, {}, doctorFields)
+
+    expect(await listDayPlans(database.reader, USER_ID, getToday())).toEqual([])
+  },
+)
+
+test('a done plan stays after its doctor is deactivated', async () => {
+  await planDoctor(database, { status: 'done' }, { active: false })
+
+  expect(await listDayPlans(database.reader, USER_ID, getToday())).toHaveLength(1)
+})
+
+test('the counts include only the plans that the day lists', async () => {
+  await planDoctor(database)
+  await planDoctor(database, { status: 'done' })
+  await planDoctor(database, { deletedAt: UPDATED_AT })
+  await planDoctor(database, { repId: 'colleague' })
+  await planDoctor(database, {}, { active: false })
+
+  const counts = await countPlansByDate(database.reader, USER_ID, getDateRange(getToday(), 'month'))
+
+  expect(counts).toEqual([{ date: getToday(), planCount: 2, doneCount: 1 }])
+})
