@@ -4,7 +4,8 @@ import path from 'node:path'
 export const PHONE_VIEWPORT = { width: 390, height: 844 }
 export const TABLET_VIEWPORT = { width: 1180, height: 820 }
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell is preferred because it uses less CPU.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 export function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? []
