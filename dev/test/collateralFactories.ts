@@ -14,7 +14,7 @@ export const createCollateral = defineFactory(collateral, () => ({
   updatedAt: UPDATED_AT,
 }))
 
-export const createCollateralVersion = defineFactory(collateralVersions, () => ({
+const createCollateralVersion = defineFactory(collateralVersions, () => ({
   version: 1,
   format: 'package',
   sha256: '0'.repeat(64),

@@ -5,7 +5,7 @@ import { publishCollateral } from './collateral'
 import { openTab, signIn, waitForSyncStatus } from './session'
 import type { Team } from './team'
 
-export const ITEM_TITLE = 'Tensora core story'
+const ITEM_TITLE = 'Tensora core story'
 export const LANDSCAPE_VIEWPORT = { width: 844, height: 390 }
 
 const GESTURE_STEP_COUNT = 8

@@ -129,7 +129,8 @@ export class DownloadManager {
 
   private async runTask(task: DownloadTask): Promise<void> {
     const { collateralId, controller } = task
-    if (task.isAutomatic && !controller.signal.aborted && !(await this.isOnWifi())) {
+    const isOnWifi = await this.isOnWifi()
+    if (task.isAutomatic && !isOnWifi && !controller.signal.aborted) {
       this.abortTask(collateralId)
     }
     if (controller.signal.aborted) {
