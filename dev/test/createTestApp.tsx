@@ -5,6 +5,7 @@ import { NavigationRoot } from '@/app/navigation/NavigationRoot'
 import { AppProviders } from '@/app/providers/AppProviders'
 import { SessionProviders } from '@/app/providers/SessionProviders'
 import { openSession } from '@/entities/session/model/openSession'
+import { ReminderMonitor } from '@/features/geofence-reminders'
 import { SyncRunner } from '@/features/sync'
 import { createFakeDevice } from './createFakeDevice'
 import { getUserDefaults, USER_ID } from './database'
@@ -22,13 +23,14 @@ export async function createTestApp({ user = {}, device = {} } = {}) {
   session.api.http.defaults.adapter = ({ url }) => Promise.reject(new Error(`Unexpected request to ${url}`))
   // The runner has no triggers, so it runs only when a test or a screen requests it.
   const syncRunner = new SyncRunner(session, services.network)
+  const reminderMonitor = new ReminderMonitor(session, services)
 
   /** Displays the stack screen `name`. For a tab, pass `'Tabs', { screen: 'Doctors' }`. */
   function renderScreen(name, params?) {
     const routes = name === 'Tabs' ? [{ name, params }] : [{ name: 'Tabs' }, { name, params }]
     return renderAsync(
       <AppProviders runtime={runtime}>
-        <SessionProviders session={session} syncRunner={syncRunner}>
+        <SessionProviders session={session} syncRunner={syncRunner} reminderMonitor={reminderMonitor}>
           <NavigationRoot initialState={{ routes }}>
             <MainStack />
           </NavigationRoot>

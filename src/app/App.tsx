@@ -57,6 +57,7 @@ function SessionSwitch({ runtime }: { runtime: AppRuntime }) {
           key={state.session.userId}
           session={state.session}
           syncRunner={runtime.getSyncRunner(state.session)}
+          reminderMonitor={runtime.getReminderMonitor(state.session)}
         >
           <FirstSyncGate />
         </SessionProviders>

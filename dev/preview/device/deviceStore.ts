@@ -34,6 +34,8 @@ export interface DeviceState {
   colorScheme: ColorScheme | 'system'
   formFactor: 'phone' | 'tablet'
   isRotated: boolean
+  /** False simulates a build without a Google Maps key, from the next launch. */
+  hasMapsKey: boolean
   /** Null reports the browser's remaining quota. */
   freeBytes: number | null
   /** The link that the next launch receives. */
@@ -70,6 +72,7 @@ export const deviceStore = createStore<DeviceState>()(
       colorScheme: 'system',
       formFactor: 'phone',
       isRotated: false,
+      hasMapsKey: true,
       freeBytes: null,
       launchUrl: null,
       notifications: [],

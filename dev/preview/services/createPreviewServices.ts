@@ -2,6 +2,7 @@ import { TextInput } from 'react-native'
 import type { DeviceServices } from '@/shared/services'
 import { version } from '../../../package.json'
 import { API_PATH } from '../device/airplaneMode'
+import { deviceStore } from '../device/deviceStore'
 import { MapView } from '../map/MapView'
 import { DatePicker } from '../views/DatePicker'
 import { PdfView } from '../views/PdfView'
@@ -36,7 +37,7 @@ export function createPreviewServices(): DeviceServices {
     lifecycle,
     display,
     views: {
-      MapView,
+      MapView: deviceStore.getState().hasMapsKey ? MapView : null,
       VideoView,
       PdfView,
       WebView,

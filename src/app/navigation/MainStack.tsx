@@ -14,6 +14,9 @@ import {
 } from '@/screens/Content'
 import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
+import { GeofenceFormScreen } from '@/screens/GeofenceForm'
+import { GeofencesScreen } from '@/screens/Geofences'
+import { LocationRemindersScreen } from '@/screens/LocationReminders'
 import { LateCallScreen } from '@/screens/LateCall'
 import { SyncScreen } from '@/screens/Sync'
 import { LinkNotFoundScreen } from '@/screens/LinkNotFound'
@@ -48,6 +51,9 @@ export function MainStack() {
         <Stack.Screen name='FormBuilder' component={FormBuilderScreen} />
         <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
         <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
+        <Stack.Screen name='Geofences' component={GeofencesScreen} />
+        <Stack.Screen name='GeofenceForm' component={GeofenceFormScreen} />
+        <Stack.Screen name='LocationReminders' component={LocationRemindersScreen} />
         <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />
         <Stack.Screen name='Presenter' component={PresenterScreen} options={PRESENTER_OPTIONS} />
       </StackNavigator>

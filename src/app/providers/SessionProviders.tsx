@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { SessionContext, type Session } from '@/entities/session'
+import { ReminderMonitorContext, type ReminderMonitor } from '@/features/geofence-reminders'
 import { SyncRunnerContext, type SyncRunner } from '@/features/sync'
 import { ApiContext } from '@/shared/api'
 import { DatabaseContext } from '@/shared/database'
@@ -9,17 +10,20 @@ import { QueryProvider } from './QueryProvider'
 interface SessionProvidersProps {
   session: Session
   syncRunner: SyncRunner
+  reminderMonitor: ReminderMonitor
   children: ReactNode
 }
 
-export function SessionProviders({ session, syncRunner, children }: SessionProvidersProps) {
+export function SessionProviders({ session, syncRunner, reminderMonitor, children }: SessionProvidersProps) {
   return (
     <SessionContext value={session}>
       <DatabaseContext value={session.database}>
         <ApiContext value={session.api}>
           <SyncRunnerContext value={syncRunner}>
             <RefreshContext value={syncRunner.requestSync}>
-              <QueryProvider database={session.database}>{children}</QueryProvider>
+              <ReminderMonitorContext value={reminderMonitor}>
+                <QueryProvider database={session.database}>{children}</QueryProvider>
+              </ReminderMonitorContext>
             </RefreshContext>
           </SyncRunnerContext>
         </ApiContext>

@@ -4,6 +4,7 @@ import { CallSubmittedSheet } from '@/features/call-report'
 import { OpenCallBanner, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
 import { DueDoctorsBanner } from '@/features/planner'
+import { RemindersOffBanner } from '@/features/geofence-reminders'
 import { SyncIndicator } from '@/features/sync'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
@@ -24,7 +25,16 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         title={t('greeting', { firstName })}
         actions={<SyncIndicator />}
       />
-      <DayOverview banner={<OpenCallBanner />} alerts={<DueDoctorsBanner />} onStartCall={startCall} />
+      <DayOverview
+        banner={
+          <>
+            <OpenCallBanner />
+            <RemindersOffBanner />
+          </>
+        }
+        alerts={<DueDoctorsBanner />}
+        onStartCall={startCall}
+      />
       <AddRecordButton />
       <CallSubmittedSheet
         callId={route.params?.submittedCallId}

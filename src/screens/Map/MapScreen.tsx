@@ -1,11 +1,27 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Header, Screen } from '@/shared/ui'
+import { Explore } from '@/features/doctor-map'
+import { NearMeList, RadiusChips, useNearMe } from '@/features/near-me'
+import { Header, Screen, SegmentedControl } from '@/shared/ui'
+
+const VIEW_NAMES = ['nearMe', 'explore'] as const
 
 export function MapScreen() {
-  const { t } = useTranslation()
+  const { t } = useTranslation(['map', 'common'])
+  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('nearMe')
+  const isNearMe = viewName === 'nearMe'
+  const nearMe = useNearMe({ isEnabled: isNearMe })
   return (
     <Screen>
-      <Header isTab title={t('tabs.Map')} />
+      <Header isTab title={t('common:tabs.Map')}>
+        <SegmentedControl
+          options={VIEW_NAMES.map(value => ({ value, label: t(`${value}.title`) }))}
+          value={viewName}
+          onChange={setViewName}
+        />
+        {isNearMe && <RadiusChips {...nearMe} />}
+      </Header>
+      {isNearMe ? <NearMeList {...nearMe} /> : <Explore onOpenNearMe={() => setViewName('nearMe')} />}
     </Screen>
   )
 }

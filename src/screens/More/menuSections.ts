@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react'
+import { GeofencesRow } from '@/features/geofence-list'
+import { LocationRemindersRow } from '@/features/geofence-reminders'
 import { AppearanceRow, StorageRow } from '@/features/settings'
 import type { User } from '@/shared/database'
 import { CallReportsRow, PlannerRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
@@ -15,7 +17,13 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
   work: [
     { Row: PlannerRow, roles: ['rep', 'manager'] },
     { Row: CallReportsRow, roles: ['rep', 'manager'] },
+    { Row: GeofencesRow, roles: ['manager'] },
   ],
-  settings: [{ Row: SyncRow }, { Row: AppearanceRow }, { Row: StorageRow }],
+  settings: [
+    { Row: SyncRow },
+    { Row: LocationRemindersRow, roles: ['rep', 'manager'] },
+    { Row: AppearanceRow },
+    { Row: StorageRow },
+  ],
   account: [{ Row: SignOutRow }],
 }

@@ -34,7 +34,8 @@ export type RootParamList = {
   DueDoctors: undefined
 
   Geofences: undefined
-  GeofenceForm: { geofenceId?: string; doctorId?: string } | undefined
+  GeofenceForm: { geofenceId?: string } | undefined
+  LocationReminders: undefined
 
   Presenter: { collateralId: string; callId?: string }
   LinkNotFound: { reason: 'unknown' | 'forbidden' }

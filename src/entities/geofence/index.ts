@@ -1,0 +1,3 @@
+export * from './api/queries'
+export * from './model/circle'
+export * from './model/hooks'

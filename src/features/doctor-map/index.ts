@@ -1,0 +1,3 @@
+export * from './ui/DoctorMap'
+export * from './ui/Explore'
+export * from './ui/MapUnavailableState'

@@ -1,0 +1,76 @@
+import { useState, type ReactNode, type RefObject } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { styled, useTheme } from 'styled-components/native'
+import type { TaggedDoctor } from '@/entities/doctor'
+import { useConnectionType, useDeviceServices, type MapHandle, type MapViewProps } from '@/shared/services'
+import { Banner, Column, useSheet } from '@/shared/ui'
+import { useDoctorMarkers } from '../model/useDoctorMarkers'
+import { DoctorGroupSheet } from './DoctorGroupSheet'
+
+const TopOverlay = styled(Column)`
+  position: absolute;
+  top: 0;
+  left: 0;
+  width: 100%;
+  max-width: 560px;
+`
+
+interface DoctorMapProps extends Pick<MapViewProps, 'initialRegion' | 'markers' | 'circles' | 'onPress'> {
+  mapRef: RefObject<MapHandle | null>
+  /** Must keep its identity between renders, because each new array is clustered again. */
+  doctors: TaggedDoctor[]
+  onSelectDoctor: (doctor: TaggedDoctor) => void
+  /** Displayed in a build without a Google Maps key. */
+  fallback?: ReactNode
+  /** Controls and notices over the top edge of the map. */
+  children?: ReactNode
+}
+
+/** A map of clustered `doctors`. `markers` are additional and are never clustered. */
+export function DoctorMap(props: DoctorMapProps) {
+  const { mapRef, doctors, onSelectDoctor, fallback, children, markers, ...viewProps } = props
+  const { t } = useTranslation('map')
+  const { MapView } = useDeviceServices().views
+  const { colorScheme } = useTheme()
+  const isOffline = useConnectionType() === 'none'
+  const [mapWidth, setMapWidth] = useState(useSafeAreaFrame().width)
+  const [region, setRegion] = useState(props.initialRegion)
+  const [group, setGroup] = useState<TaggedDoctor[]>([])
+  const groupSheet = useSheet()
+  const doctorMarkers = useDoctorMarkers({
+    doctors,
+    region,
+    mapWidth,
+    onSelectDoctor,
+    onZoom: zoomedRegion => mapRef.current?.animateToRegion(zoomedRegion),
+    onSelectGroup(groupDoctors) {
+      setGroup(groupDoctors)
+      groupSheet.open()
+    },
+  })
+
+  if (!MapView) {
+    return fallback
+  }
+  return (
+    // A hidden screen reports a width of 0.
+    <Column flex={1} onLayout={event => setMapWidth(event.nativeEvent.layout.width || mapWidth)}>
+      <MapView
+        {...viewProps}
+        ref={mapRef}
+        colorScheme={colorScheme}
+        markers={[...markers, ...doctorMarkers].map(marker => ({
+          ...marker,
+          id: `${marker.id}-${colorScheme}`,
+        }))}
+        onRegionChange={setRegion}
+      />
+      <TopOverlay padding='lg' gap='md' pointerEvents='box-none'>
+        {children}
+        {isOffline && <Banner icon='wifi-off' tone='neutral' title={t('offline')} />}
+      </TopOverlay>
+      <DoctorGroupSheet {...groupSheet.props} doctors={group} onSelect={onSelectDoctor} />
+    </Column>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './model/useGeofenceEditor'
+export * from './ui/DeleteGeofenceButton'
+export * from './ui/GeofenceForm'

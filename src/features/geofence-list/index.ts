@@ -1,0 +1,2 @@
+export * from './ui/GeofenceList'
+export * from './ui/GeofencesRow'

@@ -1,0 +1,5 @@
+export { ReminderMonitorContext } from './model/hooks'
+export { ReminderMonitor } from './model/ReminderMonitor'
+export * from './ui/LocationRemindersRow'
+export * from './ui/ReminderSettings'
+export * from './ui/RemindersOffBanner'

@@ -1,0 +1,3 @@
+export { useNearMe } from './model/useNearMe'
+export * from './ui/NearMeList'
+export * from './ui/RadiusChips'

@@ -1,0 +1,5 @@
+export * from './ClusterIndex'
+export * from './MapButton'
+export * from './MarkerShapes'
+export * from './regions'
+export * from './usePositionRequest'
