@@ -4,6 +4,12 @@ import { expect, type Locator } from '@playwright/test'
 export async function dragRowDown(row: Locator, distancePx: number) {
   const { mouse } = row.page()
   const handle = row.getByRole('button', { name: 'Move or remove' })
+  // react-native-sortables ignores a press until it has measured the rows and positioned them absolutely.
+  await expect(
+    row
+      .locator('xpath=ancestor::div[ancestor::*[@role="list"]][contains(@style, "position: absolute")]')
+      .first(),
+  ).toBeAttached()
   await handle.hover()
   const initialWidth = (await row.boundingBox())!.width
   const { x, y } = (await handle.boundingBox())!

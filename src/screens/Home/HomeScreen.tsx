@@ -5,7 +5,7 @@ import { OpenCallBanner, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
 import { DueDoctorsBanner } from '@/features/planner'
 import { RemindersOffBanner } from '@/features/geofence-reminders'
-import { SyncIndicator } from '@/features/sync'
+import { SyncIndicator, useSyncStatus } from '@/features/sync'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
@@ -17,6 +17,8 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const [firstName] = useCurrentUser().name.split(' ')
   const today = useToday()
   const startCall = useStartCall()
+  // Until the first transaction sync completes, every doctor would count as due.
+  const hasCallHistory = !!useSyncStatus()?.lastTxSync
   return (
     <Screen>
       <Header
@@ -32,7 +34,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
             <RemindersOffBanner />
           </>
         }
-        alerts={<DueDoctorsBanner />}
+        alerts={hasCallHistory && <DueDoctorsBanner />}
         onStartCall={startCall}
       />
       <AddRecordButton />
