@@ -41,7 +41,7 @@ export class ClusterIndex<Item extends Coordinates> {
       const [lng, lat] = geometry.coordinates as [number, number]
       return 'cluster' in properties
         ? { lat, lng, id: properties.cluster_id, count: properties.point_count }
-        : { lat, lng, item: properties.item }
+        : { lat: properties.item.lat, lng: properties.item.lng, item: properties.item }
     })
   }
 
