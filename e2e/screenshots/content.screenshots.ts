@@ -1,5 +1,6 @@
 import { captureScreen, captureState, createPackage, expect, readDemoFile, signIn, test } from '../support'
 import {
+  clickInSheet,
   deferUploads,
   dragOnSlide,
   getRow,
@@ -20,12 +21,12 @@ test('content list and item', async ({ page, demo }) => {
   await captureScreen(page, 'content/item')
   await getButton(page, 'Publish').click()
   await captureState(page, 'content/publish')
-  await getButton(page, 'Cancel').click()
+  await clickInSheet(getButton(page, 'Cancel'))
   await getButton(page, 'More actions').click()
   await captureState(page, 'content/menu')
-  await getRow(page, 'Withdraw it').click()
+  await clickInSheet(getRow(page, 'Withdraw it'))
   await captureState(page, 'content/archive')
-  await getButton(page, 'Cancel').click()
+  await clickInSheet(getButton(page, 'Cancel'))
   await getRow(page, 'Version history').click()
   await captureScreen(page, 'content/versions')
   await getButton(page, 'Back').click()
@@ -60,7 +61,7 @@ test('content slides', async ({ page, demo, device }) => {
   await openSlideEditor(page, '1. ')
   await dragOnSlide(page, [0.55, 0.3], [0.92, 0.7])
   await captureState(page, 'content/hotspot-target')
-  await page.getByRole('radio', { name: 'Slide 3' }).click()
+  await clickInSheet(page.getByRole('radio', { name: 'Slide 3' }))
   await captureScreen(page, 'content/slide-editor')
   await page.setViewportSize(NARROW_VIEWPORT)
   await getButton(page, 'Delete hotspot').scrollIntoViewIfNeeded()
@@ -76,7 +77,7 @@ test('content upload', async ({ page, team, device }) => {
   await captureState(page, 'content/add')
   await pickDocument(page, readDemoFile('glycora-dosing-guide.pdf'))
   await captureState(page, 'content/upload-form')
-  await getButton(page, 'Upload').click()
+  await clickInSheet(getButton(page, 'Upload'))
   await captureState(page, 'content/uploading')
   await device.setConnectionType('none')
   await captureState(page, 'content/upload-failed')
@@ -94,7 +95,7 @@ test('content upload', async ({ page, team, device }) => {
 test('content form builder', async ({ page, demo }) => {
   await signIn(page, demo.admin)
   await getButton(page, 'Add content').click()
-  await getRow(page, 'Questions to ask').click()
+  await clickInSheet(getRow(page, 'Questions to ask'))
   await getButton(page, 'Save form').click()
   await captureState(page, 'content/form-errors')
   await getButton(page, 'Back').click()

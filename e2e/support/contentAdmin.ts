@@ -1,23 +1,36 @@
-import { expect, type Page } from '@playwright/test'
+import { expect, type Locator, type Page } from '@playwright/test'
+import type { TestUser } from '@test/server'
 import type { CollateralFile } from './collateralFiles'
 import { Device } from './device'
 import { getButton } from './doctors'
+import { openTab, signIn } from './session'
+
+/** The title that `publishCollateral` gives an item. */
+export const DEFAULT_TITLE = 'Tensora core story'
 
 type SlidePoint = [x: number, y: number]
 
 /** Returns the row or card whose text contains `text`. */
 export const getRow = (page: Page, text: string) => page.getByRole('button').filter({ hasText: text })
 
+/** A sheet is mounted below the screen before it opens, where Playwright would scroll to `control` and click it. */
+export async function clickInSheet(control: Locator) {
+  await expect(control).toBeInViewport()
+  await control.click()
+}
+
 /** Selects `file` through the open add or replace sheet. */
-export function pickDocument(page: Page, { name, bytes }: CollateralFile) {
+export async function pickDocument(page: Page, { name, bytes }: CollateralFile) {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) }
-  return new Device(page).pickFile(getRow(page, 'Document or package'), file)
+  const row = getRow(page, 'Document or package')
+  await expect(row).toBeInViewport()
+  await new Device(page).pickFile(row, file)
 }
 
 export async function uploadFile(page: Page, file: CollateralFile) {
   await getButton(page, 'Add content').click()
   await pickDocument(page, file)
-  await getButton(page, 'Upload').click()
+  await clickInSheet(getButton(page, 'Upload'))
   await expect(page.getByRole('dialog')).toHaveCount(0)
 }
 
@@ -36,7 +49,7 @@ export async function deferUploads(page: Page) {
 
 export async function confirmPublication(page: Page, buttonName: string, expectedVersion: number) {
   await getButton(page, buttonName).click()
-  await getButton(page, 'Publish now').click()
+  await clickInSheet(getButton(page, 'Publish now'))
   await expect(page.getByText(`Version ${expectedVersion} is published`)).toBeVisible()
 }
 
@@ -57,4 +70,15 @@ export async function openSlideEditor(page: Page, text: string) {
   await getRow(page, 'Titles, topics and hotspots').click()
   await expect(getRow(page, text).locator('img')).toBeAttached()
   await getRow(page, text).click()
+}
+
+export async function openLibrary(page: Page, rep: TestUser) {
+  await signIn(page, rep)
+  await openTab(page, 'Library')
+  return page
+}
+
+export async function openItem(page: Page, admin: TestUser, title = DEFAULT_TITLE) {
+  await signIn(page, admin)
+  await getRow(page, title).click()
 }

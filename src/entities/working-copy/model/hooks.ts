@@ -5,9 +5,10 @@ import { useConnectionType } from '@/shared/services'
 import type { WorkingCopy, WorkingCopySummary } from './workingCopy'
 
 const POLL_INTERVAL_MS = 1500
-const LIST_KEY = ['workingCopies']
+const ROOT_KEY = ['workingCopies']
+const LIST_KEY = [...ROOT_KEY, 'list']
 
-const getItemKey = (collateralId: string) => ['workingCopy', collateralId]
+const getItemKey = (collateralId: string) => [...ROOT_KEY, collateralId]
 const isProcessing = (item?: WorkingCopySummary) => item?.processingState === 'processing'
 
 function useIsOnline(): boolean {
@@ -41,16 +42,18 @@ export function useWorkingCopyRequest(): (request: AxiosRequestConfig) => Promis
   const { http } = useApi()
   const queryClient = useQueryClient()
   return async request => {
-    const { data: item } = await http.request<WorkingCopy>(request)
-    // A poll that started before the request would overwrite the response.
-    await queryClient.cancelQueries({ queryKey: getItemKey(item.id) })
-    queryClient.setQueryData(getItemKey(item.id), item)
-    queryClient.setQueryData<WorkingCopySummary[]>(
-      LIST_KEY,
-      items => items && [item, ...items.filter(({ id }) => id !== item.id)],
-    )
-    void queryClient.invalidateQueries({ queryKey: LIST_KEY })
-    return item
+    try {
+      const { data: item } = await http.request<WorkingCopy>(request)
+      queryClient.setQueryData(getItemKey(item.id), item)
+      queryClient.setQueryData<WorkingCopySummary[]>(
+        LIST_KEY,
+        items => items && [item, ...items.filter(({ id }) => id !== item.id)],
+      )
+      return item
+    } finally {
+      // A failed request may have been applied, or refused because of another admin's change.
+      void queryClient.invalidateQueries({ queryKey: ROOT_KEY })
+    }
   }
 }
 

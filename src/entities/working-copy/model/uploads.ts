@@ -2,9 +2,9 @@ import type { AxiosRequestConfig } from 'axios'
 import { useEffect } from 'react'
 import { create } from 'zustand'
 import { i18n } from '@/shared/i18n'
-import { createId } from '@/shared/lib'
+import { AppError, createId } from '@/shared/lib'
 import { useDeviceServices, type PickedFile } from '@/shared/services'
-import { showToast } from '@/shared/ui'
+import { showErrorToast, showToast } from '@/shared/ui'
 import { useWorkingCopyRequest } from './hooks'
 import type { WorkingCopy } from './workingCopy'
 
@@ -81,7 +81,11 @@ export function useStartUpload(): (input: UploadInput) => Promise<void> {
       removeUpload(upload)
       showToast(i18n.t('contentAdmin:upload.finished', { title: input.title }))
     } catch (error) {
-      updateUpload(upload.id, { error })
+      if (!upload.controller.signal.aborted) {
+        updateUpload(upload.id, { error })
+        // The row that displays `error` may be on another screen.
+        showErrorToast(new AppError('upload_failed', `The upload of ${input.file.name} failed`))
+      }
     } finally {
       releaseWakeLock()
     }

@@ -21,11 +21,9 @@ export const detailsSchema = z
     specialties: z.array(z.string()),
     tags: z.array(z.string()),
     newTags: shortTextSchema,
-    priority: z
-      .number()
-      .max(MAX_PRIORITY, {
-        error: () => i18n.t('contentAdmin:details.priorityTooHigh', { maximum: MAX_PRIORITY }),
-      }),
+    priority: z.number().max(MAX_PRIORITY, {
+      error: () => i18n.t('contentAdmin:details.priorityTooHigh', { maximum: MAX_PRIORITY }),
+    }),
     approvalCode: shortTextSchema,
     expiryDate: z
       .string()

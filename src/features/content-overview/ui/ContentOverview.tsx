@@ -18,7 +18,7 @@ interface ContentOverviewProps {
 export function ContentOverview({ item, onReplaceFile, onRefresh }: ContentOverviewProps) {
   const { t } = useTranslation(['contentAdmin', 'common'])
   const navigation = useAppNavigation()
-  const thumbnailWidth = useIsTablet() ? 200 : 112
+  const thumbnailWidth = useIsTablet() ? 200 : 96
   return (
     <ScrollContent onRefresh={onRefresh}>
       <Card>

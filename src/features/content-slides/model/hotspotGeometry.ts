@@ -1,7 +1,7 @@
 import { clamp } from 'react-native-reanimated'
 import type { Hotspot } from '@/shared/database'
 
-// Points and rectangles are in fractions of the slide. Every function runs on the UI thread.
+// Points and rectangles are in fractions of the slide. Every function is a worklet.
 
 /** The distance, in layout units, within which a touch selects a corner. */
 const CORNER_RADIUS = 22

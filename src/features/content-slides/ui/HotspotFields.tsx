@@ -28,11 +28,11 @@ export function HotspotFields({
 }: HotspotFieldsProps) {
   const { t } = useTranslation('contentAdmin')
   return (
-    <Column gap='md' paddingX='lg' paddingY='xs'>
+    <Column gap='md' paddingX='md' paddingY='xs'>
       <PickerField label={t('hotspots.target')} valueText={targetLabel} onPress={onChooseTarget} />
-      <Row gap='md' wrap>
+      <Row gap='xs' wrap>
         {BOUND_NAMES.map(name => (
-          <BoundCell key={name} gap='xs' align='flex-start'>
+          <BoundCell key={name} gap='xs' paddingY='xxs' align='flex-start'>
             <Text aria-hidden variant='caption' color='textSecondary'>
               {t(`hotspots.bounds.${name}`)}
             </Text>

@@ -16,7 +16,7 @@ import { HotspotEditor } from './HotspotEditor'
 interface SlideFormProps {
   item: WorkingCopy
   slide: WorkingCopySlide
-  /** Displayed below the hotspots. */
+  /** Displayed behind the hotspots. */
   slideContent: ReactNode
   /** The state of the download that `slideContent` requires. */
   downloadStatus: ReactNode
