@@ -51,6 +51,10 @@ test('acceptance 12: a doctor with a call can only be deactivated', async ({ pag
   await openTab(page, 'Home')
   await expect(page.getByText('1 call made')).toBeVisible()
   await expect(getDoctorRow(page)).toBeVisible()
+  await openTab(page, 'Reports')
+  await getButton(page, 'Class A: 100%, 1 of 1 doctor').click()
+  await openTab(page, 'Called')
+  await expect(getDoctorRow(page)).toBeVisible()
 })
 
 test('a doctor without calls is deleted on the server', async ({ page, server, team }) => {

@@ -24,6 +24,17 @@ import { PRESENTER_OPTIONS, PresenterScreen } from '@/screens/Presenter'
 import { DueDoctorsScreen } from '@/screens/DueDoctors'
 import { PlannerScreen } from '@/screens/Planner'
 import { ProfileScreen } from '@/screens/Profile'
+import {
+  ReportAnswersScreen,
+  ReportComparisonScreen,
+  ReportCoverageScreen,
+  ReportLikedSlidesScreen,
+  ReportPlansScreen,
+  ReportRcpaDoctorsScreen,
+  ReportRcpaEntriesScreen,
+  ReportSamplesScreen,
+  ReportWorkingDaysScreen,
+} from '@/screens/Reports'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -54,6 +65,15 @@ export function MainStack() {
         <Stack.Screen name='Geofences' component={GeofencesScreen} />
         <Stack.Screen name='GeofenceForm' component={GeofenceFormScreen} />
         <Stack.Screen name='LocationReminders' component={LocationRemindersScreen} />
+        <Stack.Screen name='ReportAnswers' component={ReportAnswersScreen} />
+        <Stack.Screen name='ReportComparison' component={ReportComparisonScreen} />
+        <Stack.Screen name='ReportCoverage' component={ReportCoverageScreen} />
+        <Stack.Screen name='ReportLikedSlides' component={ReportLikedSlidesScreen} />
+        <Stack.Screen name='ReportPlans' component={ReportPlansScreen} />
+        <Stack.Screen name='ReportRcpaDoctors' component={ReportRcpaDoctorsScreen} />
+        <Stack.Screen name='ReportRcpaEntries' component={ReportRcpaEntriesScreen} />
+        <Stack.Screen name='ReportSamples' component={ReportSamplesScreen} />
+        <Stack.Screen name='ReportWorkingDays' component={ReportWorkingDaysScreen} />
         <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />
         <Stack.Screen name='Presenter' component={PresenterScreen} options={PRESENTER_OPTIONS} />
       </StackNavigator>

@@ -1,2 +1,3 @@
 export { listTeamMembers } from './api/queries'
 export * from './model/hooks'
+export * from './ui/PersonChip'

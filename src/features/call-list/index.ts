@@ -1,2 +1,3 @@
+export * from './model/readCallCsvRows'
 export * from './ui/CallFilters'
 export * from './ui/CallList'

@@ -31,7 +31,7 @@ test('a manager filters by person', async () => {
   await renderScreen('CallList')
   await screen.findByText('2 calls')
 
-  await userEvent.press(screen.getByRole('button', { name: 'Person' }))
+  await userEvent.press(screen.getByRole('button', { name: 'Person: Whole team' }))
   await userEvent.press(await screen.findByRole('radio', { name: /Sara Khan/ }))
 
   expect(await screen.findByText('1 call')).toBeOnTheScreen()

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import type { CallFilter } from '@/entities/call'
 import { useDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
-import { CallFilters, CallList } from '@/features/call-list'
+import { CallFilters, CallList, readCallCsvRows } from '@/features/call-list'
+import { ExportButton } from '@/shared/csv'
+import { getToday } from '@/shared/lib'
 import type { ScreenProps } from '@/shared/navigation'
 import { FloatingButton, Header, Screen } from '@/shared/ui'
 
 export function CallListScreen({ navigation, route: { params } }: ScreenProps<'CallList'>) {
-  const { t } = useTranslation('calls')
+  const { t } = useTranslation(['calls', 'reports'])
   const user = useCurrentUser()
   // A doctor's history includes the calls of colleagues in the territory.
   const defaultRepId = user.role === 'rep' && !params?.doctorId ? user.id : undefined
@@ -16,7 +18,16 @@ export function CallListScreen({ navigation, route: { params } }: ScreenProps<'C
   const { data: doctor } = useDoctor(params?.doctorId ?? '')
   return (
     <Screen>
-      <Header title={t('list.title')} caption={doctor?.name}>
+      <Header
+        title={t('list.title')}
+        caption={doctor?.name}
+        actions={
+          <ExportButton
+            baseName={t('reports:csv.callsFileName', { date: getToday() })}
+            readRows={executor => readCallCsvRows(executor, filter)}
+          />
+        }
+      >
         <CallFilters filter={filter} onChange={setFilter} />
       </Header>
       <CallList filter={filter} onFilterChange={setFilter} />

@@ -1,1 +1,5 @@
+export * from './EngagementScreens'
+export * from './MisScreens'
+export * from './RcpaScreens'
+export * from './ReportComparisonScreen'
 export * from './ReportsScreen'

@@ -1,5 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { DoctorClass } from '@/shared/database'
 import type { DateRange } from '@/shared/lib'
+
+export type ReportKind = 'mis' | 'rcpa' | 'engagement'
+
+/** Selects the records that a report counts: those of `repIds` that are dated in `range`. */
+export interface ReportScope {
+  range: DateRange
+  repIds: string[]
+  /** The display name of `repIds`. */
+  personLabel: string
+}
 
 export type TabParamList = {
   Home: { submittedCallId?: string } | undefined
@@ -27,7 +38,15 @@ export type RootParamList = {
   LateCall: { doctorId?: string } | undefined
   CallDetail: { callId: string }
   CallList:
-    | { repId?: string; doctorId?: string; range?: DateRange; product?: string; isOffLocation?: boolean }
+    | {
+        repId?: string
+        repIds?: string[]
+        doctorId?: string
+        range?: DateRange
+        product?: string
+        isOffLocation?: boolean
+        isUnplanned?: boolean
+      }
     | undefined
 
   Planner: { date?: string; repId?: string } | undefined
@@ -36,6 +55,17 @@ export type RootParamList = {
   Geofences: undefined
   GeofenceForm: { geofenceId?: string } | undefined
   LocationReminders: undefined
+
+  ReportCoverage: { scope: ReportScope; doctorClass?: DoctorClass }
+  ReportPlans: { scope: ReportScope }
+  ReportSamples: { scope: ReportScope; product?: string }
+  ReportWorkingDays: { scope: ReportScope }
+  ReportRcpaDoctors: { scope: ReportScope }
+  /** A null `product` selects the lines that are compared with no product. */
+  ReportRcpaEntries: { scope: ReportScope; title?: string; doctorId?: string; product?: string | null }
+  ReportLikedSlides: { scope: ReportScope }
+  ReportAnswers: { scope: ReportScope; title: string; questionKey: string }
+  ReportComparison: { scope: ReportScope; kind: ReportKind }
 
   Presenter: { collateralId: string; callId?: string }
   LinkNotFound: { reason: 'unknown' | 'forbidden' }

@@ -1,15 +1,18 @@
-import { and, between, count, desc, eq, sql, type SQL } from 'drizzle-orm'
+import { and, between, count, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm'
 import { calls, type Executor } from '@/shared/database'
 import { filterBySearchText, normalizeText, type DateRange } from '@/shared/lib'
 
 /** An omitted or false field does not restrict the list. */
 export interface CallFilter {
   repId?: string
+  /** Restricts the list to a team. */
+  repIds?: string[]
   doctorId?: string
   range?: DateRange
   product?: string
   isOffLocation?: boolean
   isLate?: boolean
+  isUnplanned?: boolean
   /** Matches the doctor's name, a discussed product or the note. */
   searchText?: string
 }
@@ -55,15 +58,17 @@ async function createSearchCondition(executor: Executor, searchText = ''): Promi
 }
 
 async function createFilterCondition(executor: Executor, filter: CallFilter): Promise<SQL | undefined> {
-  const { repId, doctorId, range, product, isOffLocation, isLate, searchText } = filter
+  const { repId, repIds, doctorId, range, product, isOffLocation, isLate, isUnplanned, searchText } = filter
   return and(
     sql`calls.status = 'submitted'`,
     repId ? eq(calls.repId, repId) : undefined,
+    repIds && inArray(calls.repId, repIds),
     doctorId ? eq(calls.doctorId, doctorId) : undefined,
     range && between(calls.callDate, range.startDate, range.endDate),
     product ? sql`${product} in (select value from json_each(${calls.productsDiscussed}))` : undefined,
     isOffLocation ? eq(calls.offLocation, true) : undefined,
     isLate ? eq(calls.isLate, true) : undefined,
+    isUnplanned ? isNull(calls.planId) : undefined,
     await createSearchCondition(executor, searchText),
   )
 }

@@ -1,33 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import type { CallFilter } from '@/entities/call'
+import { PeriodChip } from '@/entities/report'
 import { useCurrentUser } from '@/entities/session'
-import { useTeamMembers } from '@/entities/user'
-import { Avatar, Chip, ChipScroller, IconTile, SearchField, SelectChip } from '@/shared/ui'
-import { PeriodChip } from './PeriodChip'
-
-const WHOLE_TEAM = 'team'
-
-function PersonChip({ repId, onChange }: { repId?: string; onChange: (repId: string | undefined) => void }) {
-  const { t } = useTranslation('calls')
-  const user = useCurrentUser()
-  const { data: members = [] } = useTeamMembers(user.id)
-  const options = [
-    { value: WHOLE_TEAM, label: t('list.everyone'), leading: <IconTile icon='users' size={44} isRound /> },
-    ...[...members, user].map(({ id, name }) => ({
-      value: id,
-      label: name,
-      leading: <Avatar name={name} />,
-    })),
-  ]
-  return (
-    <SelectChip
-      label={t('list.person')}
-      options={options}
-      value={repId}
-      onChange={(value: string) => onChange(value === WHOLE_TEAM ? undefined : value)}
-    />
-  )
-}
+import { PersonChip } from '@/entities/user'
+import { Chip, ChipScroller, SearchField } from '@/shared/ui'
 
 export function CallFilters({
   filter,
@@ -37,8 +13,8 @@ export function CallFilters({
   onChange: (filter: CallFilter) => void
 }) {
   const { t } = useTranslation('calls')
-  const isManager = useCurrentUser().role === 'manager'
-  const { searchText = '', repId, range, product, isOffLocation, isLate } = filter
+  const user = useCurrentUser()
+  const { searchText = '', repId, range, product, isOffLocation, isLate, isUnplanned } = filter
   const updateFilter = (changes: CallFilter) => onChange({ ...filter, ...changes })
   return (
     <>
@@ -57,8 +33,23 @@ export function CallFilters({
             onPress={() => updateFilter({ product: undefined })}
           />
         )}
-        {isManager && <PersonChip repId={repId} onChange={id => updateFilter({ repId: id })} />}
-        <PeriodChip range={range} onChange={dateRange => updateFilter({ range: dateRange })} />
+        {isUnplanned && (
+          <Chip
+            label={t('list.unplanned')}
+            accessibilityLabel={t('list.removeUnplanned')}
+            trailingIcon='x'
+            isSelected
+            onPress={() => updateFilter({ isUnplanned: undefined })}
+          />
+        )}
+        {user.role === 'manager' && (
+          <PersonChip manager={user} repId={repId} onChange={id => updateFilter({ repId: id })} />
+        )}
+        <PeriodChip
+          range={range}
+          onChange={dateRange => updateFilter({ range: dateRange })}
+          onClear={() => updateFilter({ range: undefined })}
+        />
         <Chip
           role='checkbox'
           label={t('flags.offLocation')}

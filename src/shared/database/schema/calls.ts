@@ -76,7 +76,13 @@ export const viewEvents = sqliteTable(
     seconds: integer().notNull(),
     liked: booleanColumn().notNull().default(false),
   },
-  table => [index('view_events_call').on(table.callId), createUnsentIndex('view_events', table)],
+  table => [
+    index('view_events_call').on(table.callId),
+    index('view_events_liked')
+      .on(table.callId, table.collateralId, table.collateralVersion, table.slideIndex)
+      .where(sql`liked = 1`),
+    createUnsentIndex('view_events', table),
+  ],
 )
 export type ViewEvent = typeof viewEvents.$inferSelect
 

@@ -1,0 +1,21 @@
+import { formatDuration, formatNumber, formatPercent, i18n } from '@/shared/i18n'
+
+const FORMATTERS = { number: formatNumber, fraction: formatPercent, seconds: formatDuration }
+
+export type FigureUnit = keyof typeof FORMATTERS
+
+export interface Figure {
+  label: string
+  /** Null if the formula's denominator is 0. */
+  value: number | null
+  unit: FigureUnit
+  detail: string
+}
+
+export function computeRatio(numerator: number, denominator: number): number | null {
+  return denominator === 0 ? null : numerator / denominator
+}
+
+export function formatFigure({ value, unit }: Pick<Figure, 'value' | 'unit'>): string {
+  return value === null ? i18n.t('reports:noData') : FORMATTERS[unit](value)
+}

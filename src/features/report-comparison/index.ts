@@ -1,0 +1,2 @@
+export { readComparisonTable } from './api/memberFigures'
+export * from './ui/MemberComparison'

@@ -1,0 +1,3 @@
+export * from './engagementReport'
+export * from './ui/AnswerList'
+export { LikedSlideList } from './ui/LikedSlides'

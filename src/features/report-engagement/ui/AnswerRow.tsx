@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+import { formatNumber, formatPercent } from '@/shared/i18n'
+import { Badge, Icon, LabeledBar, Row, Text } from '@/shared/ui'
+import type { AnswerCount, QuestionSummary } from '../model/questions'
+
+interface AnswerRowProps extends AnswerCount {
+  question: QuestionSummary
+  maxLineCount?: number
+}
+
+export function AnswerRow({ question, answer, answerCount, maxLineCount }: AnswerRowProps) {
+  const { t } = useTranslation('reports')
+  if (question.kind === 'text') {
+    return (
+      <Row gap='sm'>
+        <Icon name='message-square' size={16} color='textSecondary' />
+        <Text flex={1} numberOfLines={maxLineCount}>
+          {answer}
+        </Text>
+        {answerCount > 1 && <Badge label={t('engagement.repeatedAnswer', { count: answerCount })} />}
+      </Row>
+    )
+  }
+  const fraction = answerCount / question.responseCount
+  return (
+    <LabeledBar
+      label={question.kind === 'rating' ? t('engagement.rating', { score: answer }) : answer}
+      detail={formatNumber(answerCount)}
+      valueText={formatPercent(fraction)}
+      fraction={fraction}
+    />
+  )
+}

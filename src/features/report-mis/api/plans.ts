@@ -1,0 +1,53 @@
+import { and, between, count, desc, eq, inArray, lte, ne, or } from 'drizzle-orm'
+import { getPlanStatus, isCountedPlan } from '@/entities/call-plan'
+import { countWhere } from '@/entities/report'
+import { callPlans, doctors, users, type Executor } from '@/shared/database'
+import { getToday } from '@/shared/lib'
+import type { ReportScope } from '@/shared/navigation'
+
+/** The query must left-join `doctors` and `users`: a doctor who changed territory may have no row. */
+function isPlanInScope({ repIds, range }: ReportScope) {
+  return and(
+    inArray(callPlans.repId, repIds),
+    between(callPlans.date, range.startDate, range.endDate),
+    lte(callPlans.date, getToday()),
+    isCountedPlan,
+    // A pending plan counts only if its doctor syncs to the representative, so that the manager's count is equal.
+    or(
+      ne(callPlans.status, 'planned'),
+      eq(doctors.ownerId, callPlans.repId),
+      eq(doctors.territoryId, users.territoryId),
+    ),
+  )
+}
+
+export function countDuePlansByDate(executor: Executor, scope: ReportScope) {
+  return executor
+    .select({ date: callPlans.date, planCount: count(), doneCount: countWhere(eq(callPlans.status, 'done')) })
+    .from(callPlans)
+    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
+    .leftJoin(users, eq(users.id, callPlans.repId))
+    .where(isPlanInScope(scope))
+    .groupBy(callPlans.date)
+}
+
+export async function listDuePlans(executor: Executor, scope: ReportScope) {
+  const { id, repId, date, status } = callPlans
+  const plans = await executor
+    .select({
+      id,
+      repId,
+      date,
+      status,
+      doctorName: doctors.name,
+      specialty: doctors.specialty,
+      repName: users.name,
+    })
+    .from(callPlans)
+    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
+    .leftJoin(users, eq(users.id, repId))
+    .where(isPlanInScope(scope))
+    .orderBy(desc(date), users.name, callPlans.sortOrder)
+  const today = getToday()
+  return plans.map(plan => ({ ...plan, status: getPlanStatus(plan, today) }))
+}

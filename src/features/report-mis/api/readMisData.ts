@@ -1,0 +1,29 @@
+import { filterByRange, splitIntoBuckets } from '@/entities/report'
+import type { Executor } from '@/shared/database'
+import { sumBy } from '@/shared/lib'
+import type { ReportScope } from '@/shared/navigation'
+import { countCallsByProduct, listWorkingDays, sumSamplesByProduct } from './calls'
+import { readCoverage } from './coverage'
+import { countDuePlansByDate } from './plans'
+
+export async function readMisData(executor: Executor, scope: ReportScope) {
+  const workingDays = await listWorkingDays(executor, scope)
+  const planDays = await countDuePlansByDate(executor, scope)
+  return {
+    callCount: sumBy(workingDays, day => day.callCount),
+    unplannedCount: sumBy(workingDays, day => day.unplannedCount),
+    workingDayCount: workingDays.length,
+    planCount: sumBy(planDays, day => day.planCount),
+    donePlanCount: sumBy(planDays, day => day.doneCount),
+    buckets: splitIntoBuckets(scope.range).map(bucket => ({
+      ...bucket,
+      planCount: sumBy(filterByRange(planDays, bucket), day => day.planCount),
+      callCount: sumBy(filterByRange(workingDays, bucket), day => day.callCount),
+    })),
+    coverage: await readCoverage(executor, scope),
+    samples: await sumSamplesByProduct(executor, scope),
+    products: await countCallsByProduct(executor, scope),
+  }
+}
+
+export type MisData = Awaited<ReturnType<typeof readMisData>>

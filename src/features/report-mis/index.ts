@@ -1,0 +1,5 @@
+export * from './misReport'
+export * from './ui/CoverageLists'
+export * from './ui/PlanList'
+export * from './ui/SampleList'
+export * from './ui/WorkingDayList'

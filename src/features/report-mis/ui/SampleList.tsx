@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { RecordList, useReportQuery } from '@/entities/report'
+import { formatNumber } from '@/shared/i18n'
+import { joinDetails, sumBy } from '@/shared/lib'
+import { useAppNavigation, type RootParamList } from '@/shared/navigation'
+import { DateTile, ListRow, QueryView, Text } from '@/shared/ui'
+import { listIssuedSamples } from '../api/calls'
+
+const getSearchText = (line: { doctorName: string; product: string }) => `${line.doctorName} ${line.product}`
+
+export function SampleList(filter: RootParamList['ReportSamples']) {
+  const { t } = useTranslation('reports')
+  const navigation = useAppNavigation()
+  const query = useReportQuery('samples', filter, listIssuedSamples)
+  return (
+    <QueryView query={query}>
+      {lines => (
+        <RecordList
+          items={lines}
+          summary={t('counts.samples', { count: sumBy(lines, line => line.qty) })}
+          getKey={line => line.id}
+          getSearchText={getSearchText}
+          renderRow={line => (
+            <ListRow
+              title={line.doctorName}
+              subtitle={joinDetails(line.product, filter.scope.repIds.length > 1 && line.repName)}
+              leading={<DateTile date={line.date} />}
+              trailing={<Text variant='section'>{formatNumber(line.qty)}</Text>}
+              onPress={() => navigation.navigate('CallDetail', { callId: line.callId })}
+            />
+          )}
+        />
+      )}
+    </QueryView>
+  )
+}

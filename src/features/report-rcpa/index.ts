@@ -1,0 +1,3 @@
+export * from './rcpaReport'
+export * from './ui/DoctorShareList'
+export * from './ui/RcpaEntryList'

@@ -1,0 +1,1 @@
+CREATE INDEX `view_events_liked` ON `view_events` (`call_id`,`collateral_id`,`collateral_version`,`slide_index`) WHERE liked = 1;
