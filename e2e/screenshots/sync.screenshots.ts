@@ -66,7 +66,7 @@ test('unsent work', async ({ page, device, server, team }) => {
   await editDoctorOffline(page, device, renamedDoctor.name, { Name: LONG_NAME })
   await pushDoctorEdit(server, team.manager, editedDoctor.id, {
     clinic: 'Lakeview Heart and Diabetes Centre',
-    phone: null,
+    phone: '080 4123 7700',
   })
   await openSyncScreen(page)
   await expect(page.getByText('Changes saved')).toBeHidden()

@@ -17,7 +17,7 @@ export class TestDevice {
   requests: InternalAxiosRequestConfig[] = []
   /** Added to `Date.now` while this device writes or syncs. */
   clockSkewMs = 0
-  /** The records per pulled page. The default is the server's. */
+  /** Overrides the number of records per pulled page. */
   pageSize?: number
   sessionManager!: SessionManager
   runner!: SyncRunner
@@ -79,7 +79,10 @@ export class TestDevice {
     session.api.http.defaults.adapter = config => {
       this.requests.push(config)
       return this.fault(config, () =>
-        sendWithFetch({ ...config, params: { ...config.params, limit: this.pageSize } }),
+        sendWithFetch({
+          ...config,
+          params: { ...config.params, limit: this.pageSize ?? config.params?.limit },
+        }),
       )
     }
   }

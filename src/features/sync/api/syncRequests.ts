@@ -7,6 +7,8 @@ import { getSyncMeta } from './syncMeta'
 
 const BASE_TIMEOUT_MS = 30_000
 const TIMEOUT_PER_PUSHED_RECORD_MS = 500
+// Parsing a page blocks the JavaScript thread, and a call brings about ten child rows.
+const PAGE_SIZES: Record<SyncScope, number> = { master: 500, tx: 100 }
 
 // The fields are not parsed, which would copy every record. The table constraints check them.
 const recordSchema = z.custom<SyncRecord>(value => typeof (value as SyncRecord | null)?.id === 'string')
@@ -61,6 +63,10 @@ export function requestPush(session: Session, data: Record<string, SyncRecord[]>
 }
 
 export function requestPull(session: Session, scope: SyncScope, since?: string): Promise<PullResponse> {
-  const config = { url: '/sync/pull', params: { scope, since }, timeout: BASE_TIMEOUT_MS }
+  const config = {
+    url: '/sync/pull',
+    params: { scope, since, limit: PAGE_SIZES[scope] },
+    timeout: BASE_TIMEOUT_MS,
+  }
   return sendRequest(session, config, pullResponseSchema)
 }
