@@ -69,6 +69,7 @@ test('no Maps key', async ({ page, team, device }) => {
 
 test('geofences', async ({ page, demo }) => {
   await signIn(page, demo.manager)
+  await waitForSyncStatus(page)
   await openGeofences(page)
   await captureScreen(page, 'geofences/list')
   await getButton(page, 'Add geofence').click()

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { useTaggedDoctors } from '@/entities/doctor'
 import { useGeofence, type GeofenceSummary } from '@/entities/geofence'
 import { DeleteGeofenceButton, GeofenceForm, useGeofenceEditor } from '@/features/geofence-form'
+import { MapSkeleton } from '@/shared/map'
 import type { ScreenProps } from '@/shared/navigation'
 import { Button, EmptyState, Header, QueryView, Screen, Skeleton } from '@/shared/ui'
 import { GeofenceMap } from './GeofenceMap'
@@ -20,7 +21,7 @@ function Editor({ initialGeofence }: { initialGeofence?: GeofenceSummary }) {
       <GeofenceForm
         editor={editor}
         map={
-          <QueryView query={doctorQuery} skeleton={null}>
+          <QueryView query={doctorQuery} skeleton={<MapSkeleton />}>
             {() => <GeofenceMap editor={editor} />}
           </QueryView>
         }

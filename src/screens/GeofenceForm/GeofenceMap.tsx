@@ -34,7 +34,9 @@ export function GeofenceMap({ editor }: { editor: GeofenceEditor }) {
       mapRef={editor.mapRef}
       initialRegion={initialRegion}
       doctors={otherDoctors}
-      markers={circle ? [{ ...circle, ...centerAppearance, accessibilityLabel: t('form.center') }] : []}
+      foregroundMarkers={
+        circle ? [{ ...circle, ...centerAppearance, accessibilityLabel: t('form.center') }] : []
+      }
       circles={
         circle ? [{ ...circle, id: 'geofence', strokeColor: primary, fillColor: primary + FILL_ALPHA }] : []
       }

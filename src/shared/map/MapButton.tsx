@@ -8,6 +8,7 @@ const Container = styled(Touchable)`
   height: ${sizes.button}px;
   align-items: center;
   justify-content: center;
+  border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${radius.pill}px;
   background-color: ${({ theme }) => theme.colors.card};
 `

@@ -1,5 +1,6 @@
 export * from './ClusterIndex'
 export * from './MapButton'
+export * from './MapSkeleton'
 export * from './MarkerShapes'
 export * from './regions'
 export * from './usePositionRequest'

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { styled, useTheme } from 'styled-components/native'
 import type { TaggedDoctor } from '@/entities/doctor'
-import { useConnectionType, useDeviceServices, type MapHandle, type MapViewProps } from '@/shared/services'
+import {
+  useConnectionType,
+  useDeviceServices,
+  type MapHandle,
+  type MapMarker,
+  type MapViewProps,
+} from '@/shared/services'
 import { Banner, Column, useSheet } from '@/shared/ui'
 import { useDoctorMarkers } from '../model/useDoctorMarkers'
 import { DoctorGroupSheet } from './DoctorGroupSheet'
@@ -16,10 +22,14 @@ const TopOverlay = styled(Column)`
   max-width: 560px;
 `
 
-interface DoctorMapProps extends Pick<MapViewProps, 'initialRegion' | 'markers' | 'circles' | 'onPress'> {
+interface DoctorMapProps extends Pick<MapViewProps, 'initialRegion' | 'circles' | 'onPress'> {
   mapRef: RefObject<MapHandle | null>
   /** Must keep its identity between renders, because each new array is clustered again. */
   doctors: TaggedDoctor[]
+  /** Unclustered markers that precede the doctors in drawing order. */
+  backgroundMarkers?: MapMarker[]
+  /** Unclustered markers that follow the doctors in drawing order. */
+  foregroundMarkers?: MapMarker[]
   onSelectDoctor: (doctor: TaggedDoctor) => void
   /** Displayed in a build without a Google Maps key. */
   fallback?: ReactNode
@@ -27,9 +37,17 @@ interface DoctorMapProps extends Pick<MapViewProps, 'initialRegion' | 'markers' 
   children?: ReactNode
 }
 
-/** A map of clustered `doctors`. `markers` are additional and are never clustered. */
 export function DoctorMap(props: DoctorMapProps) {
-  const { mapRef, doctors, onSelectDoctor, fallback, children, markers, ...viewProps } = props
+  const {
+    mapRef,
+    doctors,
+    onSelectDoctor,
+    fallback,
+    children,
+    backgroundMarkers = [],
+    foregroundMarkers = [],
+    ...viewProps
+  } = props
   const { t } = useTranslation('map')
   const { MapView } = useDeviceServices().views
   const { colorScheme } = useTheme()
@@ -60,7 +78,7 @@ export function DoctorMap(props: DoctorMapProps) {
         {...viewProps}
         ref={mapRef}
         colorScheme={colorScheme}
-        markers={[...markers, ...doctorMarkers].map(marker => ({
+        markers={[...backgroundMarkers, ...doctorMarkers, ...foregroundMarkers].map(marker => ({
           ...marker,
           id: `${marker.id}-${colorScheme}`,
         }))}

@@ -12,7 +12,7 @@ import {
 } from '@/entities/doctor'
 import { useTerritories } from '@/entities/user'
 import { useToday } from '@/shared/lib'
-import { getBoundingRegion, MapButton } from '@/shared/map'
+import { getBoundingRegion, MapButton, MapSkeleton } from '@/shared/map'
 import { useAppNavigation } from '@/shared/navigation'
 import { useDeviceServices, type MapHandle } from '@/shared/services'
 import { spacing } from '@/shared/theme'
@@ -26,13 +26,8 @@ const Buttons = styled(Column)`
   right: ${spacing.lg}px;
 `
 
-const MapSkeleton = styled.View`
-  flex: 1;
-  background-color: ${({ theme }) => theme.colors.neutralTint};
-`
-
 function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
-  const { t } = useTranslation(['map', 'common'])
+  const { t } = useTranslation('map')
   const navigation = useAppNavigation()
   const insets = useSafeAreaInsets()
   const today = useToday()
@@ -58,7 +53,7 @@ function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
         mapRef={mapRef}
         initialRegion={initialRegion}
         doctors={visibleDoctors}
-        markers={myLocation.markers}
+        backgroundMarkers={myLocation.markers}
         circles={myLocation.circles}
         onSelectDoctor={doctor => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
       >
@@ -111,7 +106,7 @@ function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
 }
 
 export function Explore({ onOpenNearMe }: { onOpenNearMe: () => void }) {
-  const { t } = useTranslation(['map', 'common'])
+  const { t } = useTranslation('map')
   const { MapView } = useDeviceServices().views
   const query = useTaggedDoctors()
   if (!MapView) {
@@ -122,10 +117,7 @@ export function Explore({ onOpenNearMe }: { onOpenNearMe: () => void }) {
     )
   }
   return (
-    <QueryView
-      query={query}
-      skeleton={<MapSkeleton accessible role='progressbar' aria-label={t('common:states.loading')} />}
-    >
+    <QueryView query={query} skeleton={<MapSkeleton />}>
       {doctors => <ExploreMap doctors={doctors} />}
     </QueryView>
   )
