@@ -79,10 +79,10 @@ export function PointField({ editor }: { editor: GeofenceEditor }) {
 export function TerritoryField({ editor }: { editor: GeofenceEditor }) {
   const { t } = useTranslation('geofences')
   const territories = useTerritories().data ?? []
-  const reps = (useUsers().data ?? []).filter(user => user.active && user.role === 'rep')
+  const reps = useUsers().data?.filter(user => user.active && user.role === 'rep')
   const options = territories.map(({ id, name }) => {
-    const repNames = reps.filter(rep => rep.territoryId === id).map(rep => rep.name)
-    return { value: id, label: name, description: repNames.join(', ') || t('form.noReps') }
+    const repNames = reps?.filter(rep => rep.territoryId === id).map(rep => rep.name)
+    return { value: id, label: name, description: repNames && (repNames.join(', ') || t('form.noReps')) }
   })
   return (
     <FormField control={editor.control} name='territoryId'>

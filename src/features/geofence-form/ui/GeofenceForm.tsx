@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
-import { shadows, useIsTablet } from '@/shared/theme'
-import { Button, Column, FormTextField, SegmentedControl } from '@/shared/ui'
+import { shadows, spacing, useIsTablet } from '@/shared/theme'
+import { Button, Column, Divider, FormTextField, SegmentedControl } from '@/shared/ui'
 import { CENTER_KINDS } from '../model/geofenceSchema'
 import type { GeofenceEditor } from '../model/useGeofenceEditor'
 import { DoctorField, PointField, TerritoryField } from './CenterFields'
@@ -17,7 +17,7 @@ const MAX_PANEL_HEIGHT_FRACTION = 0.62
 const styles = StyleSheet.create({
   phone: { flex: 1 },
   tablet: { flex: 1, flexDirection: 'row' },
-  fields: { paddingBottom: 0 },
+  fields: { paddingBottom: spacing.sm },
 })
 
 const MapArea = styled.View`
@@ -48,7 +48,7 @@ export function GeofenceForm({ editor, map }: { editor: GeofenceEditor; map: Rea
     >
       <MapArea>{map}</MapArea>
       <Panel style={[shadows.floating, panelSize, { paddingBottom: insets.bottom }]}>
-        <ScrollView keyboardShouldPersistTaps='handled'>
+        <ScrollView keyboardShouldPersistTaps='handled' persistentScrollbar>
           <Column padding='lg' gap='md' style={styles.fields}>
             <SegmentedControl
               options={CENTER_KINDS.map(value => ({ value, label: t(`form.centerKinds.${value}`) }))}
@@ -67,6 +67,7 @@ export function GeofenceForm({ editor, map }: { editor: GeofenceEditor; map: Rea
             <RadiusField editor={editor} />
           </Column>
         </ScrollView>
+        <Divider />
         <Column paddingX='lg' paddingY='md'>
           <Button label={t('form.save')} isLoading={editor.isSaving} onPress={editor.submitForm} />
         </Column>
