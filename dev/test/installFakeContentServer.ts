@@ -29,8 +29,10 @@ export function installFakeContentServer({ fileSystem }: DeviceServices) {
     computeSha256: async path => sha256(files.get(path)),
     extractZip: async (zipPath, directory) => files.set(`${directory}/extracted`, files.get(zipPath)),
     async movePath(sourcePath, destinationPath) {
-      files.set(destinationPath, files.get(sourcePath))
-      files.delete(sourcePath)
+      for (const filePath of listPaths(sourcePath)) {
+        files.set(destinationPath + filePath.slice(sourcePath.length), files.get(filePath))
+        files.delete(filePath)
+      }
     },
     deletePath: async path => listPaths(path).forEach(filePath => files.delete(filePath)),
     listDirectory: async directory => [

@@ -64,6 +64,18 @@ test('the file name becomes the suggested title', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Dosing guide')
 })
 
+test.each([
+  [/JPEG, PNG/, 'photo'],
+  [/MP4 or MOV/, 'video'],
+])('the action %s opens the %s picker', async (actionName, mediaType) => {
+  const { services } = await renderList([])
+  await pressButton('Add content')
+
+  await pressButton(actionName)
+
+  expect(services.filePicker.pickMedia).toHaveBeenCalledWith(mediaType)
+})
+
 test('an upload displays its progress', async () => {
   const request = await startPendingUpload()
 

@@ -68,6 +68,20 @@ describe('details', () => {
 describe('slide', () => {
   const slides = [buildWorkingCopySlide({ hotspots: [HOTSPOT] }), buildWorkingCopySlide({ index: 2 })]
 
+  test('the title and topics are saved', async () => {
+    const sendRequest = await openEditor('SlideEditor', {
+      slides: [buildWorkingCopySlide({ topics: ['Dosing', 'Safety'] })],
+    })
+    await typeText('Slide title', 'Titration')
+    await pressControl(/Topics/)
+    await pressControl('Safety', 'checkbox')
+    await pressControl('Done')
+
+    await pressControl('Save slide')
+
+    expect(getRequestBody(sendRequest)).toMatchObject({ title: 'Titration', topics: ['Dosing'] })
+  })
+
   test('a hotspot can be added and positioned without gestures', async () => {
     const sendRequest = await openEditor('SlideEditor')
     await pressControl('Add hotspot')
