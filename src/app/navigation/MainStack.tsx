@@ -12,6 +12,9 @@ import {
   SLIDE_EDITOR_OPTIONS,
   SlideEditorScreen,
 } from '@/screens/Content'
+import { ChemistDetailScreen } from '@/screens/ChemistDetail'
+import { ChemistFormScreen } from '@/screens/ChemistForm'
+import { ChemistsScreen } from '@/screens/Chemists'
 import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
 import { GeofenceFormScreen } from '@/screens/GeofenceForm'
@@ -35,6 +38,9 @@ import {
   ReportSamplesScreen,
   ReportWorkingDaysScreen,
 } from '@/screens/Reports'
+import { RcpaDetailScreen } from '@/screens/RcpaDetail'
+import { RcpaEntryScreen } from '@/screens/RcpaEntry'
+import { RcpaHistoryScreen } from '@/screens/RcpaHistory'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -74,6 +80,12 @@ export function MainStack() {
         <Stack.Screen name='ReportRcpaEntries' component={ReportRcpaEntriesScreen} />
         <Stack.Screen name='ReportSamples' component={ReportSamplesScreen} />
         <Stack.Screen name='ReportWorkingDays' component={ReportWorkingDaysScreen} />
+        <Stack.Screen name='ChemistDetail' component={ChemistDetailScreen} />
+        <Stack.Screen name='ChemistForm' component={ChemistFormScreen} />
+        <Stack.Screen name='Chemists' component={ChemistsScreen} />
+        <Stack.Screen name='RcpaDetail' component={RcpaDetailScreen} />
+        <Stack.Screen name='RcpaEntry' component={RcpaEntryScreen} />
+        <Stack.Screen name='RcpaHistory' component={RcpaHistoryScreen} />
         <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />
         <Stack.Screen name='Presenter' component={PresenterScreen} options={PRESENTER_OPTIONS} />
       </StackNavigator>

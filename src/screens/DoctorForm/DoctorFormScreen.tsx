@@ -1,25 +1,14 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { DoctorNotFoundState, useDoctor } from '@/entities/doctor'
 import { DoctorForm } from '@/features/doctor-form'
-import type { Doctor } from '@/shared/database'
 import type { ScreenProps } from '@/shared/navigation'
-import { Header, QueryView, Screen, Skeleton } from '@/shared/ui'
+import { Header, InitialQueryView, Screen } from '@/shared/ui'
 
-/** Keeps the first row that loads, so that a pull cannot reset or remove the form. */
 function DoctorEditor({ doctorId, onClose }: { doctorId: string; onClose: () => void }) {
-  const query = useDoctor(doctorId)
-  const [initialDoctor, setInitialDoctor] = useState<Doctor>()
-  if (initialDoctor) {
-    return <DoctorForm initialDoctor={initialDoctor} onSaved={onClose} />
-  }
-  if (query.data && !query.isFetching) {
-    setInitialDoctor(query.data)
-  }
   return (
-    <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
-      {doctor => !doctor && <DoctorNotFoundState onClose={onClose} />}
-    </QueryView>
+    <InitialQueryView query={useDoctor(doctorId)} notFoundState={<DoctorNotFoundState onClose={onClose} />}>
+      {doctor => <DoctorForm initialDoctor={doctor} onSaved={onClose} />}
+    </InitialQueryView>
   )
 }
 

@@ -35,10 +35,22 @@ export function AddRecordButton() {
       onPress: () => pickerSheet.open({ title: t('plan.pickerTitle'), onSelect: planSheet.open }),
     },
     {
+      icon: 'pie-chart',
+      label: t('rcpaEntry.label'),
+      description: t('rcpaEntry.description'),
+      onPress: () => navigation.navigate('RcpaEntry'),
+    },
+    {
       icon: 'user-plus',
       label: t('doctor.label'),
       description: t('doctor.description'),
       onPress: () => navigation.navigate('DoctorForm'),
+    },
+    {
+      icon: 'shopping-bag',
+      label: t('chemist.label'),
+      description: t('chemist.description'),
+      onPress: () => navigation.navigate('ChemistForm'),
     },
   ]
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react'
+import { ChemistsRow } from '@/features/chemist-list'
 import { GeofencesRow } from '@/features/geofence-list'
 import { LocationRemindersRow } from '@/features/geofence-reminders'
 import { AppearanceRow, StorageRow } from '@/features/settings'
@@ -17,6 +18,7 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
   work: [
     { Row: PlannerRow, roles: ['rep', 'manager'] },
     { Row: CallReportsRow, roles: ['rep', 'manager'] },
+    { Row: ChemistsRow, roles: ['rep', 'manager'] },
     { Row: GeofencesRow, roles: ['manager'] },
   ],
   settings: [

@@ -17,3 +17,14 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((total, item) => total + getValue(item), 0)
 }
+
+/** Returns the fields of `values` whose JSON differs from that in `initialValues`. */
+export function getChangedValues<Values extends object>(
+  initialValues: Record<keyof NoInfer<Values>, unknown>,
+  values: Values,
+): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialValues[field as keyof Values]),
+  )
+  return Object.fromEntries(changedEntries) as Partial<Values>
+}

@@ -1,4 +1,5 @@
 import { useDatabaseQuery } from '@/shared/database'
+import { findRcpaEntry } from '../api/findRcpaEntry'
 import { listRcpaEntries, readUnitTotals, type RcpaFilter } from '../api/queries'
 
 export function useRcpaEntries(filter: RcpaFilter, limit: number) {
@@ -13,4 +14,8 @@ export function useRcpaEntries(filter: RcpaFilter, limit: number) {
 
 export function useUnitTotals(filter: RcpaFilter) {
   return useDatabaseQuery(['rcpaUnitTotals', filter], executor => readUnitTotals(executor, filter))
+}
+
+export function useRcpaEntry(entryId: string) {
+  return useDatabaseQuery(['rcpaEntry', entryId], executor => findRcpaEntry(executor, entryId))
 }

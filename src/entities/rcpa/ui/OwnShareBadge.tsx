@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Badge } from '@/shared/ui'
+import { Badge, Row } from '@/shared/ui'
 import { useUnitTotals } from '../model/hooks'
 import { formatOwnShare } from '../model/share'
 
@@ -10,5 +10,9 @@ export function OwnShareBadge({ doctorId }: { doctorId: string }) {
   if (!totals?.totalUnits) {
     return null
   }
-  return <Badge icon='pie-chart' tone='info' label={t('share.badge', { share: formatOwnShare(totals) })} />
+  return (
+    <Row>
+      <Badge icon='pie-chart' tone='info' label={t('share.badge', { share: formatOwnShare(totals) })} />
+    </Row>
+  )
 }

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useLastCallSummary, type LastCallSummary } from '@/entities/call'
 import { useDoctor } from '@/entities/doctor'
+import { OwnShareBadge } from '@/entities/rcpa'
 import { formatDay } from '@/shared/i18n'
 import { sizes, spacing } from '@/shared/theme'
 import { Badge, Card, Column, Icon, QueryView, Row, Skeleton, Text, Touchable } from '@/shared/ui'
 
-function LastCall({ summary }: { summary: LastCallSummary }) {
+function LastCall({ doctorId, summary }: { doctorId: string; summary: LastCallSummary }) {
   const { t } = useTranslation('calls')
   const quoteText = (text: string) => t('brief.quote', { text })
   const discussed = t('brief.discussed', { products: summary.productsDiscussed.join(', ') })
@@ -25,6 +26,7 @@ function LastCall({ summary }: { summary: LastCallSummary }) {
       <Row gap='sm' wrap>
         <Badge icon='star' tone='primary' label={t('brief.feedback', { score: summary.feedbackScore })} />
         {summary.sampleCount > 0 && <Badge label={t('sampleCount', { count: summary.sampleCount })} />}
+        <OwnShareBadge doctorId={doctorId} />
         {!!summary.note && <Badge label={summary.productsDiscussed.join(', ')} />}
       </Row>
     </>
@@ -40,6 +42,7 @@ function FirstCall({ doctorId }: { doctorId: string }) {
         <Text variant='rowTitle'>{t('brief.interests', { interests: interests.join(', ') })}</Text>
       )}
       <Text color='textSecondary'>{t('brief.firstCallMessage')}</Text>
+      <OwnShareBadge doctorId={doctorId} />
     </>
   )
 }
@@ -67,7 +70,11 @@ export function CallBrief({ doctorId, isExpanded, onToggle }: CallBriefProps) {
           </Touchable>
           {isExpanded && (
             <Column gap='sm' paddingX='lg' style={{ paddingBottom: spacing.lg }}>
-              {summary ? <LastCall summary={summary} /> : <FirstCall doctorId={doctorId} />}
+              {summary ? (
+                <LastCall doctorId={doctorId} summary={summary} />
+              ) : (
+                <FirstCall doctorId={doctorId} />
+              )}
             </Column>
           )}
         </Card>

@@ -1,11 +1,10 @@
-import { and, between, count, eq, max, sql } from 'drizzle-orm'
+import { and, between, count, eq, sql } from 'drizzle-orm'
 import { calls, isCountedCall, type Executor } from '@/shared/database'
 import { getDateRange } from '@/shared/lib'
 
 interface CallStatistics {
   monthCallCount: number
   averageFeedback: number | null
-  lastCallDate: string | null
 }
 
 export async function readCallStatistics(
@@ -18,7 +17,6 @@ export async function readCallStatistics(
     .select({
       monthCallCount: count(sql`case when ${between(calls.callDate, startDate, endDate)} then 1 end`),
       averageFeedback: sql<number | null>`avg(${calls.feedbackScore})`,
-      lastCallDate: max(calls.callDate),
     })
     .from(calls)
     .where(and(eq(calls.doctorId, doctorId), isCountedCall))

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { getMonthlyCallTarget } from '@/entities/doctor'
+import { formatOwnShare, useUnitTotals } from '@/entities/rcpa'
 import { useDatabaseQuery, type Doctor } from '@/shared/database'
-import { formatDay, formatNumber } from '@/shared/i18n'
+import { formatNumber } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import { Card, FigureRow, QueryView, SkeletonBlock } from '@/shared/ui'
 import { readCallStatistics } from '../api/readCallStatistics'
@@ -12,10 +13,11 @@ export function DoctorFigures({ doctor }: { doctor: Doctor }) {
   const query = useDatabaseQuery(['doctorCallStatistics', doctor.id, today], executor =>
     readCallStatistics(executor, doctor.id, today),
   )
+  const { data: unitTotals } = useUnitTotals({ doctorId: doctor.id })
   return (
     <Card>
       <QueryView query={query} skeleton={<SkeletonBlock $height={42} />}>
-        {({ monthCallCount, averageFeedback, lastCallDate }) => (
+        {({ monthCallCount, averageFeedback }) => (
           <FigureRow
             figures={[
               {
@@ -27,8 +29,8 @@ export function DoctorFigures({ doctor }: { doctor: Doctor }) {
                 label: t('figures.averageFeedback'),
               },
               {
-                value: lastCallDate ? formatDay(lastCallDate) : t('figures.noValue'),
-                label: t('figures.lastCall'),
+                value: unitTotals ? formatOwnShare(unitTotals) : t('figures.noValue'),
+                label: t('figures.ownShare'),
               },
             ]}
           />

@@ -31,11 +31,3 @@ export function toFormInput(doctor?: Doctor): DoctorInput {
     interests: doctor?.interests ?? [],
   }
 }
-
-export function getChangedValues(initialInput: DoctorInput, values: DoctorValues): Partial<DoctorValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(initialInput[field as keyof DoctorInput]),
-    ),
-  )
-}

@@ -1,10 +1,11 @@
 import { useState } from 'react'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabase, useDatabaseMutation, type Doctor } from '@/shared/database'
+import { getChangedValues } from '@/shared/lib'
 import { useSheet } from '@/shared/ui'
 import { listLikelyDuplicates, type Duplicate } from '../api/listLikelyDuplicates'
 import { insertDoctor, updateDoctor } from '../api/saveDoctor'
-import { getChangedValues, toFormInput, type DoctorFormHandle, type DoctorValues } from './doctorSchema'
+import { toFormInput, type DoctorFormHandle, type DoctorValues } from './doctorSchema'
 
 /** `doctor` is the row from which the form was filled. An edit writes only the values that differ from it. */
 export function useDoctorSubmission(

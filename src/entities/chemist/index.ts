@@ -1,0 +1,5 @@
+export * from './api/queries'
+export * from './model/chemistSchema'
+export * from './model/hooks'
+export * from './ui/ChemistFields'
+export * from './ui/ChemistNotFoundState'

@@ -1,0 +1,2 @@
+export * from './ui/ChemistActions'
+export * from './ui/ChemistForm'

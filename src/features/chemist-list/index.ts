@@ -1,0 +1,2 @@
+export * from './ui/ChemistList'
+export * from './ui/ChemistsRow'

@@ -1,0 +1,82 @@
+import { useDeferredValue, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useChemists, type ChemistSummary } from '@/entities/chemist'
+import { formatRelativeDay } from '@/shared/i18n'
+import { createTextSearch, joinDetails } from '@/shared/lib'
+import { formatDistanceTo, useCurrentPosition } from '@/shared/location'
+import { useAppNavigation } from '@/shared/navigation'
+import {
+  Button,
+  CardList,
+  Column,
+  EmptyState,
+  FloatingButton,
+  IconTile,
+  ListRow,
+  NoResultsState,
+  QueryView,
+  Text,
+} from '@/shared/ui'
+
+const getSearchableText = ({ name, address }: ChemistSummary) => `${name} ${address}`
+
+function ChemistRow({ chemist, distanceText }: { chemist: ChemistSummary; distanceText: string | null }) {
+  const { t } = useTranslation('chemists')
+  const navigation = useAppNavigation()
+  const { id: chemistId, name, address, lastAuditDate } = chemist
+  return (
+    <ListRow
+      title={name}
+      subtitle={joinDetails(distanceText, address)}
+      leading={<IconTile icon='shopping-bag' />}
+      trailing={
+        <Column align='flex-end' gap='xxs'>
+          <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={1.5}>
+            {t(lastAuditDate ? 'list.lastAudit' : 'list.noAudits')}
+          </Text>
+          {!!lastAuditDate && (
+            <Text variant='captionMedium' maxFontSizeMultiplier={1.5}>
+              {formatRelativeDay(lastAuditDate)}
+            </Text>
+          )}
+        </Column>
+      }
+      onPress={() => navigation.navigate('ChemistDetail', { chemistId })}
+    />
+  )
+}
+
+export function ChemistList({ searchText }: { searchText: string }) {
+  const { t } = useTranslation('chemists')
+  const navigation = useAppNavigation()
+  const query = useChemists()
+  const { position } = useCurrentPosition({ canPrompt: false })
+  const deferredSearchText = useDeferredValue(searchText)
+  const searchChemists = useMemo(() => createTextSearch(query.data ?? [], getSearchableText), [query.data])
+  const openForm = () => navigation.navigate('ChemistForm')
+  return (
+    <QueryView query={query}>
+      {chemists =>
+        chemists.length === 0 ? (
+          <EmptyState icon='shopping-bag' title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+            <Button label={t('add')} icon='plus' onPress={openForm} />
+          </EmptyState>
+        ) : (
+          <>
+            <CardList
+              items={searchChemists(deferredSearchText)}
+              getKey={chemist => chemist.id}
+              renderRow={chemist => (
+                <ChemistRow chemist={chemist} distanceText={formatDistanceTo(position, chemist)} />
+              )}
+              emptyState={<NoResultsState />}
+              scrollResetKey={deferredSearchText}
+              hasFloatingButton
+            />
+            <FloatingButton label={t('add')} onPress={openForm} />
+          </>
+        )
+      }
+    </QueryView>
+  )
+}

@@ -1,0 +1,2 @@
+export * from './ui/RcpaEntryActions'
+export * from './ui/RcpaEntryDetail'

@@ -1,0 +1,3 @@
+export * from './ui/ProductShareCard'
+export * from './ui/RcpaEntryList'
+export * from './ui/RecentRcpaEntries'
