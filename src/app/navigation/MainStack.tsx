@@ -41,6 +41,8 @@ import {
 import { RcpaDetailScreen } from '@/screens/RcpaDetail'
 import { RcpaEntryScreen } from '@/screens/RcpaEntry'
 import { RcpaHistoryScreen } from '@/screens/RcpaHistory'
+import { TargetingScreen } from '@/screens/Targeting'
+import { TeamMemberScreen } from '@/screens/TeamMember'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -83,6 +85,8 @@ export function MainStack() {
         <Stack.Screen name='ChemistDetail' component={ChemistDetailScreen} />
         <Stack.Screen name='ChemistForm' component={ChemistFormScreen} />
         <Stack.Screen name='Chemists' component={ChemistsScreen} />
+        <Stack.Screen name='Targeting' component={TargetingScreen} />
+        <Stack.Screen name='TeamMember' component={TeamMemberScreen} />
         <Stack.Screen name='RcpaDetail' component={RcpaDetailScreen} />
         <Stack.Screen name='RcpaEntry' component={RcpaEntryScreen} />
         <Stack.Screen name='RcpaHistory' component={RcpaHistoryScreen} />

@@ -1,11 +1,14 @@
+import { useCurrentUser } from '@/entities/session'
 import { DoctorFigures, DoctorInterests, DoctorProfile, InactiveDoctorBanner } from '@/features/doctor-detail'
 import { LocationRow } from '@/features/location-tagging'
+import { TargetingButtons } from '@/features/targeting'
 import { doctors, type Doctor } from '@/shared/database'
-import { ScrollContent } from '@/shared/ui'
+import { Row, ScrollContent } from '@/shared/ui'
 import { DoctorHistory } from './DoctorHistory'
 
 /** The scrolling part of the detail screen and of the tablet pane. */
 export function DoctorDetailContent({ doctor }: { doctor: Doctor }) {
+  const isManager = useCurrentUser().role === 'manager'
   return (
     <ScrollContent>
       {!doctor.active && <InactiveDoctorBanner doctorId={doctor.id} />}
@@ -14,6 +17,11 @@ export function DoctorDetailContent({ doctor }: { doctor: Doctor }) {
         doctor={doctor}
         locationRow={<LocationRow table={doctors} record={doctor} title={doctor.clinic} />}
       />
+      {isManager && doctor.active && (
+        <Row gap='md' align='stretch'>
+          <TargetingButtons doctors={[doctor]} isCompact />
+        </Row>
+      )}
       <DoctorInterests doctor={doctor} />
       <DoctorHistory doctor={doctor} />
     </ScrollContent>

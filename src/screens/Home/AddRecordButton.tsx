@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import type { DoctorSummary } from '@/entities/doctor'
+import { DoctorPickerSheet, type DoctorPicker, type DoctorSummary } from '@/entities/doctor'
 import { useStartCall } from '@/features/call-session'
 import { PlanDoctorSheet } from '@/features/planner'
 import { useAppNavigation } from '@/shared/navigation'
 import { ActionSheet, FloatingButton, useItemSheet, useSheet, type SheetAction } from '@/shared/ui'
-import { DoctorPickerSheet, type DoctorPicker } from './DoctorPickerSheet'
 
 export function AddRecordButton() {
   const { t } = useTranslation('home', { keyPrefix: 'addRecord' })
@@ -58,7 +57,9 @@ export function AddRecordButton() {
     <>
       <FloatingButton label={t('title')} onPress={actionSheet.open} />
       <ActionSheet {...actionSheet.props} title={t('title')} actions={actions} />
-      {pickerSheet.item && <DoctorPickerSheet {...pickerSheet.props} {...pickerSheet.item} />}
+      {pickerSheet.item && (
+        <DoctorPickerSheet {...pickerSheet.props} {...pickerSheet.item} emptyMessage={t('noDoctors')} />
+      )}
       {planSheet.item && <PlanDoctorSheet {...planSheet.props} doctor={planSheet.item} />}
     </>
   )

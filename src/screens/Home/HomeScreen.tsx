@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
 import { CallSubmittedSheet } from '@/features/call-report'
@@ -6,19 +7,32 @@ import { DayOverview } from '@/features/day-overview'
 import { DueDoctorsBanner } from '@/features/planner'
 import { RemindersOffBanner } from '@/features/geofence-reminders'
 import { SyncIndicator, useSyncStatus } from '@/features/sync'
+import { TeamOverview, useHasOwnActivity } from '@/features/team-overview'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
-import { Header, Screen } from '@/shared/ui'
+import { Header, Screen, SegmentedControl } from '@/shared/ui'
 import { AddRecordButton } from './AddRecordButton'
 
+const MANAGER_SEGMENTS = ['team', 'own'] as const
+
 export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
-  const { t } = useTranslation('home')
-  const [firstName] = useCurrentUser().name.split(' ')
+  const { t } = useTranslation(['home', 'team'])
+  const user = useCurrentUser()
+  const [firstName] = user.name.split(' ')
   const today = useToday()
   const startCall = useStartCall()
   // Until the first transaction sync completes, every doctor would count as due.
   const hasCallHistory = !!useSyncStatus()?.lastTxSync
+  const [segment, setSegment] = useState<(typeof MANAGER_SEGMENTS)[number]>('team')
+  const hasSegments = useHasOwnActivity() && user.role === 'manager'
+  const showsTeam = hasSegments ? segment === 'team' : user.role === 'manager'
+  const banner = (
+    <>
+      <OpenCallBanner />
+      <RemindersOffBanner />
+    </>
+  )
   return (
     <Screen>
       <Header
@@ -26,17 +40,24 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         caption={formatLongDate(today)}
         title={t('greeting', { firstName })}
         actions={<SyncIndicator />}
-      />
-      <DayOverview
-        banner={
-          <>
-            <OpenCallBanner />
-            <RemindersOffBanner />
-          </>
-        }
-        alerts={hasCallHistory && <DueDoctorsBanner />}
-        onStartCall={startCall}
-      />
+      >
+        {hasSegments && (
+          <SegmentedControl
+            options={MANAGER_SEGMENTS.map(value => ({ value, label: t(`team:segments.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+        )}
+      </Header>
+      {showsTeam ? (
+        <TeamOverview banner={banner} />
+      ) : (
+        <DayOverview
+          banner={banner}
+          alerts={hasCallHistory && <DueDoctorsBanner />}
+          onStartCall={startCall}
+        />
+      )}
       <AddRecordButton />
       <CallSubmittedSheet
         callId={route.params?.submittedCallId}

@@ -3,6 +3,7 @@ import { ChemistsRow } from '@/features/chemist-list'
 import { GeofencesRow } from '@/features/geofence-list'
 import { LocationRemindersRow } from '@/features/geofence-reminders'
 import { AppearanceRow, StorageRow } from '@/features/settings'
+import { TargetingRow } from '@/features/team-overview'
 import type { User } from '@/shared/database'
 import { CallReportsRow, PlannerRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
 
@@ -19,6 +20,7 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
     { Row: PlannerRow, roles: ['rep', 'manager'] },
     { Row: CallReportsRow, roles: ['rep', 'manager'] },
     { Row: ChemistsRow, roles: ['rep', 'manager'] },
+    { Row: TargetingRow, roles: ['manager'] },
     { Row: GeofencesRow, roles: ['manager'] },
   ],
   settings: [

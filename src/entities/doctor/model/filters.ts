@@ -1,4 +1,5 @@
 import type { DoctorClass } from '@/shared/database'
+import { createTextSearch } from '@/shared/lib'
 import type { DoctorSummary } from '../api/queries'
 
 /** An empty list matches every doctor. */
@@ -25,4 +26,8 @@ export function filterDoctors<Item extends FilterableDoctor>(
       matchesFilter(filters.classes, doctor.class) &&
       matchesFilter(filters.territoryIds, doctor.territoryId),
   )
+}
+
+export function createDoctorSearch(doctors: DoctorSummary[]): (searchText: string) => DoctorSummary[] {
+  return createTextSearch(doctors, ({ name, clinic, specialty }) => `${name} ${clinic} ${specialty}`)
 }

@@ -2,7 +2,7 @@ import type { Doctor, DoctorClass } from '@/shared/database'
 import { countDaysBetween } from '@/shared/lib'
 
 const DAYS_PER_MONTH = 30
-const DEFAULT_CALL_TARGETS: Record<DoctorClass, number> = { A: 3, B: 2, C: 1 }
+export const DEFAULT_CALL_TARGETS: Record<DoctorClass, number> = { A: 3, B: 2, C: 1 }
 
 type Targeting = Pick<Doctor, 'class' | 'monthlyCallTarget'>
 type CallHistory = Targeting & { lastCallDate: string | null }

@@ -1,6 +1,6 @@
-import { and, between, count, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
+import { createCallStatisticColumns } from '@/entities/doctor'
 import { calls, isCountedCall, type Executor } from '@/shared/database'
-import { getDateRange } from '@/shared/lib'
 
 interface CallStatistics {
   monthCallCount: number
@@ -12,12 +12,8 @@ export async function readCallStatistics(
   doctorId: string,
   today: string,
 ): Promise<CallStatistics> {
-  const { startDate, endDate } = getDateRange(today, 'month')
   const statistics = await executor
-    .select({
-      monthCallCount: count(sql`case when ${between(calls.callDate, startDate, endDate)} then 1 end`),
-      averageFeedback: sql<number | null>`avg(${calls.feedbackScore})`,
-    })
+    .select(createCallStatisticColumns(today))
     .from(calls)
     .where(and(eq(calls.doctorId, doctorId), isCountedCall))
     .get()

@@ -1,10 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react'
-import { EMPTY_DOCTOR_FILTERS, filterDoctors, useDoctors, type DoctorSummary } from '@/entities/doctor'
-import { createTextSearch } from '@/shared/lib'
+import { createDoctorSearch, EMPTY_DOCTOR_FILTERS, filterDoctors, useDoctors } from '@/entities/doctor'
 import { useCurrentPosition } from '@/shared/location'
 import { sortDoctors, type SortOrder } from './sortDoctors'
-
-const getSearchableText = ({ name, clinic, specialty }: DoctorSummary) => `${name} ${clinic} ${specialty}`
 
 export function useDoctorList() {
   const [searchText, setSearchText] = useState('')
@@ -16,7 +13,7 @@ export function useDoctorList() {
   const position = sortOrder === 'distance' ? currentPosition.position : null
 
   const deferredSearchText = useDeferredValue(searchText)
-  const searchDoctors = useMemo(() => createTextSearch(query.data ?? [], getSearchableText), [query.data])
+  const searchDoctors = useMemo(() => createDoctorSearch(query.data ?? []), [query.data])
   const visibleDoctors = useMemo(
     () => sortDoctors(filterDoctors(searchDoctors(deferredSearchText), filters), sortOrder, position),
     [searchDoctors, deferredSearchText, filters, sortOrder, position],

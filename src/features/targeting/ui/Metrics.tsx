@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { getMonthlyCallTarget } from '@/entities/doctor'
+import { formatOwnShare } from '@/entities/rcpa'
+import { formatNumber } from '@/shared/i18n'
+import { Icon, Row, Text } from '@/shared/ui'
+import type { DoctorWithMetrics } from '../model/selectRows'
+
+const METRICS = [
+  { name: 'calls', icon: 'clipboard' },
+  { name: 'feedback', icon: 'star' },
+  { name: 'share', icon: 'pie-chart' },
+] as const
+
+export function MetricLegend() {
+  const { t } = useTranslation('team')
+  return (
+    <Row aria-hidden gap='md' wrap>
+      {METRICS.map(({ name, icon }) => (
+        <Row key={name} gap='xs'>
+          <Icon name={icon} size={12} color='textSecondary' />
+          <Text variant='caption' color='textSecondary'>
+            {t(`targeting.metrics.${name}`)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  )
+}
+
+export function MetricValues({ doctor, metrics }: DoctorWithMetrics) {
+  const { t } = useTranslation('team', { keyPrefix: 'targeting' })
+  const values = {
+    calls: t('calls', { callCount: metrics.monthCallCount, target: getMonthlyCallTarget(doctor) }),
+    feedback: metrics.averageFeedback === null ? t('noValue') : formatNumber(metrics.averageFeedback),
+    share: formatOwnShare(metrics),
+  }
+  return METRICS.map(({ name, icon }) => (
+    <Row key={name} role='img' aria-label={`${t(`metrics.${name}`)}: ${values[name]}`} gap='xs'>
+      <Icon name={icon} size={14} color='textSecondary' />
+      <Text variant='label'>{values[name]}</Text>
+    </Row>
+  ))
+}

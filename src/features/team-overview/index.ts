@@ -1,0 +1,3 @@
+export * from './model/hooks'
+export * from './ui/MemberOverview'
+export * from './ui/TeamOverview'

@@ -1,0 +1,93 @@
+import { and, eq } from 'drizzle-orm'
+import { useTranslation } from 'react-i18next'
+import { useCallCounts } from '@/entities/call'
+import { isActiveDoctor, usePlanCounts } from '@/entities/call-plan'
+import { formatOwnShare, useUnitTotals } from '@/entities/rcpa'
+import { doctors, useDatabaseQuery } from '@/shared/database'
+import { formatNumber } from '@/shared/i18n'
+import { getDateRange, sumBy, useToday } from '@/shared/lib'
+import { useAppNavigation } from '@/shared/navigation'
+import {
+  Column,
+  FigureRow,
+  MenuRow,
+  RowGroup,
+  ScrollContent,
+  SkeletonBlock,
+  Text,
+  TwoColumns,
+} from '@/shared/ui'
+import type { MemberDay } from '../api/listMemberDays'
+import { useActivitySummary } from '../model/useActivitySummary'
+import { MemberCallSection, MemberPlanSection } from './MemberSections'
+import { OffLocationBanner } from './OffLocationBanner'
+import { ProgressHero } from './ProgressHero'
+
+function MonthFigures({ repId }: { repId: string }) {
+  const { t } = useTranslation('team')
+  const today = useToday()
+  const range = { ...getDateRange(today, 'month'), endDate: today }
+  const { data: callCounts } = useCallCounts({ repId, range })
+  const { data: planCounts } = usePlanCounts(repId, range)
+  const { data: unitTotals } = useUnitTotals({ repId, range })
+  if (!callCounts || !planCounts || !unitTotals) {
+    return <SkeletonBlock $height={42} />
+  }
+  return (
+    <FigureRow
+      figures={[
+        { value: formatNumber(callCounts.callCount), label: t('member.monthCalls') },
+        { value: formatNumber(sumBy(planCounts, day => day.planCount)), label: t('member.monthPlans') },
+        { value: formatOwnShare(unitTotals), label: t('member.ownShare') },
+      ]}
+    />
+  )
+}
+
+export function MemberOverview({ day }: { day: MemberDay }) {
+  const { t } = useTranslation('team')
+  const navigation = useAppNavigation()
+  const repId = day.member.id
+  const activity = useActivitySummary(day)
+  const { data: doctorCount } = useDatabaseQuery(['memberDoctorCount', repId], executor =>
+    executor.$count(doctors, and(eq(doctors.ownerId, repId), isActiveDoctor)),
+  )
+  const sections = (
+    <>
+      <MemberPlanSection repId={repId} />
+      <MemberCallSection repId={repId} />
+    </>
+  )
+  return (
+    <ScrollContent isWide>
+      <TwoColumns secondColumn={sections}>
+        <ProgressHero days={[day]} caption={t('day.memberCaption')} detail={activity.text} />
+        <OffLocationBanner repId={repId} />
+        <RowGroup>
+          <Column padding='lg' gap='md'>
+            <Text variant='overline' color='textSecondary'>
+              {t('member.month')}
+            </Text>
+            <MonthFigures repId={repId} />
+          </Column>
+          <MenuRow
+            icon='bar-chart-2'
+            title={t('member.reports')}
+            subtitle={t('member.reportsHint')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { repId } })}
+          />
+          <MenuRow
+            icon='target'
+            title={t('member.doctors')}
+            subtitle={
+              doctorCount === undefined
+                ? undefined
+                : t('targeting.doctorCount', { count: doctorCount, value: formatNumber(doctorCount) })
+            }
+            onPress={() => navigation.navigate('Targeting', { repId })}
+          />
+        </RowGroup>
+      </TwoColumns>
+    </ScrollContent>
+  )
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next'
+import { CallRow, listCalls } from '@/entities/call'
+import { listDayPlans } from '@/entities/call-plan'
+import { DoctorAvatar } from '@/entities/doctor'
+import { useDatabaseQuery } from '@/shared/database'
+import { useToday } from '@/shared/lib'
+import { useAppNavigation } from '@/shared/navigation'
+import {
+  Badge,
+  ListRow,
+  MenuRow,
+  QueryView,
+  RowGroup,
+  SectionHeader,
+  Skeleton,
+  TextButton,
+} from '@/shared/ui'
+
+const RECENT_CALL_COUNT = 5
+const PLAN_STATUS_TONES = { planned: 'neutral', done: 'primary', missed: 'error' } as const
+
+export function MemberPlanSection({ repId }: { repId: string }) {
+  const { t } = useTranslation('team')
+  const navigation = useAppNavigation()
+  const today = useToday()
+  const query = useDatabaseQuery(['memberPlans', repId, today], executor =>
+    listDayPlans(executor, repId, today),
+  )
+  return (
+    <>
+      <SectionHeader title={t('member.plan')}>
+        <TextButton
+          label={t('member.openPlanner')}
+          onPress={() => navigation.navigate('Planner', { repId })}
+        />
+      </SectionHeader>
+      <QueryView query={query} skeleton={<Skeleton count={3} isInline />}>
+        {plans => (
+          <RowGroup>
+            {plans.length === 0 && <MenuRow icon='calendar' tone='neutral' title={t('member.noPlans')} />}
+            {plans.map(({ id, status, doctor }) => (
+              <ListRow
+                key={id}
+                title={doctor.name}
+                subtitle={doctor.specialty}
+                leading={<DoctorAvatar doctor={doctor} />}
+                trailing={<Badge label={t(`member.planStatus.${status}`)} tone={PLAN_STATUS_TONES[status]} />}
+                onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </>
+  )
+}
+
+export function MemberCallSection({ repId }: { repId: string }) {
+  const { t } = useTranslation(['team', 'common'])
+  const navigation = useAppNavigation()
+  const query = useDatabaseQuery(['memberCalls', repId], executor =>
+    listCalls(executor, { repId }, RECENT_CALL_COUNT),
+  )
+  return (
+    <>
+      <SectionHeader title={t('member.recentCalls')}>
+        {!!query.data?.length && (
+          <TextButton
+            label={t('common:actions.seeAll')}
+            onPress={() => navigation.navigate('CallList', { repId })}
+          />
+        )}
+      </SectionHeader>
+      <QueryView query={query} skeleton={<Skeleton count={3} isInline />}>
+        {calls => (
+          <RowGroup>
+            {calls.length === 0 && <MenuRow icon='clipboard' tone='neutral' title={t('day.noCalls')} />}
+            {calls.map(call => (
+              <CallRow key={call.id} call={call} showsDoctor />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </>
+  )
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useAppNavigation } from '@/shared/navigation'
+import { useIsTablet } from '@/shared/theme'
+import {
+  Card,
+  EmptyState,
+  MenuRow,
+  QueryView,
+  RowGroup,
+  ScrollContent,
+  SectionHeader,
+  Skeleton,
+  TextButton,
+  TwoColumns,
+} from '@/shared/ui'
+import type { MemberDay } from '../api/listMemberDays'
+import { useTeamDay } from '../model/hooks'
+import { MemberRow } from './MemberRow'
+import { OffLocationBanner } from './OffLocationBanner'
+import { ProgressHero } from './ProgressHero'
+
+export function TargetingRow() {
+  const { t } = useTranslation('team')
+  const navigation = useAppNavigation()
+  return (
+    <MenuRow
+      icon='target'
+      title={t('targeting.title')}
+      subtitle={t('targeting.hint')}
+      onPress={() => navigation.navigate('Targeting')}
+    />
+  )
+}
+
+function TeamDay({ days }: { days: MemberDay[] }) {
+  const { t } = useTranslation('team')
+  const navigation = useAppNavigation()
+  const isTablet = useIsTablet()
+  const links = (
+    <RowGroup>
+      <TargetingRow />
+      <MenuRow
+        icon='calendar'
+        title={t('overview.plans')}
+        subtitle={t('overview.plansHint')}
+        onPress={() => navigation.navigate('Planner', { repId: days[0]?.member.id })}
+      />
+    </RowGroup>
+  )
+  const memberSection = (
+    <>
+      <SectionHeader title={t('overview.title')}>
+        <TextButton label={t('overview.allCalls')} onPress={() => navigation.navigate('CallList')} />
+      </SectionHeader>
+      <RowGroup>
+        {days.map(day => (
+          <MemberRow key={day.member.id} day={day} />
+        ))}
+      </RowGroup>
+      {!isTablet && links}
+    </>
+  )
+  return (
+    <TwoColumns secondColumn={memberSection}>
+      <ProgressHero
+        days={days}
+        caption={t('day.teamCaption')}
+        detail={t('day.inField', { count: days.filter(day => day.callCount > 0).length })}
+      />
+      <OffLocationBanner />
+      {isTablet && links}
+    </TwoColumns>
+  )
+}
+
+export function TeamOverview({ banner }: { banner: ReactNode }) {
+  const { t } = useTranslation('team')
+  return (
+    <QueryView query={useTeamDay()} skeleton={<Skeleton shape='cards' />}>
+      {days => (
+        <ScrollContent isWide={days.length > 0} hasFloatingButton>
+          {banner}
+          {days.length > 0 ? (
+            <TeamDay days={days} />
+          ) : (
+            <Card>
+              <EmptyState
+                icon='users'
+                title={t('overview.emptyTitle')}
+                message={t('overview.emptyMessage')}
+              />
+            </Card>
+          )}
+        </ScrollContent>
+      )}
+    </QueryView>
+  )
+}
