@@ -5,7 +5,6 @@ from flask.cli import with_appcontext
 
 from callora.registry.extract import parse_extract
 from callora.registry.service import replace_entries
-from callora.spreadsheets.csv_reader import read_csv_rows
 from callora.spreadsheets.errors import SpreadsheetError
 
 MAX_PRINTED_ERROR_COUNT = 50
@@ -17,17 +16,17 @@ class LoadError(click.ClickException):
 
 
 @click.command("load")
-@click.argument("csv_file", type=click.File("rb"))
+@click.argument("extract_file", type=click.File("rb"))
 @click.option("--skip-invalid", is_flag=True, help="Load the valid rows even if other rows are invalid.")
 @with_appcontext
-def load_registry(csv_file: BinaryIO, skip_invalid: bool) -> None:
-    """Replace the registry with the doctors in CSV_FILE.
+def load_registry(extract_file: BinaryIO, skip_invalid: bool) -> None:
+    """Replace the registry with the doctors in EXTRACT_FILE, a CSV or XLSX file.
 
     Required columns: Registry ID, and Name or First name and Last name.
     Optional columns: Specialty, Clinic, Address, Phone.
     """
     try:
-        extract = parse_extract(read_csv_rows(csv_file.read()))
+        extract = parse_extract(extract_file.read())
     except SpreadsheetError as error:
         raise LoadError(str(error)) from error
     for message in extract.row_errors[:MAX_PRINTED_ERROR_COUNT]:

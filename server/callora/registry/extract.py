@@ -1,18 +1,24 @@
 """Converts the rows of a registry extract to records."""
 
-import re
 from dataclasses import dataclass, field
 
 from pydantic import ValidationError
+from pydantic.alias_generators import to_snake
 
 from callora.registry.schemas import RegistryRecord
 from callora.registry.service import normalize_registry_id
-from callora.spreadsheets.doctor_columns import match_columns, read_fields
-from callora.spreadsheets.errors import SpreadsheetError
-
-MAX_HEADER_ROW_NUMBER = 20
-# Excel saves a long number in this form and drops its last digits.
-SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?E\+\d+")
+from callora.spreadsheets.cells import SCIENTIFIC_NOTATION
+from callora.spreadsheets.columns import (
+    ColumnField,
+    ColumnMapping,
+    has_column,
+    match_columns,
+    merge_parts,
+    read_fields,
+)
+from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
+from callora.spreadsheets.header_names import REGISTRY_HEADER_NAMES
+from callora.spreadsheets.table import read_table
 
 
 @dataclass
@@ -25,20 +31,10 @@ class InvalidRowError(Exception):
     pass
 
 
-def find_header_index(rows: list[list[str]]) -> int:
-    for row_index, cells in enumerate(rows[:MAX_HEADER_ROW_NUMBER]):
-        columns = match_columns(cells)
-        if "registry_id" in columns and ("name" in columns or "last_name" in columns):
-            return row_index
-    raise SpreadsheetError(
-        f"No header in the first {MAX_HEADER_ROW_NUMBER} rows; expected the columns 'Registry ID' and 'Name'"
-    )
-
-
-def parse_row(cells: list[str], column_indexes: dict[str, int], column_count: int) -> RegistryRecord:
+def parse_row(cells: list[str], mapping: ColumnMapping, column_count: int) -> RegistryRecord:
     if any(cells[column_count:]):
         raise InvalidRowError(f"has {len(cells)} columns; the header has {column_count}")
-    fields = read_fields(cells, column_indexes)
+    fields = {to_snake(name): value for name, value in merge_parts(read_fields(cells, mapping)).items()}
     for name, value in fields.items():
         if SCIENTIFIC_NOTATION.fullmatch(value):
             raise InvalidRowError(f"{name} {value!r} is in scientific notation; save the column as text")
@@ -51,18 +47,19 @@ def parse_row(cells: list[str], column_indexes: dict[str, int], column_count: in
         raise InvalidRowError("; ".join(details)) from error
 
 
-def parse_extract(rows: list[list[str]]) -> Extract:
+def parse_extract(content: bytes) -> Extract:
     """Skip empty rows, repeated headers and exact duplicates, and report every other unusable row."""
-    header_index = find_header_index(rows)
-    header = rows[header_index]
-    column_indexes = match_columns(header)
+    table = read_table(content, REGISTRY_HEADER_NAMES)
+    mapping = match_columns(table.header.cells, REGISTRY_HEADER_NAMES)
+    if ColumnField.REGISTRY_ID not in mapping or not has_column(mapping, ColumnField.NAME):
+        raise SpreadsheetError(
+            ErrorCode.UNREADABLE, "No header found; expected the columns 'Registry ID' and 'Name'"
+        )
     extract = Extract()
     first_occurrences: dict[str, tuple[int, RegistryRecord]] = {}
-    for row_number, cells in enumerate(rows[header_index + 1 :], start=header_index + 2):
-        if not any(cells) or cells == header:
-            continue
+    for row_number, cells in table.rows:
         try:
-            record = parse_row(cells, column_indexes, len(header))
+            record = parse_row(cells, mapping, len(table.header.cells))
         except InvalidRowError as error:
             extract.row_errors.append(f"Row {row_number}: {error}")
             continue

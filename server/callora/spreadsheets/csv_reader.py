@@ -2,22 +2,28 @@
 
 import csv
 import io
+import re
 from collections import Counter
+from collections.abc import Iterator
 
 from charset_normalizer import from_bytes
 
-from callora.spreadsheets.errors import SpreadsheetError
+from callora.spreadsheets.cells import MAX_COLUMN_COUNT, normalize_cell
+from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
 
 # Unrestricted detection selects a wrong code page for small files.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 DELIMITERS = ",;\t|"
 SAMPLE_LENGTH = 20_000
+DELIMITER_DECLARATION = re.compile(r'"?sep=([^"\r\n ])"?[,;\t ]*(\r\n|\r|\n)', re.IGNORECASE)
 
 
 def decode_text(content: bytes) -> str:
     match = from_bytes(content, cp_isolation=ENCODINGS).best()
     if match is None:
-        raise SpreadsheetError("The file is not CSV text in UTF-8, UTF-16 or Windows-1252")
+        raise SpreadsheetError(
+            ErrorCode.UNREADABLE, "The file is not CSV text in UTF-8, UTF-16 or Windows-1252"
+        )
     return str(match)
 
 
@@ -28,18 +34,22 @@ def score_delimiter(sample: str, delimiter: str) -> tuple[int, int]:
     return max(((row_count, column_count) for column_count, row_count in row_counts.items()), default=(0, 0))
 
 
-def read_csv_rows(content: bytes) -> list[list[str]]:
-    """Return the rows with normalized whitespace. Empty rows are kept, so index + 1 is the row number."""
+def read_csv_rows(content: bytes) -> Iterator[list[str]]:
+    """Yield every row that Excel displays, including empty ones, so that row numbers match."""
     text = decode_text(content)
-    # csv.Sniffer fails on files that start with a title row.
-    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text[:SAMPLE_LENGTH], candidate))
+    if declaration := DELIMITER_DECLARATION.match(text):
+        delimiter, text = declaration[1], text[declaration.end() :]
+    else:
+        # csv.Sniffer fails on files that start with a title row.
+        delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text[:SAMPLE_LENGTH], candidate))
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
-    rows: list[list[str]] = []
+    row_number = 1
     try:
         for cells in reader:
-            rows.append([" ".join(cell.split()) for cell in cells])
+            yield [normalize_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+            row_number += 1
     except csv.Error as error:
-        raise SpreadsheetError(f"Row {len(rows) + 1} has invalid quoting: {error}") from error
-    return rows
+        message = f"Row {row_number} has invalid quoting: {error}"
+        raise SpreadsheetError(ErrorCode.INVALID_QUOTING, message, row_number) from error
