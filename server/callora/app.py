@@ -1,22 +1,28 @@
 from pathlib import Path
 
 from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from callora import models  # noqa: F401
 from callora.auth.guard import authenticate_request
 from callora.blueprints import BLUEPRINTS
 from callora.config import Settings, build_flask_config
 from callora.errors import register_error_handlers
-from callora.extensions import compress, db, jwt, migrate
+from callora.extensions import compress, db, jwt, limiter, mail, migrate
 from callora.jobs import register_celery
+from callora.mail.transport import MailTransport, SmtpTransport
 from callora.registry.service import DatabaseRegistry, Registry
 from callora.sync.sockets import register_sockets
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app(settings: Settings | None = None, registry: Registry | None = None) -> APIFlask:
-    """Create the application. `settings` defaults to the environment, and `registry` to the database."""
+def create_app(
+    settings: Settings | None = None,
+    registry: Registry | None = None,
+    mail_transport: MailTransport | None = None,
+) -> APIFlask:
+    """Create the application. The arguments default to the environment, the database and SMTP."""
     settings = settings or Settings()
     app = APIFlask("callora", title="Callora API", version="0.1.0", enable_openapi=False)
     app.config.update(build_flask_config(settings))
@@ -24,10 +30,17 @@ def create_app(settings: Settings | None = None, registry: Registry | None = Non
     compress.init_app(app)
     db.init_app(app)
     jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     register_sockets(app, settings)
     register_celery(app, settings)
     app.extensions["registry"] = registry or DatabaseRegistry()
+    app.extensions["mail_transport"] = mail_transport or SmtpTransport()
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=proxy_count, x_proto=proxy_count, x_host=proxy_count
+    )
 
     register_error_handlers(app)
     app.before_request(authenticate_request)

@@ -9,6 +9,8 @@ from callora.config import Settings
 PERIODIC_TASK_INTERVALS = {
     "callora.collateral.tasks.remove_abandoned_uploads": timedelta(hours=1),
     "callora.collateral.tasks.requeue_lost_uploads": timedelta(minutes=1),
+    "callora.mail.tasks.delete_expired_mail": timedelta(hours=1),
+    "callora.mail.tasks.send_due_mail": timedelta(seconds=30),
 }
 
 

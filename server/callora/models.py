@@ -9,6 +9,8 @@ import callora.chemists.models
 import callora.collateral.models
 import callora.doctors.models
 import callora.geofences.models
+import callora.mail.models
+import callora.passwords.models
 import callora.rcpa.models
 import callora.registry.models
 import callora.sync.models

@@ -22,5 +22,8 @@ if __name__ == "__main__":
         redis_url="redis://",
         secret_key=secrets.token_hex(),
         media_directory=Path(),
+        public_url="https://callora.example",
+        mail_sender="",
+        mail_server="",
     )
     Path(sys.argv[1]).write_text(render_openapi_document(create_app(settings)))

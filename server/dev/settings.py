@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import HttpUrl, SecretStr
 
 from callora.config import Settings
 from dev.databases import DATABASE_NAME, REDIS_URL, build_database_url
@@ -16,3 +16,7 @@ class DevSettings(Settings):
     redis_namespace: str = DATABASE_NAME
     secret_key: SecretStr = SecretStr("development-only-secret-key-of-callora")
     media_directory: Path = INSTANCE_DIRECTORY / "media"
+    public_url: HttpUrl = HttpUrl("http://127.0.0.1:8000")
+    mail_sender: str = "Callora <no-reply@callora.example>"
+    # DevOutbox replaces SMTP.
+    mail_server: str = ""

@@ -41,8 +41,18 @@ def settings(tmp_path_factory):
         redis_namespace=run_name,
         secret_key=secrets.token_hex(),
         media_directory=tmp_path_factory.mktemp("media"),
+        public_url="https://callora.example",
+        mail_sender="Callora <no-reply@callora.example>",
+        mail_server="",
     )
     drop_database(run_name)
+
+
+@pytest.fixture(scope="session")
+def server_environment(settings):
+    """The variables that give a subprocess the same settings as `app`."""
+    fields = settings.model_dump(exclude_unset=True) | {"secret_key": settings.secret_key.get_secret_value()}
+    return {name.upper(): str(value) for name, value in fields.items()}
 
 
 @pytest.fixture(scope="session")

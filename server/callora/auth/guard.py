@@ -13,7 +13,13 @@ from callora.auth.service import load_valid_session
 from callora.errors import ApiError
 from callora.users.models import Role, User
 
-PUBLIC_ENDPOINTS = {"auth.log_in", "health.check_liveness"}
+PUBLIC_ENDPOINTS = {
+    "auth.log_in",
+    "health.check_liveness",
+    "password_page.open_link",
+    "password_page.submit_form",
+    "passwords.request_password_reset",
+}
 REFRESH_TOKEN_ENDPOINTS = {"auth.refresh_access_token", "auth.log_out"}
 
 

@@ -1,6 +1,6 @@
 from apiflask import APIBlueprint
 
-from callora.auth import service
+from callora.auth import rate_limits, service
 from callora.auth.guard import get_current_session
 from callora.auth.schemas import LoginRequest, LoginResponse, RefreshResponse
 from callora.users.schemas import UserRecord
@@ -11,8 +11,11 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 @blueprint.post("/login")
 @blueprint.input(LoginRequest, arg_name="body")
 @blueprint.output(LoginResponse)
+@rate_limits.limit_logins_per_address
+@rate_limits.limit_logins_per_account
 def log_in(body: LoginRequest) -> LoginResponse:
     session = service.create_session(service.verify_credentials(body.email, body.password))
+    rate_limits.clear_login_attempts(body.email)
     return LoginResponse(
         access_token=service.issue_access_token(session),
         refresh_token=service.issue_refresh_token(session),

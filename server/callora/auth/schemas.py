@@ -1,18 +1,14 @@
-from typing import Annotated
+from pydantic import Field
 
-from pydantic import Field, StringConstraints
+from callora.schemas import ApiSchema
+from callora.users.schemas import NormalizedEmail, UserRecord
 
-from callora.schemas import ApiSchema, storable_text
-from callora.users.schemas import UserRecord
-
-NormalizedEmail = Annotated[
-    str, StringConstraints(strip_whitespace=True, to_lower=True, max_length=254), storable_text
-]
+MAX_PASSWORD_LENGTH = 200
 
 
 class LoginRequest(ApiSchema):
     email: NormalizedEmail
-    password: str = Field(max_length=200)
+    password: str = Field(max_length=MAX_PASSWORD_LENGTH)
 
 
 class LoginResponse(ApiSchema):

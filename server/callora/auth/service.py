@@ -4,7 +4,7 @@ from functools import cache
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
-from sqlalchemy import select
+from sqlalchemy import select, update
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from callora.auth.models import AuthSession
@@ -28,7 +28,8 @@ def require_active_user(user: User) -> None:
 
 
 def verify_credentials(email: str, password: str) -> User:
-    user = db.session.scalar(select(User).where(User.email == email))
+    """Share-lock the user until the commit, so that a concurrent reset also revokes the new session."""
+    user = db.session.scalar(select(User).where(User.email == email).with_for_update(read=True))
     password_hash = user.password_hash if user and user.password_hash else get_dummy_password_hash()
     if not check_password_hash(password_hash, password) or user is None:
         raise ApiError(401, "invalid_credentials", "email or password is incorrect")
@@ -61,6 +62,14 @@ def extend_session(session: AuthSession) -> None:
 def revoke_session(session: AuthSession) -> None:
     session.revoked_at = get_current_time()
     db.session.commit()
+
+
+def revoke_user_sessions(user: User, retained_session: AuthSession | None = None) -> None:
+    """The caller commits."""
+    statement = update(AuthSession).where(AuthSession.user_id == user.id, AuthSession.revoked_at.is_(None))
+    if retained_session:
+        statement = statement.where(AuthSession.id != retained_session.id)
+    db.session.execute(statement.values(revoked_at=get_current_time()))
 
 
 def issue_access_token(session: AuthSession) -> str:

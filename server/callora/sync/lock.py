@@ -10,3 +10,9 @@ def acquire_sync_lock() -> None:
     The other order deadlocks.
     """
     db.session.execute(select(func.acquire_sync_lock()))
+
+
+def acquire_sync_lock_and_reload() -> None:
+    """Also expire the rows that were read before the lock, such as the signed-in user."""
+    acquire_sync_lock()
+    db.session.expire_all()

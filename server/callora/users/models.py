@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -28,3 +29,5 @@ class User(SyncedModel):
     active: Mapped[bool] = mapped_column(default=True)
     # None until the user accepts the invitation.
     password_hash: Mapped[str | None]
+    # None once the user has a password.
+    invitation_expires_at: Mapped[datetime | None]

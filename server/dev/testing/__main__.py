@@ -70,6 +70,7 @@ def run_test_server(has_worker: bool) -> None:
         # Requests wait in the socket's backlog until gunicorn has started, so clients need not poll.
         with socket.create_server(("127.0.0.1", 0)) as listener:
             url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+            environment["PUBLIC_URL"] = url
             descriptor = listener.fileno()
             stack.enter_context(
                 run_module(f"{API_COMMAND} --bind fd://{descriptor}", environment, [descriptor])

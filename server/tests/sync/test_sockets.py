@@ -31,14 +31,8 @@ TX_EVENT = '42["sync",{"scope":"tx"}]'
 
 
 @pytest.fixture(scope="module")
-def server_address(app, settings):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "REDIS_NAMESPACE": settings.redis_namespace,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-    }
+def server_address(app, server_environment):
+    environment = os.environ | server_environment
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = [
             "--worker-class=gevent",

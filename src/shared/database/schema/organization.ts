@@ -10,6 +10,8 @@ export const users = sqliteTable('users', {
   managerId: text(),
   territoryId: text(),
   active: booleanColumn().notNull().default(true),
+  /** Null once the user has a password. */
+  invitationExpiresAt: text(),
 })
 export type User = typeof users.$inferSelect
 
