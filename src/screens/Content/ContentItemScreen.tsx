@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { formatCollateralType } from '@/entities/collateral'
-import { OnlineQueryView, useWorkingCopy } from '@/entities/working-copy'
+import { WorkingCopyQueryView, useWorkingCopy } from '@/entities/working-copy'
 import { ContentOverview } from '@/features/content-overview'
 import { ContentMenu, PublishFooter } from '@/features/content-publishing'
 import { ReplaceFileSheet } from '@/features/content-upload'
@@ -17,7 +17,7 @@ export function ContentItemScreen({ navigation, route }: ScreenProps<'ContentIte
         title={query.data ? formatCollateralType(query.data.type) : t('tabs.Content')}
         actions={query.data && <ContentMenu item={query.data} onDeleted={() => navigation.goBack()} />}
       />
-      <OnlineQueryView query={query} skeleton={<Skeleton shape='cards' />}>
+      <WorkingCopyQueryView query={query} skeleton={<Skeleton shape='cards' />}>
         {item => (
           <>
             <ContentOverview item={item} onReplaceFile={replaceSheet.open} onRefresh={query.refetch} />
@@ -28,7 +28,7 @@ export function ContentItemScreen({ navigation, route }: ScreenProps<'ContentIte
             <ReplaceFileSheet {...replaceSheet.props} item={item} />
           </>
         )}
-      </OnlineQueryView>
+      </WorkingCopyQueryView>
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { OnlineQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
+import { WorkingCopyQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
 import { DraftFilesStatus, useDraftFiles } from '@/features/content-files'
 import { DraftPresenter } from '@/features/presenter'
 import type { ScreenProps } from '@/shared/navigation'
@@ -23,8 +23,8 @@ function DraftPreview({ item, onClose }: { item: WorkingCopy; onClose: () => voi
 export function ContentPreviewScreen({ navigation, route }: ScreenProps<'ContentPreview'>) {
   const query = useWorkingCopy(route.params.collateralId)
   return (
-    <OnlineQueryView query={query}>
+    <WorkingCopyQueryView query={query}>
       {item => <DraftPreview item={item} onClose={() => navigation.goBack()} />}
-    </OnlineQueryView>
+    </WorkingCopyQueryView>
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { OnlineQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
+import { WorkingCopyQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
 import { Header, Screen, Skeleton } from '@/shared/ui'
 
 interface WorkingCopyLayoutProps {
@@ -14,9 +14,9 @@ export function WorkingCopyLayout({ collateralId, title, children }: WorkingCopy
   return (
     <Screen>
       <Header title={title} caption={query.data?.title} />
-      <OnlineQueryView query={query} skeleton={<Skeleton shape='cards' />}>
+      <WorkingCopyQueryView query={query} skeleton={<Skeleton shape='cards' />}>
         {item => children(item, query.refetch)}
-      </OnlineQueryView>
+      </WorkingCopyQueryView>
     </Screen>
   )
 }

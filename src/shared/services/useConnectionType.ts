@@ -12,3 +12,9 @@ export function useConnectionType(): ConnectionType | undefined {
   }, [network])
   return connectionType
 }
+
+/** Returns false until the first reading arrives. */
+export function useIsOnline(): boolean {
+  const connectionType = useConnectionType()
+  return connectionType !== undefined && connectionType !== 'none'
+}

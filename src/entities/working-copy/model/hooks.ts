@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import type { AxiosRequestConfig } from 'axios'
 import { useApi, type ApiSchemas } from '@/shared/api'
-import { useConnectionType } from '@/shared/services'
+import { useIsOnline } from '@/shared/services'
 import type { WorkingCopy, WorkingCopySummary } from './workingCopy'
 
 const POLL_INTERVAL_MS = 1500
@@ -10,11 +10,6 @@ const LIST_KEY = [...ROOT_KEY, 'list']
 
 const getItemKey = (collateralId: string) => [...ROOT_KEY, collateralId]
 const isProcessing = (item?: WorkingCopySummary) => item?.processingState === 'processing'
-
-function useIsOnline(): boolean {
-  const connectionType = useConnectionType()
-  return connectionType !== undefined && connectionType !== 'none'
-}
 
 /** Polls while the server processes an upload, and reloads when the connection returns. */
 export function useWorkingCopies() {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { OnlineQueryView, useUploads, useWorkingCopies } from '@/entities/working-copy'
+import { WorkingCopyQueryView, useUploads, useWorkingCopies } from '@/entities/working-copy'
 import { useConnectionType } from '@/shared/services'
 import {
   Banner,
@@ -59,7 +59,7 @@ export function ContentList({ headerActions, onAdd }: ContentListProps) {
           onChange={setSegment}
         />
       </Header>
-      <OnlineQueryView query={query}>
+      <WorkingCopyQueryView query={query}>
         {items => (
           <CardList
             items={listEntries(items, uploads, { segment, searchText })}
@@ -76,7 +76,7 @@ export function ContentList({ headerActions, onAdd }: ContentListProps) {
             onRefresh={query.refetch}
           />
         )}
-      </OnlineQueryView>
+      </WorkingCopyQueryView>
       {query.data && !isOffline && <FloatingButton label={t('add.title')} onPress={onAdd} />}
     </>
   )

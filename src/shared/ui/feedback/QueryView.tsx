@@ -1,9 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
-import { ErrorState } from './EmptyState'
+import { useTranslation } from 'react-i18next'
+import { useConnectionType } from '@/shared/services'
+import { EmptyState, ErrorState } from './EmptyState'
 import { Skeleton } from './Skeleton'
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: UseQueryResult<Data>
   skeleton?: ReactNode
   children: (data: Data) => ReactNode
@@ -15,4 +17,17 @@ export function QueryView<Data>({ query, skeleton = <Skeleton />, children }: Qu
     return children(query.data)
   }
   return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton
+}
+
+/** A `QueryView` for server data, with an offline state while nothing has loaded. */
+export function OnlineQueryView<Data>(props: QueryViewProps<Data> & { offlineMessage: string }) {
+  const { query, offlineMessage } = props
+  const { t } = useTranslation()
+  const isOffline = useConnectionType() === 'none'
+  if (isOffline && query.data === undefined) {
+    return (
+      <EmptyState icon='wifi-off' tone='warning' title={t('states.offlineTitle')} message={offlineMessage} />
+    )
+  }
+  return <QueryView {...props} />
 }
