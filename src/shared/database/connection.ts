@@ -1,7 +1,15 @@
 import type { DatabaseConnection } from '@/shared/services'
 
+// A report's queries read the same pages, which the default 2 MiB cache would evict and decrypt again.
+const PAGE_CACHE_KIB = 32_000
+
 export async function configureConnection(connection: DatabaseConnection): Promise<void> {
-  for (const pragma of ['journal_mode = wal', 'foreign_keys = on', 'busy_timeout = 5000']) {
+  for (const pragma of [
+    'journal_mode = wal',
+    'foreign_keys = on',
+    'busy_timeout = 5000',
+    `cache_size = -${PAGE_CACHE_KIB}`,
+  ]) {
     await connection.executeQuery(`pragma ${pragma}`, [])
   }
 }

@@ -65,7 +65,9 @@ function MemberRanking({ members }: { members: MemberFigures[] }) {
           }
           onPress={() => navigation.popTo('Tabs', { screen: 'Reports', params: { repId: id } })}
         >
-          <ProgressBar fraction={(figure.value ?? 0) / maxValue} accessibilityLabel={figure.label} />
+          <Column paddingY='xxs'>
+            <ProgressBar fraction={(figure.value ?? 0) / maxValue} accessibilityLabel={figure.label} />
+          </Column>
           {isTablet && (
             <Column paddingY='sm'>
               <FigureRow

@@ -10,10 +10,10 @@ const isLiked = sql`view_events.liked = 1`
 const isEventOfCall = eq(viewEvents.callId, calls.id)
 
 const groupColumns = {
-  slideIndex: viewEvents.slideIndex,
   collateralId: viewEvents.collateralId,
-  doctorClass: calls.doctorClass,
   specialty: calls.doctorSpecialty,
+  doctorClass: calls.doctorClass,
+  slideIndex: viewEvents.slideIndex,
 }
 
 /** Returns the view count and time per slide, specialty and class. */

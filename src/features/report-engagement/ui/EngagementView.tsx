@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { FigureCards, useReportQuery, type ReportViewProps } from '@/entities/report'
-import { EmptyState, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
+import { FigureCards, ReportEmptyState, useReportQuery, type ReportViewProps } from '@/entities/report'
+import { QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { readEngagementData } from '../api/readEngagementData'
 import { getEngagementFigures } from '../model/figures'
 import { AnswersSection } from './AnswersSection'
@@ -15,7 +15,7 @@ export function EngagementView({ scope, children }: ReportViewProps) {
     <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
       {data =>
         data.slides.length === 0 && data.questions.length === 0 ? (
-          <EmptyState
+          <ReportEmptyState
             icon='activity'
             title={t('engagement.emptyTitle')}
             message={t('engagement.emptyMessage')}

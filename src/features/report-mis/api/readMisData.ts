@@ -1,6 +1,6 @@
 import { filterByRange, splitIntoBuckets } from '@/entities/report'
 import type { Executor } from '@/shared/database'
-import { sumBy } from '@/shared/lib'
+import { getToday, sumBy } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
 import { countCallsByProduct, listWorkingDays, sumSamplesByProduct } from './calls'
 import { readCoverage } from './coverage'
@@ -9,13 +9,16 @@ import { countDuePlansByDate } from './plans'
 export async function readMisData(executor: Executor, scope: ReportScope) {
   const workingDays = await listWorkingDays(executor, scope)
   const planDays = await countDuePlansByDate(executor, scope)
+  // A call from a time zone further east can be dated after today.
+  const lastDate = [getToday(), ...workingDays.map(day => day.date)].sort().at(-1)!
+  const startedBuckets = splitIntoBuckets(scope.range).filter(bucket => bucket.startDate <= lastDate)
   return {
     callCount: sumBy(workingDays, day => day.callCount),
     unplannedCount: sumBy(workingDays, day => day.unplannedCount),
     workingDayCount: workingDays.length,
     planCount: sumBy(planDays, day => day.planCount),
     donePlanCount: sumBy(planDays, day => day.doneCount),
-    buckets: splitIntoBuckets(scope.range).map(bucket => ({
+    buckets: startedBuckets.map(bucket => ({
       ...bucket,
       planCount: sumBy(filterByRange(planDays, bucket), day => day.planCount),
       callCount: sumBy(filterByRange(workingDays, bucket), day => day.callCount),

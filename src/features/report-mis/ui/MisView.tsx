@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { FigureCards, useReportQuery, type ReportViewProps } from '@/entities/report'
+import { FigureCards, ReportEmptyState, useReportQuery, type ReportViewProps } from '@/entities/report'
 import { useAppNavigation } from '@/shared/navigation'
 import { useIsTablet } from '@/shared/theme'
-import { Button, EmptyState, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
+import { Button, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { readMisData, type MisData } from '../api/readMisData'
 import { getMisFigures } from '../model/figures'
 import { useOpenCalls } from '../model/useOpenCalls'
@@ -16,13 +16,13 @@ function MisContent({ scope, data, children }: ReportViewProps & { data: MisData
   const figures = getMisFigures(data)
   if (figures.coverage.value === null && data.planCount === 0) {
     return (
-      <EmptyState icon='bar-chart-2' title={t('mis.emptyTitle')} message={t('mis.emptyMessage')}>
+      <ReportEmptyState icon='bar-chart-2' title={t('mis.emptyTitle')} message={t('mis.emptyMessage')}>
         <Button
           label={t('mis.openDoctors')}
           icon='users'
           onPress={() => navigation.navigate('Tabs', { screen: 'Doctors' })}
         />
-      </EmptyState>
+      </ReportEmptyState>
     )
   }
   const callFigures = [

@@ -28,7 +28,12 @@ export function PlanList({ scope, status }: { scope: ReportScope; status?: CallP
                 title={plan.doctorName ?? t('plans.movedDoctor')}
                 subtitle={joinDetails(plan.specialty, scope.repIds.length > 1 && plan.repName)}
                 leading={<DateTile date={plan.date} />}
-                trailing={<Badge label={t(`plans.${plan.status}`)} tone={STATUS_TONES[plan.status]} />}
+                trailing={
+                  <Badge
+                    label={t(`plans.${plan.isVoided ? 'voided' : plan.status}`)}
+                    tone={STATUS_TONES[plan.status]}
+                  />
+                }
                 onPress={() => navigation.navigate('Planner', { date: plan.date, repId: plan.repId })}
               />
             )}

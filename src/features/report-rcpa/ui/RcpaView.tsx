@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { computeOwnShare, formatOwnShare } from '@/entities/rcpa'
-import { ReportCard, useReportQuery, type ReportViewProps } from '@/entities/report'
+import { ReportCard, ReportEmptyState, useReportQuery, type ReportViewProps } from '@/entities/report'
 import { useCurrentUser } from '@/entities/session'
 import { formatPercent } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import {
   Button,
-  EmptyState,
   LabeledBar,
   QueryView,
   RowGroup,
@@ -92,11 +91,11 @@ function RcpaContent({ scope, data, children }: SectionProps) {
   const isRep = useCurrentUser().role === 'rep'
   if (data.entryCount === 0) {
     return (
-      <EmptyState icon='pie-chart' title={t('rcpa.emptyTitle')} message={t('rcpa.emptyMessage')}>
+      <ReportEmptyState icon='pie-chart' title={t('rcpa.emptyTitle')} message={t('rcpa.emptyMessage')}>
         {isRep && (
           <Button label={t('rcpa:add')} icon='plus' onPress={() => navigation.navigate('RcpaEntry')} />
         )}
-      </EmptyState>
+      </ReportEmptyState>
     )
   }
   return (
