@@ -13,6 +13,7 @@ import callora.mail.models
 import callora.passwords.models
 import callora.rcpa.models
 import callora.registry.models
+import callora.samples.models
 import callora.sync.models
 import callora.territories.models
 import callora.users.models

@@ -10,6 +10,7 @@ import {
   doctors,
   geofences,
   rcpaEntries,
+  sampleReviews,
   users,
   viewEvents,
 } from '@/shared/database'
@@ -24,6 +25,7 @@ import {
   saveCall,
   saveDoctor,
   saveRow,
+  saveStockMovement,
 } from './edits'
 import { delayResponse, dropRequest, dropResponse, passRequest, respondWithHtml, type Fault } from './faults'
 import { Random } from './Random'
@@ -146,14 +148,14 @@ export class Simulation {
       }
       return device.runTransaction(executor => savePlan(executor, key))
     }
-    function voidCall({ id, repId, territoryId, checkOutAt }) {
-      return saveRow(device, callVoids, {
+    function annotateCall(table, { id, repId, territoryId, checkOutAt }, fields = {}) {
+      return saveRow(device, table, {
         callId: id,
         repId,
         territoryId,
         createdBy: author.repId,
         createdAt: checkOutAt,
-        reason: text,
+        ...fields,
       })
     }
     const geofence = { createdBy: author.repId, lat: 12, lng: 77, radiusM: 500, label: text }
@@ -185,7 +187,10 @@ export class Simulation {
         withRow(users, user => editRandomRow(doctors, { ownerId: user.id, territoryId: user.territoryId })()),
       ],
       [managerWeight, () => saveRow(device, geofences, geofence)],
-      [managerWeight, withRow(calls, voidCall)],
+      [managerWeight, withRow(calls, call => annotateCall(callVoids, call, { reason: text }))],
+      [managerWeight, withRow(calls, call => annotateCall(sampleReviews, call))],
+      [managerWeight * 6, withRow(users, user => saveStockMovement(device, user, 'issue'))],
+      [managerWeight, withRow(users, user => saveStockMovement(device, user, 'return'))],
     ])
   }
 

@@ -8,11 +8,14 @@ import {
   rcpaEntries,
   rcpaLines,
   sampleLines,
+  stockMovements,
   updateRecord,
   viewEvents,
 } from '@/shared/database'
 import { getToday } from '@/shared/lib'
 import type { TestDevice } from './TestDevice'
+
+const LOT = { product: 'Tensora', lotNumber: 'T2611' }
 
 export function getAuthorFields({ session }: TestDevice) {
   return { repId: session.userId, territoryId: session.userStore.getState().territoryId }
@@ -69,9 +72,23 @@ export function saveCall(device: TestDevice, doctorId, fields = {}) {
       status: 'submitted',
       ...fields,
     })
-    await executor.insert(sampleLines).values({ id: randomUUID(), callId, product: 'Tensora', qty: 2 })
+    await executor.insert(sampleLines).values({ id: randomUUID(), callId, ...LOT, qty: 2 })
     await executor.insert(viewEvents).values({ id: randomUUID(), callId, ...getViewEventValues(device) })
     return callId
+  })
+}
+
+/** Moves three units of the lot that `saveCall` uses, so that a second call exceeds the balance. */
+export function saveStockMovement(device: TestDevice, rep, kind) {
+  return saveRow(device, stockMovements, {
+    ...LOT,
+    repId: rep.id,
+    territoryId: rep.territoryId,
+    kind,
+    expiryDate: getToday(),
+    qty: 3,
+    createdBy: device.session.userId,
+    createdAt: new Date().toISOString(),
   })
 }
 

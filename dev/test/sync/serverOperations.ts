@@ -11,6 +11,9 @@ const RECORD_TABLES = [
   'sample_lines',
   'view_events',
   'call_voids',
+  'stock_movements',
+  'sample_flags',
+  'sample_reviews',
   'rcpa_entries',
   'rcpa_lines',
 ]
@@ -44,6 +47,9 @@ const OWNER_COLUMNS = {
   rcpa_entries: 'rep_id',
   view_events: 'rep_id',
   call_voids: 'rep_id',
+  stock_movements: 'rep_id',
+  sample_flags: 'rep_id',
+  sample_reviews: 'rep_id',
 }
 
 /** Returns the sorted IDs that a user may see, by table. It does not use the server's visibility module. */

@@ -18,7 +18,7 @@ class SampleLine(OrderedChild, UuidModel):
     call_id: Mapped[UUID] = mapped_column(ForeignKey("calls.id"), index=True)
     product: Mapped[str]
     qty: Mapped[int]
-    lot_number: Mapped[str | None]
+    lot_number: Mapped[str | None] = mapped_column(index=True)
 
 
 class ViewEvent(OrderedChild, AuthoredByRep, SyncedModel):

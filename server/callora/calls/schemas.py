@@ -71,10 +71,13 @@ class CallRecord(Record):
         return check_out_at
 
 
-class CallVoidRecord(Record):
+class CallAnnotationRecord(Record):
     call_id: UUID
     rep_id: UUID | None = None
     territory_id: UUID | None = None
     created_by: UUID | None = None
     created_at: Instant
+
+
+class CallVoidRecord(CallAnnotationRecord):
     reason: Note = Field(min_length=1)

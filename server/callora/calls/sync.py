@@ -10,6 +10,7 @@ from callora.calls.schemas import (
 )
 from callora.doctors.models import DoctorClass
 from callora.doctors.sync import DOCTORS, restore_deleted_doctors
+from callora.samples.flags import flag_new_calls
 from callora.sync.merge import Row
 from callora.sync.record_type import Change, ChildList, PushedType
 from callora.sync.rejections import RecordForbiddenError, RecordRejectedError, RejectionCode
@@ -47,24 +48,25 @@ class ViewEventRules(AuthoredRules):
         return super().build_new_row(pushed_row)
 
 
-class CallVoidRules(AuthoredRules):
+class CallAnnotationRules(AuthoredRules):
+    """The rules of a record that a manager attaches to a call, such as a void."""
+
     def __init__(self, visibility: Visibility, pushed_rows: Sequence[Row]) -> None:
         super().__init__(visibility, pushed_rows)
         self.calls = load_rows(CALLS, {row["call_id"] for row in pushed_rows})
 
     def build_new_row(self, pushed_row: Row) -> Row:
-        if pushed_row["created_by"] not in (None, self.visibility.user_id):
+        annotation = self.assign_creator(pushed_row)
+        if call := self.calls.get(annotation["call_id"]):
+            return annotation | {"rep_id": call["rep_id"], "territory_id": call["territory_id"]}
+        # After a restore, an annotation can arrive before the representative's device returns the call.
+        if annotation["rep_id"] is None:
             raise RecordForbiddenError
-        void = pushed_row | {"created_by": self.visibility.user_id}
-        if call := self.calls.get(void["call_id"]):
-            return void | {"rep_id": call["rep_id"], "territory_id": call["territory_id"]}
-        # After a restore, a void can arrive before the representative's device returns the call.
-        if void["rep_id"] is None:
-            raise RecordForbiddenError
-        return super().build_new_row(void)
+        return super().build_new_row(annotation)
 
 
-def restore_called_doctors(changes: Sequence[Change]) -> list[Change]:
+def process_new_calls(changes: Sequence[Change]) -> list[Change]:
+    flag_new_calls([change.new_row for change in changes])
     return restore_deleted_doctors({change.new_row["doctor_id"] for change in changes})
 
 
@@ -87,7 +89,7 @@ CALLS = PushedType(
     owner_key="rep_id",
     write_check=Visibility.can_write_as_author,
     rules=CallRules,
-    after_store=restore_called_doctors,
+    after_store=process_new_calls,
 )
 
 VIEW_EVENTS = PushedType(
@@ -108,5 +110,5 @@ CALL_VOIDS = PushedType(
     schema=CallVoidRecord,
     owner_key="rep_id",
     write_check=Visibility.can_write_as_manager,
-    rules=CallVoidRules,
+    rules=CallAnnotationRules,
 )

@@ -41,6 +41,12 @@ class PushRules:
         """Return the values that win the merge whatever their edit time."""
         return {}
 
+    def assign_creator(self, pushed_row: Row) -> Row:
+        """Return `pushed_row` with the user as `created_by`. A row that names another user is rejected."""
+        if pushed_row["created_by"] not in (None, self.visibility.user_id):
+            raise RecordForbiddenError
+        return pushed_row | {"created_by": self.visibility.user_id}
+
     def resolve_territory(self, owner_id: UUID, pushed_territory_id: UUID | None) -> UUID:
         """Return the territory that `owner_id` had when the record was created on the device."""
         territory_id = self.visibility.team.get(owner_id)

@@ -31,6 +31,10 @@ build_form_answer = define_builder(
     "collateralId", collateralVersion=1, question="Preferred dose?", answers=["5 mg"], answeredAt=EARLY
 )
 build_call_void = define_builder("callId", createdAt=LATE, reason="Entered twice")
+build_sample_review = define_builder("callId", createdAt=LATE)
+build_stock_movement = define_builder(
+    kind="issue", product="Tensora", lotNumber="T2611", expiryDate="2028-06-30", qty=100, createdAt=EARLY
+)
 build_rcpa_entry = define_builder("chemistId", "doctorId", date="2026-12-01", updatedAt=EARLY)
 build_rcpa_line = define_builder(brand="Tensora", isOwn=True, units=30)
 

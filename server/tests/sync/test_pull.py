@@ -3,10 +3,8 @@ import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import event
 
 from callora.collateral.models import Collateral, CollateralVersion, Slide
-from callora.extensions import db
 from callora.sync.schemas import PullResponse
 from tests.factories import save_row
 from tests.sync.records import (
@@ -19,6 +17,7 @@ from tests.sync.records import (
     build_rcpa_line,
     build_view_event,
 )
+from tests.sync.statements import capture_statements
 
 
 def pull_pages(client, scope, **query):
@@ -30,18 +29,6 @@ def pull_pages(client, scope, **query):
 
 def list_ids(pages):
     return [record["id"] for page in pages for records in page["records"].values() for record in records]
-
-
-def capture_statements(send_request):
-    statements = []
-
-    def append_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", append_statement, named=True)
-    send_request()
-    event.remove(db.engine, "before_cursor_execute", append_statement)
-    return statements
 
 
 def push_transactions(client, record_count):

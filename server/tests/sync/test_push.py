@@ -17,11 +17,13 @@ from tests.sync.records import (
     build_rcpa_entry,
     build_rcpa_line,
     build_sample_line,
+    build_sample_review,
+    build_stock_movement,
     build_view_event,
 )
 
 
-def build_request_with_every_type():
+def build_request_with_every_type(manager):
     call = build_call(sampleLines=[build_sample_line()], viewEvents=[build_view_event()])
     return {
         "doctors": [build_doctor()],
@@ -32,6 +34,8 @@ def build_request_with_every_type():
         "viewEvents": [build_view_event()],
         "callVoids": [build_call_void(callId=call["id"])],
         "rcpaEntries": [build_rcpa_entry(lines=[build_rcpa_line()])],
+        "stockMovements": [build_stock_movement(repId=manager.user_id)],
+        "sampleReviews": [build_sample_review(callId=call["id"])],
     }
 
 
@@ -40,7 +44,7 @@ def test_empty_push_has_no_results(rep):
 
 
 def test_repeated_push_is_accepted(manager):
-    request = build_request_with_every_type()
+    request = build_request_with_every_type(manager)
     manager.push_records(**request)
 
     results = manager.push_records(**request)
@@ -50,7 +54,7 @@ def test_repeated_push_is_accepted(manager):
 
 @pytest.mark.parametrize("scope", ["master", "tx"])
 def test_repeated_push_changes_nothing(manager, scope):
-    request = build_request_with_every_type()
+    request = build_request_with_every_type(manager)
     manager.push_records(**request)
     cursor = manager.pull_page(scope)["cursor"]
 
@@ -152,11 +156,11 @@ json_values = st.recursive(
 def test_any_value_in_any_field_gets_a_result(manager, value):
     request = {
         record_type.name: [
-            build_request_with_every_type()[record_type.name][0] | {alias: value}
+            build_request_with_every_type(manager)[record_type.name][0] | {alias: value}
             for alias in [*record_type.aliases.values(), "changedFields"]
         ]
         for record_type in PUSHED_TYPES
-        if record_type.name in build_request_with_every_type()
+        if record_type.name in build_request_with_every_type(manager)
     }
 
     assert len(manager.push_records(**request)) == sum(map(len, request.values()))

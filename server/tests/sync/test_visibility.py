@@ -22,6 +22,8 @@ EXPECTED_WRITERS = {
     "calls": {"rep"},
     "viewEvents": {"rep"},
     "callVoids": MANAGERS,
+    "sampleReviews": MANAGERS,
+    "stockMovements": MANAGERS,
     "rcpaEntries": {"rep"},
 }
 TYPE_NAMES = [record_type.name for record_type in PUSHED_TYPES]
@@ -36,6 +38,10 @@ def clients(request):
 def build_record_of(rep, type_name):
     if type_name == "callVoids":
         return records.build_call_void(callId=rep.store_record("calls", build_call())["id"])
+    if type_name == "sampleReviews":
+        return records.build_sample_review(callId=rep.store_record("calls", build_call())["id"])
+    if type_name == "stockMovements":
+        return records.build_stock_movement(repId=rep.user_id)
     build_record = {
         "doctors": records.build_doctor,
         "chemists": records.build_chemist,
@@ -118,6 +124,13 @@ def test_territory_read_access(clients, rep):
     assert find_readers(clients, "territories", rep.territory_id) == {*READERS, "admin"}
 
 
+def test_sample_flag_read_access(clients, rep):
+    save_row(CatalogEntry, {"kind": "product", "name": "Tensora"}, {"yearly_sample_limit": 1})
+    rep.store_record("calls", build_call(sampleLines=[records.build_sample_line(qty=2)]))
+
+    assert find_readers(clients, "sampleFlags", rep.pull_record("sampleFlags")["id"]) == READERS
+
+
 def test_catalog_read_access(clients):
     entry = save_row(CatalogEntry, {"kind": "product", "name": "Tensora"}, {})
 
@@ -136,7 +149,7 @@ def test_collateral_read_access(clients, status, version, expected_readers):
     assert find_readers(clients, "collateral", item.id) == expected_readers
 
 
-@pytest.mark.parametrize("type_name", ["users", "territories", "catalogEntries", "collateral"])
+@pytest.mark.parametrize("type_name", ["users", "territories", "catalogEntries", "collateral", "sampleFlags"])
 def test_read_only_type_cannot_be_pushed(admin, type_name):
     assert admin.push_records(**{type_name: [{"id": admin.user_id, "name": "Changed"}]}) == []
 

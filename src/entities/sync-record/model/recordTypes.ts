@@ -13,8 +13,11 @@ import {
   geofences,
   rcpaEntries,
   rcpaLines,
+  sampleFlags,
   sampleLines,
+  sampleReviews,
   slides,
+  stockMovements,
   territories,
   users,
   viewEvents,
@@ -42,7 +45,16 @@ export interface RecordType {
 }
 
 export type PushedTypeName =
-  'doctors' | 'chemists' | 'callPlans' | 'geofences' | 'calls' | 'rcpaEntries' | 'viewEvents' | 'callVoids'
+  | 'doctors'
+  | 'chemists'
+  | 'callPlans'
+  | 'geofences'
+  | 'calls'
+  | 'rcpaEntries'
+  | 'viewEvents'
+  | 'callVoids'
+  | 'stockMovements'
+  | 'sampleReviews'
 
 export interface PushedType extends RecordType {
   name: PushedTypeName
@@ -91,6 +103,13 @@ export const pushedTypes: PushedType[] = [
     getWriteCondition: user => (user.role === 'manager' ? sql`true` : sql`false`),
   },
   {
+    name: 'stockMovements',
+    scope: 'master',
+    table: stockMovements,
+    summary: { label: stockMovements.lotNumber, time: stockMovements.createdAt },
+    getWriteCondition: user => eq(stockMovements.createdBy, user.id),
+  },
+  {
     name: 'calls',
     scope: 'tx',
     table: calls,
@@ -133,6 +152,16 @@ export const pushedTypes: PushedType[] = [
     },
     getWriteCondition: user => eq(callVoids.createdBy, user.id),
   },
+  {
+    name: 'sampleReviews',
+    scope: 'tx',
+    table: sampleReviews,
+    summary: {
+      label: sql`(select doctor_name from calls where calls.id = sample_reviews.call_id)`,
+      time: sampleReviews.createdAt,
+    },
+    getWriteCondition: user => eq(sampleReviews.createdBy, user.id),
+  },
 ]
 
 export const recordTypes: RecordType[] = [
@@ -148,6 +177,7 @@ export const recordTypes: RecordType[] = [
       { field: 'slides', table: slides, parentColumn: slides.collateralId },
     ],
   },
+  { name: 'sampleFlags', scope: 'tx', table: sampleFlags },
   ...pushedTypes,
 ]
 

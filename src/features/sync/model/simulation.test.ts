@@ -11,7 +11,9 @@ import {
   hasUnsentRecords,
   rcpaEntries,
   rcpaLines,
+  sampleFlags,
   sampleLines,
+  stockMovements,
   territories,
   users,
 } from '@/shared/database'
@@ -95,6 +97,8 @@ describe(`after ${OPERATION_COUNT} random operations with seed ${SEED}`, () => {
         rcpaEntries,
         rcpaLines,
         sampleLines,
+        stockMovements,
+        sampleFlags,
       ]
       for (const device of simulation.devices) {
         const newDevice = await TestDevice.signIn(

@@ -37,4 +37,6 @@ export const ITEM_APPEARANCES: Record<PushedTypeName, ItemAppearance> = {
   },
   viewEvents: { icon: 'book-open' },
   callVoids: { icon: 'slash' },
+  stockMovements: { icon: 'package' },
+  sampleReviews: { icon: 'flag' },
 }

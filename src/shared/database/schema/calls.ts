@@ -58,7 +58,10 @@ export const sampleLines = sqliteTable(
     qty: integer().notNull(),
     lotNumber: text(),
   },
-  table => [index('sample_lines_call').on(table.callId)],
+  table => [
+    index('sample_lines_call').on(table.callId),
+    index('sample_lines_lot').on(table.product, table.lotNumber),
+  ],
 )
 export type SampleLine = typeof sampleLines.$inferSelect
 
