@@ -70,7 +70,8 @@ export async function listAffectedPlans(executor: Executor, manager: User, assig
     if (!rep || rep.id === assignment.ownerId) {
       return false
     }
-    return rep.id === plan.previousOwnerId || !canReadDoctor(rep, assignment)
+    const keepsAccess = rep.id === manager.id || canReadDoctor(rep, assignment)
+    return rep.id === plan.previousOwnerId || !keepsAccess
   })
 }
 

@@ -7,6 +7,7 @@ import { doctors, useDatabaseQuery } from '@/shared/database'
 import { formatNumber } from '@/shared/i18n'
 import { getDateRange, sumBy, useToday } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
+import { useIsTablet } from '@/shared/theme'
 import {
   Column,
   FigureRow,
@@ -19,7 +20,7 @@ import {
 } from '@/shared/ui'
 import type { MemberDay } from '../api/listMemberDays'
 import { useActivitySummary } from '../model/useActivitySummary'
-import { MemberCallSection, MemberPlanSection } from './MemberSections'
+import { RecentCallSection, MemberPlanSection } from './ActivitySections'
 import { OffLocationBanner } from './OffLocationBanner'
 import { ProgressHero } from './ProgressHero'
 
@@ -47,6 +48,7 @@ function MonthFigures({ repId }: { repId: string }) {
 export function MemberOverview({ day }: { day: MemberDay }) {
   const { t } = useTranslation('team')
   const navigation = useAppNavigation()
+  const isTablet = useIsTablet()
   const repId = day.member.id
   const activity = useActivitySummary(day)
   const { data: doctorCount } = useDatabaseQuery(['memberDoctorCount', repId], executor =>
@@ -55,7 +57,7 @@ export function MemberOverview({ day }: { day: MemberDay }) {
   const sections = (
     <>
       <MemberPlanSection repId={repId} />
-      <MemberCallSection repId={repId} />
+      {!isTablet && <RecentCallSection repId={repId} />}
     </>
   )
   return (
@@ -87,6 +89,7 @@ export function MemberOverview({ day }: { day: MemberDay }) {
             onPress={() => navigation.navigate('Targeting', { repId })}
           />
         </RowGroup>
+        {isTablet && <RecentCallSection repId={repId} />}
       </TwoColumns>
     </ScrollContent>
   )

@@ -16,6 +16,7 @@ import {
 } from '@/shared/ui'
 import type { MemberDay } from '../api/listMemberDays'
 import { useTeamDay } from '../model/hooks'
+import { RecentCallSection } from './ActivitySections'
 import { MemberRow } from './MemberRow'
 import { OffLocationBanner } from './OffLocationBanner'
 import { ProgressHero } from './ProgressHero'
@@ -37,16 +38,19 @@ function TeamDay({ days }: { days: MemberDay[] }) {
   const { t } = useTranslation('team')
   const navigation = useAppNavigation()
   const isTablet = useIsTablet()
-  const links = (
-    <RowGroup>
-      <TargetingRow />
-      <MenuRow
-        icon='calendar'
-        title={t('overview.plans')}
-        subtitle={t('overview.plansHint')}
-        onPress={() => navigation.navigate('Planner', { repId: days[0]?.member.id })}
-      />
-    </RowGroup>
+  const secondarySections = (
+    <>
+      <RowGroup>
+        <TargetingRow />
+        <MenuRow
+          icon='calendar'
+          title={t('overview.plans')}
+          subtitle={t('overview.plansHint')}
+          onPress={() => navigation.navigate('Planner', { repId: days[0]?.member.id })}
+        />
+      </RowGroup>
+      <RecentCallSection />
+    </>
   )
   const memberSection = (
     <>
@@ -58,7 +62,7 @@ function TeamDay({ days }: { days: MemberDay[] }) {
           <MemberRow key={day.member.id} day={day} />
         ))}
       </RowGroup>
-      {!isTablet && links}
+      {!isTablet && secondarySections}
     </>
   )
   return (
@@ -69,7 +73,7 @@ function TeamDay({ days }: { days: MemberDay[] }) {
         detail={t('day.inField', { count: days.filter(day => day.callCount > 0).length })}
       />
       <OffLocationBanner />
-      {isTablet && links}
+      {isTablet && secondarySections}
     </TwoColumns>
   )
 }

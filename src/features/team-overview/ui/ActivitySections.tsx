@@ -55,10 +55,11 @@ export function MemberPlanSection({ repId }: { repId: string }) {
   )
 }
 
-export function MemberCallSection({ repId }: { repId: string }) {
+/** Without `repId`, lists everyone's calls. */
+export function RecentCallSection({ repId }: { repId?: string }) {
   const { t } = useTranslation(['team', 'common'])
   const navigation = useAppNavigation()
-  const query = useDatabaseQuery(['memberCalls', repId], executor =>
+  const query = useDatabaseQuery(['recentCalls', repId], executor =>
     listCalls(executor, { repId }, RECENT_CALL_COUNT),
   )
   return (
@@ -76,7 +77,7 @@ export function MemberCallSection({ repId }: { repId: string }) {
           <RowGroup>
             {calls.length === 0 && <MenuRow icon='clipboard' tone='neutral' title={t('day.noCalls')} />}
             {calls.map(call => (
-              <CallRow key={call.id} call={call} showsDoctor />
+              <CallRow key={call.id} call={call} showsDoctor showsRep={!repId} />
             ))}
           </RowGroup>
         )}
