@@ -62,12 +62,21 @@ test.describe('manager: with calls by two representatives', () => {
   })
 
   test("a member's screen opens only that member's call reports", async ({ page }) => {
-    await page.getByRole('button', { name: 'Ravi Rao' }).click()
+    await page.getByRole('button', { name: /^Ravi Rao/ }).click()
     await getButton(page, 'See all').click()
 
     await expect(page.getByRole('heading', { name: 'Call reports' })).toBeVisible()
     await expect(getDoctorRow(page, 'Dr. Near')).toBeVisible()
     await expect(getDoctorRow(page, 'Dr. Far')).toBeHidden()
+  })
+
+  test("a member's screen opens the reports for that member", async ({ page }) => {
+    await page.getByRole('button', { name: /^Ravi Rao/ }).click()
+
+    await page.getByRole('button', { name: 'MIS, RCPA and engagement' }).click()
+
+    await expect(page.getByRole('tab', { name: 'MIS' })).toBeVisible()
+    await expect(page.getByRole('button', { name: /: Ravi Rao$/ })).toBeVisible()
   })
 
   test('an offline void reaches the server after reconnecting', async ({ page, server, device }) => {

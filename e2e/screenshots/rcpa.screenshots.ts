@@ -1,6 +1,6 @@
 import { captureScreen, captureState, expect, openTab, signIn, test, waitForSyncStatus } from '../support'
 import { startCall } from '../support/calls'
-import { getButton, getDoctorRow, getTextField } from '../support/doctors'
+import { getButton, getDoctorRow, getTextField, openDoctor } from '../support/doctors'
 import { openMenuRow } from '../support/planner'
 import { fillUnits, selectOption } from '../support/rcpa'
 
@@ -69,4 +69,27 @@ test('empty states, errors and long names at 320 wide', async ({ page, server, t
   await captureState(page, 'rcpa/narrow-entry')
   await getButton(page, 'Pressol, Competitor: options').click()
   await captureState(page, 'rcpa/narrow-line-menu')
+})
+
+test("a doctor's full history and a correction", async ({ page, server, team }) => {
+  const chemist = await server.createChemist(team.rep)
+  const doctor = await server.createDoctor(team.rep)
+  for (const units of [0, 10, 20, 30, 40, 50]) {
+    const lines = [{ units }, { brand: 'Pressol', isOwn: false, units: units * 2 }]
+    await server.createRcpaEntry(team.rep, chemist, doctor, { lines })
+  }
+  await signIn(page, team.rep)
+  await openDoctor(page)
+  await openTab(page, 'RCPA')
+  await getButton(page, 'All audits').click()
+  await captureScreen(page, 'rcpa/history')
+  await page.getByRole('button', { name: 'No data' }).click()
+  await captureState(page, 'rcpa/entry-detail-no-units')
+  await getButton(page, 'Edit').click()
+  await captureState(page, 'rcpa/entry-edit-duplicate')
+  await getButton(page, 'Chemist: Test Pharmacy').click()
+  await captureState(page, 'rcpa/entry-chemists')
+  await getButton(page, 'Add chemist').click()
+  await getTextField(page, 'Name').fill('Test Pharmacy')
+  await captureState(page, 'rcpa/entry-new-chemist')
 })

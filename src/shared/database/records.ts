@@ -1,4 +1,4 @@
-import { eq, getTableName } from 'drizzle-orm'
+import { eq, getTableName, inArray } from 'drizzle-orm'
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { AppError, createId } from '@/shared/lib'
 import { isUnsent } from './conditions'
@@ -14,11 +14,14 @@ type EditableRow = Pick<Chemist, keyof typeof editableColumns> & Record<string, 
 type ManagedColumnName = Exclude<keyof typeof editableColumns, 'deletedAt'>
 export type RecordValues<Table extends SQLiteTable> = Omit<Table['$inferInsert'], ManagedColumnName>
 
-/** Returns the time on the server's clock, and always later than `previousUpdatedAt`. */
-async function createEditTimestamp(executor: Executor, previousUpdatedAt?: string): Promise<string> {
+/** Returns the time on the server's clock, in milliseconds since the epoch. */
+async function readServerTime(executor: Executor): Promise<number> {
   const meta = await executor.select({ clockOffsetMs: syncMeta.clockOffsetMs }).from(syncMeta).get()
-  const earliestTime = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0
-  return new Date(Math.max(Date.now() + meta!.clockOffsetMs, earliestTime)).toISOString()
+  return Date.now() + meta!.clockOffsetMs
+}
+
+async function createEditTimestamp(executor: Executor): Promise<string> {
+  return new Date(await readServerTime(executor)).toISOString()
 }
 
 const isDataField = (field: string) => field === 'deletedAt' || !(field in editableColumns)
@@ -41,49 +44,71 @@ export async function insertRecord<Table extends PushedTable>(
   return id
 }
 
-/**
- * Writes the `values` that differ from the stored row, and marks those fields for the next push.
- * `extraChangedFields` names changed fields that have no column, such as `lines`.
- */
-export async function updateRecord<Table extends EditableTable>(
-  executor: Executor,
-  table: Table,
-  id: string,
-  values: Partial<RecordValues<Table>>,
-  extraChangedFields: string[] = [],
-): Promise<void> {
-  const row = (await executor.select().from<SQLiteTable>(table).where(eq(table.id, id)).get()) as
-    EditableRow | undefined
-  if (!row) {
-    throw new AppError('not_found', `${getTableName(table)} has no row with id ${id}`)
-  }
+/** Returns the columns that an edit of `row` sets, or null if the edit changes nothing. */
+function createRowUpdate(row: EditableRow, values: object, extraChangedFields: string[], serverTime: number) {
   const changes = Object.entries(values).filter(
     ([field, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(row[field]),
   )
   const fields = [...changes.map(([field]) => field), ...extraChangedFields]
   if (fields.length === 0) {
-    return
+    return null
   }
-  const updatedAt = await createEditTimestamp(executor, row.updatedAt)
+  const updatedAt = new Date(Math.max(serverTime, Date.parse(row.updatedAt) + 1)).toISOString()
   const unsentFields = row.syncState === 'synced' ? [] : row.changedFields
   // A push of every field gives an unstamped field the new `updatedAt`, with which it would win over newer edits.
   const unstampedFields = unsentFields ? [] : Object.keys(row).filter(isDataField)
-  await executor
-    .update<SQLiteTable>(table)
-    .set({
-      ...Object.fromEntries(changes),
-      updatedAt,
-      fieldUpdatedAt: {
-        ...stampFields(unstampedFields, row.updatedAt),
-        ...row.fieldUpdatedAt,
-        ...stampFields(fields, updatedAt),
-      },
-      changedFields: unsentFields && [...new Set([...unsentFields, ...fields])],
-      syncState: 'pending',
-      isStale: false,
-      revision: row.revision + 1,
-    })
-    .where(eq(table.id, id))
+  return {
+    ...Object.fromEntries(changes),
+    updatedAt,
+    fieldUpdatedAt: {
+      ...stampFields(unstampedFields, row.updatedAt),
+      ...row.fieldUpdatedAt,
+      ...stampFields(fields, updatedAt),
+    },
+    changedFields: unsentFields && [...new Set([...unsentFields, ...fields])],
+    syncState: 'pending',
+    isStale: false,
+    revision: row.revision + 1,
+  }
+}
+
+/**
+ * Writes the `values` that differ from each stored row, and marks those fields for the next push.
+ * `ids` must be distinct. `extraChangedFields` names changed fields that have no column, such as `lines`.
+ */
+export async function updateRecords<Table extends EditableTable>(
+  executor: Executor,
+  table: Table,
+  ids: string[],
+  values: Partial<RecordValues<Table>>,
+  extraChangedFields: string[] = [],
+): Promise<void> {
+  const rows = (await executor
+    .select()
+    .from<SQLiteTable>(table)
+    .where(inArray(table.id, ids))) as EditableRow[]
+  if (rows.length < ids.length) {
+    const missingId = ids.find(id => rows.every(row => row.id !== id))
+    throw new AppError('not_found', `${getTableName(table)} has no row with id ${missingId}`)
+  }
+  const serverTime = await readServerTime(executor)
+  for (const row of rows) {
+    const update = createRowUpdate(row, values, extraChangedFields, serverTime)
+    if (update) {
+      await executor.update<SQLiteTable>(table).set(update).where(eq(table.id, row.id))
+    }
+  }
+}
+
+/** Like `updateRecords`, for one row. */
+export function updateRecord<Table extends EditableTable>(
+  executor: Executor,
+  table: Table,
+  id: string,
+  values: Partial<RecordValues<Table>>,
+  extraChangedFields?: string[],
+): Promise<void> {
+  return updateRecords(executor, table, [id], values, extraChangedFields)
 }
 
 /** Turns the row into a tombstone, which syncs like any other edit. */

@@ -7,8 +7,7 @@ import {
   deleteRecord,
   doctors,
   geofences,
-  updateRecord,
-  type Doctor,
+  updateRecords,
   type Executor,
   type User,
 } from '@/shared/database'
@@ -31,16 +30,6 @@ export function assertDoctorCount(doctorCount: number): void {
       'doctor_limit_exceeded',
       `doctorCount ${doctorCount} exceeds ${MAX_EDITED_DOCTOR_COUNT}`,
     )
-  }
-}
-
-export async function updateDoctors(
-  executor: Executor,
-  doctorIds: string[],
-  changes: Partial<Doctor>,
-): Promise<void> {
-  for (const doctorId of doctorIds) {
-    await updateRecord(executor, doctors, doctorId, changes)
   }
 }
 
@@ -81,9 +70,8 @@ async function moveGeofences(executor: Executor, { doctorIds, territoryId }: Ass
     .select({ id: geofences.id })
     .from(geofences)
     .where(and(inArray(geofences.doctorId, doctorIds), isNull(geofences.deletedAt)))
-  for (const { id } of rows) {
-    await updateRecord(executor, geofences, id, { territoryId })
-  }
+  const geofenceIds = rows.map(row => row.id)
+  await updateRecords(executor, geofences, geofenceIds, { territoryId })
 }
 
 export async function reassignDoctors(
@@ -93,7 +81,7 @@ export async function reassignDoctors(
 ): Promise<void> {
   const { doctorIds, ownerId, territoryId } = assignment
   const plans = await listAffectedPlans(executor, manager, assignment)
-  await updateDoctors(executor, doctorIds, { ownerId, territoryId })
+  await updateRecords(executor, doctors, doctorIds, { ownerId, territoryId })
   await moveGeofences(executor, assignment)
   for (const plan of plans) {
     await deleteRecord(executor, callPlans, plan.id)

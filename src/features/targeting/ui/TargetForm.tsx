@@ -3,7 +3,12 @@ import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { DEFAULT_CALL_TARGETS } from '@/entities/doctor'
-import { DOCTOR_CLASSES, useDatabaseMutation } from '@/shared/database'
+import {
+  DOCTOR_CLASSES,
+  doctors as doctorsTable,
+  updateRecords,
+  useDatabaseMutation,
+} from '@/shared/database'
 import {
   Button,
   Chip,
@@ -16,7 +21,6 @@ import {
   type FieldInputProps,
   type Option,
 } from '@/shared/ui'
-import { updateDoctors } from '../api/editDoctors'
 import {
   getTargetChanges,
   MAX_MONTHLY_CALL_TARGET,
@@ -71,7 +75,7 @@ export function TargetForm({ doctors, onSaved }: { doctors: TargetedDoctor[]; on
   const doctorIds = doctors.map(doctor => doctor.id)
   const { mutateAsync: saveTarget } = useDatabaseMutation(
     (executor, values: TargetValues) =>
-      updateDoctors(executor, doctorIds, getTargetChanges(initialValues, values)),
+      updateRecords(executor, doctorsTable, doctorIds, getTargetChanges(initialValues, values)),
     { onSuccess: onSaved },
   )
   const submitForm = handleSubmit(values => saveTarget(values))
