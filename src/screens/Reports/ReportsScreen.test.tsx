@@ -40,6 +40,16 @@ test.each([
   expect(await screen.findByText(expectedSummary)).toBeOnTheScreen()
 })
 
+test("a product's share leads to the entries that it counts", async () => {
+  await renderTeamReports()
+  await userEvent.press(screen.getByRole('tab', { name: 'RCPA' }))
+
+  await pressButton(/^Tensora: 30%/)
+  await pressButton(/Test Pharmacy/)
+
+  expect(await screen.findByText(/Recorded by Sara Khan/)).toBeOnTheScreen()
+})
+
 test('the repId parameter selects a member', async () => {
   await renderTeamReports({ repId: 'sara' })
 

@@ -2,7 +2,7 @@ import { formatDuration, formatNumber, formatPercent, i18n } from '@/shared/i18n
 
 const FORMATTERS = { number: formatNumber, fraction: formatPercent, seconds: formatDuration }
 
-export type FigureUnit = keyof typeof FORMATTERS
+type FigureUnit = keyof typeof FORMATTERS
 
 export interface Figure {
   label: string
