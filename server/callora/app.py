@@ -6,10 +6,13 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from callora import models  # noqa: F401
 from callora.auth.guard import authenticate_request
 from callora.blueprints import BLUEPRINTS
-from callora.config import Settings, build_flask_config
+from callora.config import Settings, build_flask_config, load_settings
+from callora.engine import register_database
 from callora.errors import register_error_handlers
 from callora.extensions import compress, db, jwt, limiter, mail, migrate
 from callora.jobs import register_celery
+from callora.json_provider import JsonProvider
+from callora.logs.requests import register_request_logging
 from callora.mail.transport import MailTransport, SmtpTransport
 from callora.registry.service import DatabaseRegistry, Registry
 from callora.sync.sockets import register_sockets
@@ -23,12 +26,20 @@ def create_app(
     mail_transport: MailTransport | None = None,
 ) -> APIFlask:
     """Create the application. The arguments default to the environment, the database and SMTP."""
-    settings = settings or Settings()
-    app = APIFlask("callora", title="Callora API", version="0.1.0", enable_openapi=False)
+    settings = settings or load_settings()
+    app = APIFlask(
+        "callora",
+        title="Callora API",
+        version="0.1.0",
+        enable_openapi=False,
+        static_folder=None,  # type: ignore[arg-type]
+    )
     app.config.update(build_flask_config(settings))
+    app.json = JsonProvider(app)
 
+    register_request_logging(app)
     compress.init_app(app)
-    db.init_app(app)
+    register_database(app, settings)
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)

@@ -1,18 +1,47 @@
+import sys
 from datetime import timedelta
 from pathlib import Path
-from typing import Any, Literal, cast
+from typing import Annotated, Any, Literal, cast
 
 from flask import current_app
-from pydantic import Field, HttpUrl, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import AfterValidator, Field, HttpUrl, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from redis import ConnectionPool
 from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+# The push and upload routes set their own limits.
+DEFAULT_MAX_BODY_BYTES = 1024 * 1024
+REDIS_TIMEOUT_OPTIONS: dict[str, Any] = {"socket_connect_timeout": 2, "socket_timeout": 2}
+
+
+def validate_database_url(value: str) -> str:
+    # The parser's own message may quote the password.
+    message = "expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE with a percent-encoded password"
+    try:
+        url = make_url(value)
+    except (ArgumentError, ValueError):
+        raise ValueError(message) from None
+    if not url.drivername.startswith("postgres") or "@" in (url.host or ""):
+        raise ValueError(message)
+    return value
+
+
+def validate_redis_url(value: str) -> str:
+    try:
+        ConnectionPool.from_url(value)
+    except ValueError:
+        raise ValueError("expected redis://:PASSWORD@HOST:PORT/0 with a percent-encoded password") from None
+    return value
 
 
 class Settings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
-    database_url: str
-    redis_url: str
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
+    redis_url: Annotated[str, AfterValidator(validate_redis_url)]
     secret_key: SecretStr = Field(min_length=32)
     media_directory: Path
     # Prefix of the Celery queue, socket channel and rate limit keys.
@@ -27,6 +56,17 @@ class Settings(BaseSettings):
     mail_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
+    database_pool_size: PositiveInt = 10
+    statement_timeout_seconds: PositiveInt = 15
+
+
+def load_settings() -> Settings:
+    """Read the environment. Exit with the names of the invalid variables, and none of their values."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        lines = [f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
+    sys.exit("\n".join(["Callora cannot start. Set these environment variables (see .env.example):", *lines]))
 
 
 def build_flask_config(settings: Settings) -> dict[str, Any]:
@@ -34,11 +74,7 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "SETTINGS": settings,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set(drivername="postgresql+psycopg"),
-        "SQLALCHEMY_ENGINE_OPTIONS": {
-            "pool_pre_ping": True,
-            "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
-        },
+        "MAX_CONTENT_LENGTH": DEFAULT_MAX_BODY_BYTES,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         # The AuthSession row decides when a refresh token expires.
         "JWT_REFRESH_TOKEN_EXPIRES": False,

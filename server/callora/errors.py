@@ -3,10 +3,18 @@
 from http import HTTPStatus
 from typing import Any
 
+import structlog
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
+from sqlalchemy import exc
 
 from callora.schemas import ErrorResponse
+
+# A failed or lost connection, a statement timeout, a deadlock, or an exhausted pool.
+TRANSIENT_DATABASE_ERRORS = (exc.OperationalError, exc.TimeoutError)
+RETRY_AFTER_SECONDS = 5
+
+logger = structlog.get_logger()
 
 
 class ApiError(Exception):
@@ -39,9 +47,17 @@ def render_http_error(error: HTTPError) -> ResponseReturnValueType:
     return (*render_api_error(api_error), error.headers)
 
 
+def render_transient_database_error(error: Exception) -> tuple[dict[str, Any], int, dict[str, str]]:
+    logger.error("database_unavailable", exc_info=error)
+    api_error = ApiError(503, "service_unavailable", "The database is unreachable or overloaded")
+    return (*render_api_error(api_error), {"Retry-After": str(RETRY_AFTER_SECONDS)})
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.config["HTTP_ERROR_SCHEMA"] = app.config["VALIDATION_ERROR_SCHEMA"] = (
         ErrorResponse.model_json_schema()
     )
     app.register_error_handler(ApiError, render_api_error)
+    for error_class in TRANSIENT_DATABASE_ERRORS:
+        app.register_error_handler(error_class, render_transient_database_error)
     app.error_processor(render_http_error)

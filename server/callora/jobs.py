@@ -4,9 +4,11 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
-from callora.config import Settings
+from callora.config import REDIS_TIMEOUT_OPTIONS, Settings
+from callora.logs.tasks import register_task_logging
 
 PERIODIC_TASK_INTERVALS = {
+    "callora.auth.tasks.delete_expired_sessions": timedelta(hours=1),
     "callora.collateral.tasks.remove_abandoned_uploads": timedelta(hours=1),
     "callora.collateral.tasks.requeue_lost_uploads": timedelta(minutes=1),
     "callora.mail.tasks.delete_expired_mail": timedelta(hours=1),
@@ -24,6 +26,7 @@ def register_celery(app: Flask, settings: Settings) -> None:
 
     celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
     celery.conf.update(
+        imports=sorted({name.rpartition(".")[0] for name in PERIODIC_TASK_INTERVALS}),
         task_default_queue=settings.redis_namespace,
         task_ignore_result=True,
         task_acks_late=True,
@@ -31,7 +34,12 @@ def register_celery(app: Flask, settings: Settings) -> None:
             name: {"task": name, "schedule": interval} for name, interval in PERIODIC_TASK_INTERVALS.items()
         },
         # max_retries makes a request fail fast when the broker is down. Workers have their own retry loop.
-        broker_transport_options={"global_keyprefix": f"{settings.redis_namespace}:", "max_retries": 0},
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "max_retries": 0,
+            **REDIS_TIMEOUT_OPTIONS,
+        },
     )
     celery.set_default()
+    register_task_logging()
     app.extensions["celery"] = celery

@@ -1,5 +1,8 @@
 """The development entry point. It passes stand-ins for the outside services to `create_app`."""
 
+import logging
+
+import structlog
 from apiflask import APIFlask
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
@@ -10,6 +13,8 @@ from dev.settings import DevSettings
 
 
 def create_dev_app() -> APIFlask:
+    # structlog's console output, unlike the production log, includes the messages of exceptions.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
     settings = DevSettings()
     outbox = DevOutbox(settings)
     app = create_app(settings, registry=FakeRegistry(), mail_transport=outbox)

@@ -43,7 +43,7 @@ def settings(tmp_path_factory):
         media_directory=tmp_path_factory.mktemp("media"),
         public_url="https://callora.example",
         mail_sender="Callora <no-reply@callora.example>",
-        mail_server="",
+        mail_server="127.0.0.1",
     )
     drop_database(run_name)
 

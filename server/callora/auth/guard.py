@@ -7,15 +7,18 @@ from flask import g, request
 from flask_jwt_extended import get_jwt, verify_jwt_in_request
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from structlog.contextvars import bind_contextvars
 
 from callora.auth.models import AuthSession
 from callora.auth.service import load_valid_session
 from callora.errors import ApiError
+from callora.extensions import db
 from callora.users.models import Role, User
 
 PUBLIC_ENDPOINTS = {
     "auth.log_in",
     "health.check_liveness",
+    "health.check_readiness",
     "password_page.open_link",
     "password_page.submit_form",
     "passwords.request_password_reset",
@@ -31,6 +34,10 @@ def authenticate_request() -> None:
     except (JWTExtendedException, PyJWTError) as error:
         raise ApiError(401, "invalid_token", "The bearer token is missing, invalid or expired") from error
     g.auth_session = load_valid_session(UUID(get_jwt()["sid"]))
+    bind_contextvars(user_id=str(g.auth_session.user_id))
+    if request.method != "GET":
+        # Returns the connection to the pool, so that a slow client does not hold it while sending the body.
+        db.session.rollback()
 
 
 def get_current_session() -> AuthSession:

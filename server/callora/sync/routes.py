@@ -22,6 +22,7 @@ from callora.sync.sync_times import list_team_sync_times, record_sync_time
 from callora.sync.visibility import load_visibility
 
 MAX_PUSH_RECORD_COUNT = 200
+MAX_PUSH_BODY_BYTES = 10 * 1024 * 1024
 
 DATABASE_CHANGED_RESPONSE: Any = {
     409: {
@@ -31,6 +32,11 @@ DATABASE_CHANGED_RESPONSE: Any = {
 }
 
 blueprint = APIBlueprint("sync", __name__, url_prefix="/sync", cli_group="sync")
+
+
+@blueprint.before_request
+def set_body_limit() -> None:
+    request.max_content_length = MAX_PUSH_BODY_BYTES
 
 
 class DatabaseChangedError(Exception):

@@ -13,7 +13,7 @@ from socketio import RedisManager, exceptions
 
 from callora.auth.service import load_valid_session
 from callora.config import Settings
-from callora.errors import ApiError
+from callora.errors import TRANSIENT_DATABASE_ERRORS, ApiError
 from callora.extensions import socketio
 from callora.sync.events import get_user_room
 
@@ -54,6 +54,8 @@ def authenticate_socket(auth: object = None) -> None:
         session = load_valid_session(read_session_id(auth))
     except ApiError as error:
         raise exceptions.ConnectionRefusedError(error.code) from error
+    except TRANSIENT_DATABASE_ERRORS as error:
+        raise exceptions.ConnectionRefusedError("service_unavailable") from error
     join_room(get_user_room(session.user_id))
 
 

@@ -19,11 +19,7 @@ from redis import Redis
 
 from dev.databases import REDIS_URL, build_database_url, create_database, drop_database, require_services
 
-# --keep-alive exceeds Node's idle timeout, so the server never closes a connection that a client reuses.
-API_COMMAND = (
-    "gunicorn dev.testing.app:create_test_app() --worker-class gevent --worker-connections 4000"
-    " --keep-alive 75 --timeout 0 --no-control-socket --log-level warning"
-)
+API_COMMAND = "gunicorn dev.testing.app:create_test_app() --workers 1 --timeout 0 --log-level warning"
 WORKER_COMMAND = (
     "celery --quiet --app dev.worker worker --pool solo --without-gossip --without-mingle --without-heartbeat"
 )

@@ -1,11 +1,6 @@
 """Sockets connect to a gunicorn process. Events start in the test process and travel through Redis."""
 
 import json
-import os
-import socket
-import subprocess
-import sys
-from pathlib import Path
 from threading import Event
 
 import pytest
@@ -17,7 +12,9 @@ from simple_websocket import ConnectionError as HandshakeError
 from callora.auth.service import create_session, issue_access_token, issue_refresh_token, revoke_session
 from callora.sync.events import disconnect_user, emit_sync_to_affected, emit_sync_to_all
 from callora.sync.scope import Scope
+from tests.collateral.api import RATING_FIELD, AdminApi, get_url
 from tests.factories import create_doctor, create_territory, create_user
+from tests.processes import run_api
 from tests.sync.records import EARLY, LATE, build_call, build_doctor, build_edit
 
 TIMEOUT_SECONDS = 20
@@ -32,23 +29,8 @@ TX_EVENT = '42["sync",{"scope":"tx"}]'
 
 @pytest.fixture(scope="module")
 def server_address(app, server_environment):
-    environment = os.environ | server_environment
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        options = [
-            "--worker-class=gevent",
-            "--workers=1",
-            "--no-control-socket",
-            "--graceful-timeout=1",
-            f"--bind=fd://{listener.fileno()}",
-        ]
-        with subprocess.Popen(
-            [sys.executable, "-m", "gunicorn", *options, "callora.app:create_app()"],
-            cwd=Path(app.root_path).parent,
-            env=environment,
-            pass_fds=[listener.fileno()],
-        ) as process:
-            yield f"127.0.0.1:{listener.getsockname()[1]}"
-            process.terminate()
+    with run_api(server_environment) as api:
+        yield api.address
 
 
 @pytest.fixture
@@ -180,6 +162,21 @@ def test_moved_doctor_notifies_the_previous_territory(connect_user, rep, manager
     )
 
     assert websocket.receive(TIMEOUT_SECONDS) == MASTER_EVENT
+
+
+def test_publish_on_one_gunicorn_process_reaches_a_socket_on_another(
+    connect_user, server_environment, admin, rep
+):
+    form = AdminApi(admin.http).post_form([RATING_FIELD]).json
+    admin_token = create_auth(admin.user)["token"]
+    with run_api(server_environment) as other_api:
+        # Waits for the start, during which an open socket could receive a ping.
+        other_api.send_request("GET", "/health/live")
+        websocket = connect_user(rep.user)
+
+        other_api.send_request("POST", get_url(form, "/publish"), token=admin_token)
+
+        assert websocket.receive(TIMEOUT_SECONDS) == MASTER_EVENT
 
 
 def test_disconnect_user_closes_each_socket_in_another_process(connect_user, rep):

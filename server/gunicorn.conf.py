@@ -1,0 +1,11 @@
+"""gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the number of processes."""
+
+worker_class = "gevent"
+# Each open socket of a device counts as a connection.
+worker_connections = 4000
+# psycopg blocks the whole process if it is imported before gevent has patched the standard library.
+preload_app = False
+# Exceeds the usual idle timeout of proxies, 60 s, so that none reuses a connection that is being closed.
+keepalive = 75
+graceful_timeout = 20
+control_socket_disable = True
