@@ -1,6 +1,7 @@
 """Converts the text of one field to its stored value."""
 
 import re
+import unicodedata
 from collections.abc import Mapping
 
 from callora.doctors.models import DoctorClass
@@ -18,6 +19,7 @@ DOCTOR_CLASS = re.compile(r"(?:(?:CLASS|CATEGORY|CAT|TIER|SEGMENT|GRADE)[ .:-]*)
 DECIMAL_NUMBER = re.compile(r"[-+]?(\d+\.?\d*|\.\d+)([Ee][-+]?\d+)?")
 # A whole number that a spreadsheet formatted with thousands separators or a zero fraction.
 FORMATTED_INTEGER = re.compile(r"(\d{5,}|\d{1,3}(?:,\d{2,3})*,\d{3})(?:[.,]00?)?")
+TOTAL_LABEL = re.compile(r"(grand |sub[ -]?)?totals?[: \d]*", re.IGNORECASE)
 ACRONYM = re.compile(r"(?!AND$|OF$)[A-Z]{2,3}(/[A-Z]{2,3})?")
 
 # Maps the result of `build_text_key` to the name in the catalog.
@@ -31,7 +33,7 @@ class InvalidValueError(Exception):
 
 
 def parse_name(text: str) -> str:
-    if not any(map(str.isalpha, normalize_text(text))):
+    if TOTAL_LABEL.fullmatch(text) or not any(map(str.isalpha, normalize_text(text))):
         raise InvalidValueError(ProblemCode.INVALID_NAME)
     return text
 
@@ -62,7 +64,9 @@ def parse_coordinate(text: str, max_degrees: int) -> float | None:
     if not text:
         return None
     # No coordinate reaches 1,000, so a comma is never a thousands separator.
-    number_text = text.replace(",", ".").replace("\u2212", "-").removesuffix("°")
+    number_text = (
+        unicodedata.normalize("NFKC", text).replace(",", ".").replace("\u2212", "-").removesuffix("°")
+    )
     if not DECIMAL_NUMBER.fullmatch(number_text) or abs(float(number_text)) > max_degrees:
         raise InvalidValueError(ProblemCode.INVALID_COORDINATE)
     return float(number_text)

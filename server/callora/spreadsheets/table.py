@@ -51,9 +51,21 @@ def skip_empty_rows(rows: Iterator[list[str]]) -> Iterator[TableRow]:
             )
 
 
+def count_values(row: TableRow) -> int:
+    return sum(map(bool, row.cells))
+
+
 def score_header(row: TableRow, header_names: HeaderNames) -> tuple[int, bool]:
     """Rank by recognized columns. Without any, a row of several cells ranks above a title."""
-    return len(match_columns(row.cells, header_names)), sum(map(bool, row.cells)) > 1
+    return len(match_columns(row.cells, header_names)), count_values(row) > 1
+
+
+def select_header(candidates: list[TableRow], header_names: HeaderNames) -> TableRow:
+    best_row = max(candidates, key=lambda row: score_header(row, header_names))
+    if len(match_columns(best_row.cells, header_names)) > 1 or count_values(best_row) == 1:
+        return best_row
+    # A single recognized cell may be a value such as "Hospital" below an unrecognized header.
+    return next(row for row in candidates if count_values(row) >= count_values(best_row))
 
 
 def find_headers(rows_by_sheet: dict[str, Iterator[list[str]]], header_names: HeaderNames) -> Iterator[Sheet]:
@@ -61,7 +73,7 @@ def find_headers(rows_by_sheet: dict[str, Iterator[list[str]]], header_names: He
     for name, all_rows in rows_by_sheet.items():
         rows = skip_empty_rows(all_rows)
         if candidates := list(islice(rows, HEADER_CANDIDATE_COUNT)):
-            header = max(candidates, key=lambda row: score_header(row, header_names))
+            header = select_header(candidates, header_names)
             yield Sheet(name, header, chain(candidates[candidates.index(header) + 1 :], rows))
 
 

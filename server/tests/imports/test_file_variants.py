@@ -69,6 +69,7 @@ VARIANTS = {
     "phone with thousands separators": CLEAN_FILE.replace(b"9845550122", b'"9,845,550,122"'),
     "phone as a text formula": CLEAN_FILE.replace(b"04845550111", b'="04845550111"'),
     "decimal commas": build_csv([HEADER, [*RENEE[:6], "9,9312", "76,2673"], BJORN], delimiter=";"),
+    "full-width decimal point": CLEAN_FILE.replace(b"9.9312", "9\uff0e9312".encode()),
     "XLSX": build_xlsx(Doctors=ROWS),
     "XLSX numbers": build_xlsx(
         Doctors=[HEADER, [*RENEE[:6], 9.9312, 76.2673], [*BJORN[:4], 9845550122, "B"]]
@@ -112,6 +113,25 @@ def test_a_variant_gives_the_records_of_the_clean_file(preview_doctors, variant_
 )
 def test_row_numbers_equal_those_in_excel(preview_doctors, variant_name, expected_numbers):
     assert [row["rowNumber"] for row in preview_doctors(VARIANTS[variant_name])["rows"]] == expected_numbers
+
+
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [
+        ("Zoë", "utf-8"),
+        ("Zoë", "cp1252"),
+        ("D\u2019Souza", "utf-8"),
+        ("D\u2019Souza", "cp1252"),
+        ("Şükrü Öz", "utf-8"),
+        ("मीरा शर्मा", "utf-8"),
+        ("王芳", "utf-8"),
+    ],
+)
+@pytest.mark.parametrize("ascii_row_count", [0, 300])
+def test_decodes_the_only_non_ascii_name(preview_doctors, name, encoding, ascii_row_count):
+    content = build_csv(build_doctor_rows(*[{}] * ascii_row_count, {"Name": name}), encoding)
+
+    assert preview_doctors(content)["rows"][-1]["record"]["name"] == name
 
 
 def test_keeps_the_leading_zero_of_a_number_format(preview_doctors):

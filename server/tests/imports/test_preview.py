@@ -34,6 +34,10 @@ def test_lists_the_required_fields_without_a_column(preview_doctors):
     assert preview_doctors(GERMAN_FILE)["missingFields"] == ["name", "specialty", "class"]
 
 
+def test_a_value_that_equals_a_header_name_is_not_the_header(preview_doctors):
+    assert preview_doctors(b"Arzt,Ort\nMira,Praxis\nArjun,Hospital")["headerRowNumber"] == 1
+
+
 def test_applies_the_requested_mapping(preview_doctors):
     mapping = json.dumps({"name": 0, "specialty": 1, "class": 2})
 
@@ -64,6 +68,7 @@ def test_splits_interests(preview_doctors):
     [
         ("Name", "", "missing_value"),
         ("Name", "Dr.", "invalid_name"),
+        ("Name", "Grand Total", "invalid_name"),
         ("Specialty", "", "missing_value"),
         ("Class", "Gold", "invalid_class"),
         ("Class", "A+", "invalid_class"),

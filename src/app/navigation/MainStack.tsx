@@ -19,6 +19,7 @@ import { DoctorFormScreen } from '@/screens/DoctorForm'
 import { DoctorDetailScreen } from '@/screens/Doctors'
 import { GeofenceFormScreen } from '@/screens/GeofenceForm'
 import { GeofencesScreen } from '@/screens/Geofences'
+import { ImportScreen } from '@/screens/Import'
 import { LocationRemindersScreen } from '@/screens/LocationReminders'
 import { LateCallScreen } from '@/screens/LateCall'
 import { SyncScreen } from '@/screens/Sync'
@@ -70,6 +71,7 @@ export function MainStack() {
         <Stack.Screen name='FormBuilder' component={FormBuilderScreen} />
         <Stack.Screen name='DoctorDetail' component={DoctorDetailScreen} />
         <Stack.Screen name='DoctorForm' component={DoctorFormScreen} />
+        <Stack.Screen name='Import' component={ImportScreen} />
         <Stack.Screen name='Geofences' component={GeofencesScreen} />
         <Stack.Screen name='GeofenceForm' component={GeofenceFormScreen} />
         <Stack.Screen name='LocationReminders' component={LocationRemindersScreen} />

@@ -3,17 +3,36 @@ import { useTranslation } from 'react-i18next'
 import { ChemistList } from '@/features/chemist-list'
 import { RcpaEntryList } from '@/features/rcpa-history'
 import type { ScreenProps } from '@/shared/navigation'
-import { FloatingButton, Header, ReadableColumn, Screen, SearchField, SegmentedControl } from '@/shared/ui'
+import {
+  FloatingButton,
+  Header,
+  IconButton,
+  ReadableColumn,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '@/shared/ui'
 
 const SEGMENTS = ['chemists', 'audits'] as const
 
 export function ChemistsScreen({ navigation }: ScreenProps<'Chemists'>) {
-  const { t } = useTranslation(['chemists', 'rcpa'])
+  const { t } = useTranslation(['chemists', 'rcpa', 'imports'])
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('chemists')
   const [searchText, setSearchText] = useState('')
   return (
     <Screen>
-      <Header title={t('title')}>
+      <Header
+        title={t('title')}
+        actions={
+          segment === 'chemists' && (
+            <IconButton
+              icon='upload'
+              label={t('imports:chemists.title')}
+              onPress={() => navigation.navigate('Import', { kind: 'chemists' })}
+            />
+          )
+        }
+      >
         <ReadableColumn gap='md'>
           <SegmentedControl
             options={SEGMENTS.map(value => ({ value, label: t(`segments.${value}`) }))}

@@ -32,6 +32,7 @@ export type RootParamList = {
 
   DoctorDetail: { doctorId: string }
   DoctorForm: { doctorId?: string } | undefined
+  Import: { kind: 'doctors' | 'chemists' }
 
   Call: undefined
   CallReport: undefined

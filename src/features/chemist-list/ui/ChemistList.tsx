@@ -47,7 +47,7 @@ function ChemistRow({ chemist, distanceText }: { chemist: ChemistSummary; distan
 }
 
 export function ChemistList({ searchText }: { searchText: string }) {
-  const { t } = useTranslation('chemists')
+  const { t } = useTranslation(['chemists', 'imports'])
   const navigation = useAppNavigation()
   const query = useChemists()
   const { position } = useCurrentPosition({ canPrompt: false })
@@ -60,6 +60,12 @@ export function ChemistList({ searchText }: { searchText: string }) {
         chemists.length === 0 ? (
           <EmptyState icon='shopping-bag' title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
             <Button label={t('add')} icon='plus' onPress={openForm} />
+            <Button
+              label={t('imports:open')}
+              icon='upload'
+              variant='secondary'
+              onPress={() => navigation.navigate('Import', { kind: 'chemists' })}
+            />
           </EmptyState>
         ) : (
           <>

@@ -26,7 +26,7 @@ interface DoctorListProps {
 }
 
 function EmptyListState({ list }: { list: DoctorListState }) {
-  const { t } = useTranslation('doctors')
+  const { t } = useTranslation(['doctors', 'imports'])
   const navigation = useAppNavigation()
   if (list.query.data?.length) {
     return (
@@ -45,6 +45,12 @@ function EmptyListState({ list }: { list: DoctorListState }) {
   return (
     <EmptyState icon='users' title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
       <Button label={t('actions.add')} icon='plus' onPress={() => navigation.navigate('DoctorForm')} />
+      <Button
+        label={t('imports:open')}
+        icon='upload'
+        variant='secondary'
+        onPress={() => navigation.navigate('Import', { kind: 'doctors' })}
+      />
     </EmptyState>
   )
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { DoctorFilterChips, useDoctors } from '@/entities/doctor'
 import { useTerritories } from '@/entities/user'
 import { formatNumber } from '@/shared/i18n'
+import { useAppNavigation } from '@/shared/navigation'
 import {
   ActionSheet,
   Chip,
@@ -43,7 +44,8 @@ function SortChip({ list }: { list: DoctorListState }) {
 }
 
 function ListMenu({ list }: { list: DoctorListState }) {
-  const { t } = useTranslation(['doctors', 'common'])
+  const { t } = useTranslation(['doctors', 'imports'])
+  const navigation = useAppNavigation()
   const sheet = useSheet()
   const inactiveCount = useDoctors({ active: false }).data?.length ?? 0
   return (
@@ -53,6 +55,12 @@ function ListMenu({ list }: { list: DoctorListState }) {
         {...sheet.props}
         title={t('list.options')}
         actions={[
+          {
+            label: t('imports:open'),
+            description: t('imports:openHint'),
+            icon: 'upload',
+            onPress: () => navigation.navigate('Import', { kind: 'doctors' }),
+          },
           list.showsInactive
             ? { label: t('list.showActive'), icon: 'users', onPress: () => list.setShowsInactive(false) }
             : {

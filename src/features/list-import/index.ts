@@ -1,0 +1,5 @@
+export * from './model/useImportFlow'
+export * from './ui/ColumnsStep'
+export * from './ui/FileStep'
+export * from './ui/ResultStep'
+export * from './ui/ReviewStep'
