@@ -7,7 +7,7 @@ test('team, member and targeting', async ({ page, demo }) => {
   await signIn(page, demo.manager)
   await waitForSyncStatus(page)
   await captureScreen(page, 'manager/home')
-  await page.getByRole('button', { name: demo.rep.name }).click()
+  await page.getByRole('button', { name: new RegExp(`^${demo.rep.name}`) }).click()
   await captureScreen(page, 'manager/member')
   await getButton(page, 'Add a call to the plan').click()
   await captureState(page, 'manager/member-doctor-picker')
