@@ -5,6 +5,7 @@ import { useHasMasterData } from '@/features/sync'
 import { useDeviceServices } from '@/shared/services'
 import { ErrorState, QueryView, Screen } from '@/shared/ui'
 import type { AppRuntime } from './createAppRuntime'
+import { ErrorBoundary } from './ErrorBoundary'
 import { FirstSyncNavigator } from './navigation/FirstSyncNavigator'
 import { PendingLinkProvider } from './navigation/PendingLinkProvider'
 import { SignedInNavigator } from './navigation/SignedInNavigator'
@@ -69,7 +70,9 @@ export function App({ runtime }: { runtime: AppRuntime }) {
   return (
     <AppProviders runtime={runtime}>
       <PendingLinkProvider>
-        <SessionSwitch runtime={runtime} />
+        <ErrorBoundary>
+          <SessionSwitch runtime={runtime} />
+        </ErrorBoundary>
       </PendingLinkProvider>
     </AppProviders>
   )

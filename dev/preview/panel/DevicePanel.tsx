@@ -8,6 +8,7 @@ import { PERMISSION_LABELS } from '../shell/SystemSettings'
 import { AccountSection } from './AccountSection'
 import { ActivitySection } from './ActivitySection'
 import { ActionButton, OptionGroup, Section, type Option } from './controls'
+import { OutboxSection } from './OutboxSection'
 import { PositionSection } from './PositionSection'
 
 const FORM_FACTOR_OPTIONS: Option<DeviceState['formFactor']>[] = [
@@ -106,6 +107,7 @@ export function DevicePanel({ colorScheme }: { colorScheme: ColorScheme }) {
       </div>
       <footer>
         <ActivitySection />
+        <OutboxSection />
       </footer>
     </aside>
   )

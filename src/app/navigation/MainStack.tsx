@@ -1,3 +1,4 @@
+import { useCurrentUser } from '@/entities/session'
 import { CallScreen } from '@/screens/Call'
 import { CallDetailScreen } from '@/screens/CallDetail'
 import { CallListScreen } from '@/screens/CallList'
@@ -27,6 +28,10 @@ import { LinkNotFoundScreen } from '@/screens/LinkNotFound'
 import { PRESENTER_OPTIONS, PresenterScreen } from '@/screens/Presenter'
 import { DueDoctorsScreen } from '@/screens/DueDoctors'
 import { PlannerScreen } from '@/screens/Planner'
+import { CatalogEntryScreen, CatalogScreen } from '@/screens/Catalog'
+import { ChangePasswordScreen } from '@/screens/Password'
+import { HandoverScreen, PersonFormScreen, PersonScreen } from '@/screens/People'
+import { TerritoriesScreen, TerritoryFormScreen } from '@/screens/Territories'
 import { ProfileScreen } from '@/screens/Profile'
 import {
   ReportAnswersScreen,
@@ -49,12 +54,14 @@ import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
 
 export function MainStack() {
+  const { role } = useCurrentUser()
   return (
     <ContentProvider>
       <StackNavigator>
         <Stack.Screen name='Tabs' component={MainTabs} />
         <Stack.Screen name='Sync' component={SyncScreen} />
         <Stack.Screen name='Profile' component={ProfileScreen} />
+        <Stack.Screen name='ChangePassword' component={ChangePasswordScreen} />
         <Stack.Screen name='Planner' component={PlannerScreen} />
         <Stack.Screen name='DueDoctors' component={DueDoctorsScreen} />
         <Stack.Screen name='Call' component={CallScreen} />
@@ -94,6 +101,17 @@ export function MainStack() {
         <Stack.Screen name='RcpaHistory' component={RcpaHistoryScreen} />
         <Stack.Screen name='LinkNotFound' component={LinkNotFoundScreen} />
         <Stack.Screen name='Presenter' component={PresenterScreen} options={PRESENTER_OPTIONS} />
+        {role === 'admin' && (
+          <>
+            <Stack.Screen name='Person' component={PersonScreen} />
+            <Stack.Screen name='PersonForm' component={PersonFormScreen} />
+            <Stack.Screen name='Handover' component={HandoverScreen} />
+            <Stack.Screen name='Territories' component={TerritoriesScreen} />
+            <Stack.Screen name='TerritoryForm' component={TerritoryFormScreen} />
+            <Stack.Screen name='Catalog' component={CatalogScreen} />
+            <Stack.Screen name='CatalogEntry' component={CatalogEntryScreen} />
+          </>
+        )}
       </StackNavigator>
     </ContentProvider>
   )

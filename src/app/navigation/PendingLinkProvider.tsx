@@ -27,9 +27,11 @@ export function usePendingLinkNavigation(): void {
 
   useEffect(() => {
     if (pendingLink) {
-      const { name, params } = resolveLink(pendingLink.url, role)
+      const route = resolveLink(pendingLink.url, role)
       pendingLink.setUrl(null)
-      navigation.dispatch(StackActions.push(name, params))
+      if (route) {
+        navigation.dispatch(StackActions.push(route.name, route.params))
+      }
     }
   }, [pendingLink, navigation, role])
 }

@@ -1,3 +1,4 @@
+import { ForgotPasswordScreen } from '@/screens/Password'
 import { SignInScreen } from '@/screens/SignIn'
 import { NavigationRoot } from './NavigationRoot'
 import { Stack, StackNavigator } from './Stack'
@@ -7,6 +8,7 @@ export function SignedOutNavigator() {
     <NavigationRoot>
       <StackNavigator>
         <Stack.Screen name='SignIn' component={SignInScreen} />
+        <Stack.Screen name='ForgotPassword' component={ForgotPasswordScreen} />
       </StackNavigator>
     </NavigationRoot>
   )

@@ -30,3 +30,7 @@ test.each(['callora://collateral/', `callora://invoices/${ID}`, `other://collate
     expect(resolveLink(url, 'rep')).toEqual({ name: 'LinkNotFound', params: { reason: 'unknown' } })
   },
 )
+
+test('the launch link opens no route', () => {
+  expect(resolveLink('callora://home', 'rep')).toBeNull()
+})

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { SetupBanner } from '@/features/company-setup'
 import { ContentList } from '@/features/content-list'
 import { AddContentSheet } from '@/features/content-upload'
 import { SyncIndicator } from '@/features/sync'
@@ -11,7 +12,12 @@ export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
   const [uploadCount, setUploadCount] = useState(0)
   return (
     <Screen>
-      <ContentList key={uploadCount} headerActions={<SyncIndicator />} onAdd={addSheet.open} />
+      <ContentList
+        key={uploadCount}
+        headerActions={<SyncIndicator />}
+        banner={<SetupBanner />}
+        onAdd={addSheet.open}
+      />
       <AddContentSheet
         {...addSheet.props}
         onUploadStart={() => setUploadCount(uploadCount + 1)}

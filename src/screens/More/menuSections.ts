@@ -1,9 +1,12 @@
 import type { ComponentType } from 'react'
+import { CatalogRow } from '@/features/catalog-editor'
 import { ChemistsRow } from '@/features/chemist-list'
 import { GeofencesRow } from '@/features/geofence-list'
 import { LocationRemindersRow } from '@/features/geofence-reminders'
+import { ChangePasswordRow } from '@/features/password'
 import { AppearanceRow, StorageRow } from '@/features/settings'
 import { TargetingRow } from '@/features/team-overview'
+import { TerritoriesRow } from '@/features/territories'
 import type { User } from '@/shared/database'
 import { CallReportsRow, PlannerRow, ProfileRow, SignOutRow, SyncRow } from './MenuRows'
 
@@ -22,6 +25,8 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
     { Row: ChemistsRow, roles: ['rep', 'manager'] },
     { Row: TargetingRow, roles: ['manager'] },
     { Row: GeofencesRow, roles: ['manager'] },
+    { Row: TerritoriesRow, roles: ['admin'] },
+    { Row: CatalogRow, roles: ['admin'] },
   ],
   settings: [
     { Row: SyncRow },
@@ -29,5 +34,5 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
     { Row: AppearanceRow },
     { Row: StorageRow },
   ],
-  account: [{ Row: SignOutRow }],
+  account: [{ Row: ChangePasswordRow }, { Row: SignOutRow }],
 }

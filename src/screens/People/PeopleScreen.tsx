@@ -1,11 +1,24 @@
-import { useTranslation } from 'react-i18next'
-import { Header, Screen } from '@/shared/ui'
+import { CatalogRow } from '@/features/catalog-editor'
+import { SetupGuide } from '@/features/company-setup'
+import { PeopleList } from '@/features/people'
+import { SyncIndicator } from '@/features/sync'
+import { TerritoriesRow } from '@/features/territories'
+import { RowGroup, Screen } from '@/shared/ui'
 
 export function PeopleScreen() {
-  const { t } = useTranslation()
   return (
     <Screen>
-      <Header isTab title={t('tabs.People')} />
+      <PeopleList
+        headerActions={<SyncIndicator />}
+        overview={
+          <SetupGuide>
+            <RowGroup>
+              <TerritoriesRow />
+              <CatalogRow />
+            </RowGroup>
+          </SetupGuide>
+        }
+      />
     </Screen>
   )
 }

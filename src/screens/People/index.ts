@@ -1,1 +1,4 @@
+export * from './HandoverScreen'
 export * from './PeopleScreen'
+export * from './PersonFormScreen'
+export * from './PersonScreen'

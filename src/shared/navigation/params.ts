@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { DoctorClass } from '@/shared/database'
+import type { CatalogEntry } from '@/shared/database'
 import type { DateRange } from '@/shared/lib'
 
 export type ReportKind = 'mis' | 'rcpa' | 'engagement'
@@ -25,10 +26,20 @@ export type TabParamList = {
 
 export type RootParamList = {
   SignIn: undefined
+  ForgotPassword: { email: string }
   FirstSync: undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   Sync: undefined
   Profile: undefined
+  ChangePassword: undefined
+
+  Person: { userId: string }
+  PersonForm: { userId?: string; predecessorId?: string } | undefined
+  Handover: { userId: string }
+  Territories: undefined
+  TerritoryForm: { territoryId: string } | undefined
+  Catalog: undefined
+  CatalogEntry: { kind: CatalogEntry['kind']; entryId?: string }
 
   DoctorDetail: { doctorId: string }
   DoctorForm: { doctorId?: string } | undefined

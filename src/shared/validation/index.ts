@@ -14,6 +14,8 @@ function createTextSchema(maxLength: number): z.ZodString {
 }
 
 export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH)
+export const requiredNameSchema = shortTextSchema.min(1, { error: () => i18n.t('form.nameRequired') })
+export const emailSchema = shortTextSchema.pipe(z.email({ error: () => i18n.t('form.invalidEmail') }))
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH)
 
 const MIN_PHONE_DIGIT_COUNT = 6

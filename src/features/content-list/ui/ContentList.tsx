@@ -26,10 +26,12 @@ const SEGMENT_ICONS: Record<Segment, IconName> = {
 
 interface ContentListProps {
   headerActions: ReactNode
+  /** Displayed below the filters. */
+  banner: ReactNode
   onAdd: () => void
 }
 
-export function ContentList({ headerActions, onAdd }: ContentListProps) {
+export function ContentList({ headerActions, banner, onAdd }: ContentListProps) {
   const { t } = useTranslation(['contentAdmin', 'common'])
   const query = useWorkingCopies()
   const uploads = useUploads()
@@ -58,6 +60,7 @@ export function ContentList({ headerActions, onAdd }: ContentListProps) {
           value={segment}
           onChange={setSegment}
         />
+        {banner}
       </Header>
       <WorkingCopyQueryView query={query}>
         {items => (

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { useSessionManager } from '@/entities/session'
 import { getErrorMessage, i18n } from '@/shared/i18n'
-import { Button, FieldError, FormTextField } from '@/shared/ui'
+import { useAppNavigation } from '@/shared/navigation'
+import { Button, Column, FieldError, FormTextField, TextButton } from '@/shared/ui'
 
 const signInSchema = z.object({
   email: z
@@ -16,8 +17,9 @@ const signInSchema = z.object({
 
 export function SignInForm() {
   const { t } = useTranslation('accounts')
+  const navigation = useAppNavigation()
   const sessionManager = useSessionManager()
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
   })
@@ -47,6 +49,12 @@ export function SignInForm() {
       />
       <FieldError message={formState.errors.root?.message} />
       <Button label={t('signIn.submit')} isLoading={formState.isSubmitting} onPress={submitForm} />
+      <Column paddingY='md' align='center'>
+        <TextButton
+          label={t('forgotPassword.link')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+        />
+      </Column>
     </>
   )
 }

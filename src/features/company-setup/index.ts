@@ -1,0 +1,2 @@
+export * from './ui/SetupBanner'
+export * from './ui/SetupGuide'

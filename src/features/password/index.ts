@@ -1,0 +1,3 @@
+export * from './ui/ChangePasswordForm'
+export * from './ui/ChangePasswordRow'
+export * from './ui/ForgotPasswordForm'

@@ -1,0 +1,147 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm, useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { buildTerritoryOption, flattenTerritoryTree, useAdminRequest } from '@/entities/administration'
+import { useTeamMembers, useTerritories } from '@/entities/user'
+import type { ApiSchemas } from '@/shared/api'
+import type { User } from '@/shared/database'
+import { useAppNavigation } from '@/shared/navigation'
+import {
+  Banner,
+  Chip,
+  ChipGroup,
+  FormContent,
+  FormField,
+  FormTextField,
+  NullableSelectField,
+  OfflineBanner,
+  RequestFooter,
+  SectionHeader,
+} from '@/shared/ui'
+import { personSchema } from '../model/personSchema'
+import { PersonField } from './PersonField'
+
+const ERROR_FIELDS = {
+  email_taken: 'email',
+  // The server's address check is the only one that is stricter than the form's.
+  invalid_request: 'email',
+  last_admin: 'role',
+  manager_has_reports: 'role',
+  invalid_manager: 'managerId',
+  manager_cycle: 'managerId',
+  territory_not_found: 'territoryId',
+} as const
+
+interface PersonFormProps {
+  /** Omitted for an invitation. */
+  user?: User
+  /** Supplies the initial role, territory and manager of an invitation. */
+  predecessor?: User
+  users: User[]
+}
+
+export function PersonForm({ user, predecessor, users }: PersonFormProps) {
+  const { t } = useTranslation(['admin', 'common'])
+  const navigation = useAppNavigation()
+  const sendRequest = useAdminRequest<ApiSchemas['UserRequest']>()
+  const { data: territories } = useTerritories()
+  const { role = 'rep', managerId = null, territoryId = null } = user ?? predecessor ?? {}
+  const form = useForm({
+    resolver: zodResolver(personSchema),
+    defaultValues: { name: user?.name ?? '', email: user?.email ?? '', role, managerId, territoryId },
+  })
+  const { control } = form
+  const selectedRole = useWatch({ control, name: 'role' })
+  const { data: teamMembers = [] } = useTeamMembers(user?.id ?? '')
+  const cyclicIds = new Set([user?.id, ...teamMembers.map(({ id }) => id)])
+  const managers = users.filter(
+    other => other.id === managerId || (other.role === 'manager' && other.active && !cyclicIds.has(other.id)),
+  )
+  const endpoint = user ? { method: 'PUT', url: `/users/${user.id}` } : { method: 'POST', url: '/users' }
+
+  return (
+    <>
+      <FormContent>
+        <OfflineBanner />
+        <FormTextField
+          control={control}
+          name='name'
+          label={t('personForm.name')}
+          autoCapitalize='words'
+          autoComplete='off'
+        />
+        <FormTextField
+          control={control}
+          name='email'
+          label={t('personForm.email')}
+          hint={t(user ? 'personForm.emailHint' : 'personForm.invitationHint')}
+          inputMode='email'
+          autoCapitalize='none'
+          autoComplete='off'
+          autoCorrect={false}
+          returnKeyType='done'
+        />
+        <SectionHeader title={t('person.role')} />
+        <FormField control={control} name='role' hint={t(`personForm.roleHints.${selectedRole}`)}>
+          {({ value, onChange }) => (
+            <ChipGroup>
+              {personSchema.shape.role.options.map(option => (
+                <Chip
+                  key={option}
+                  role='radio'
+                  label={t(`common:roles.${option}`)}
+                  isSelected={option === value}
+                  onPress={() => onChange(option)}
+                />
+              ))}
+            </ChipGroup>
+          )}
+        </FormField>
+        {selectedRole !== 'admin' && (
+          <>
+            <SectionHeader title={t('personForm.assignment')} />
+            {territories?.length === 0 && (
+              <Banner
+                icon='map'
+                title={t('territories.emptyTitle')}
+                message={t('personForm.addTerritory')}
+                onPress={() => navigation.navigate('TerritoryForm')}
+              />
+            )}
+            <FormField
+              control={control}
+              name='territoryId'
+              hint={user?.territoryId ? t('personForm.moveHint') : undefined}
+            >
+              {input => (
+                <NullableSelectField
+                  {...input}
+                  label={t('person.territory')}
+                  options={flattenTerritoryTree(territories ?? []).map(buildTerritoryOption)}
+                  emptyMessage={t('personForm.addTerritory')}
+                />
+              )}
+            </FormField>
+            <FormField control={control} name='managerId'>
+              {input => (
+                <PersonField
+                  {...input}
+                  label={t('person.manager')}
+                  nullLabel={t('person.noManager')}
+                  users={managers}
+                />
+              )}
+            </FormField>
+          </>
+        )}
+      </FormContent>
+      <RequestFooter
+        form={form}
+        label={t(user ? 'saveChanges' : 'personForm.invite')}
+        successMessage={t(user ? 'saved' : 'personForm.invited')}
+        errorFields={ERROR_FIELDS}
+        sendRequest={data => sendRequest({ ...endpoint, data })}
+      />
+    </>
+  )
+}

@@ -1,0 +1,3 @@
+export * from './ui/TerritoriesRow'
+export * from './ui/TerritoryForm'
+export * from './ui/TerritoryTree'

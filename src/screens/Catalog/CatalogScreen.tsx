@@ -1,0 +1,10 @@
+import { CatalogList } from '@/features/catalog-editor'
+import { Screen } from '@/shared/ui'
+
+export function CatalogScreen() {
+  return (
+    <Screen>
+      <CatalogList />
+    </Screen>
+  )
+}

@@ -1,0 +1,2 @@
+export * from './CatalogEntryScreen'
+export * from './CatalogScreen'

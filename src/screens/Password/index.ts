@@ -1,0 +1,2 @@
+export * from './ChangePasswordScreen'
+export * from './ForgotPasswordScreen'

@@ -1,0 +1,2 @@
+export * from './TerritoriesScreen'
+export * from './TerritoryFormScreen'
