@@ -1,3 +1,5 @@
+from callora.adverse_events.routes import blueprint as adverse_events_blueprint
+from callora.audit.routes import blueprint as audit_blueprint
 from callora.auth.routes import blueprint as auth_blueprint
 from callora.catalog.routes import blueprint as catalog_blueprint
 from callora.collateral.routes import blueprint as collateral_blueprint
@@ -11,6 +13,8 @@ from callora.territories.routes import blueprint as territories_blueprint
 from callora.users.routes import blueprint as users_blueprint
 
 BLUEPRINTS = [
+    adverse_events_blueprint,
+    audit_blueprint,
     auth_blueprint,
     catalog_blueprint,
     collateral_blueprint,

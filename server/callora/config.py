@@ -56,6 +56,8 @@ class Settings(BaseSettings):
     mail_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
+    # The recipient of adverse event reports. While it is empty, they wait on the server.
+    safety_email: str = ""
     database_pool_size: PositiveInt = 10
     statement_timeout_seconds: PositiveInt = 15
 

@@ -8,6 +8,7 @@ from callora.config import REDIS_TIMEOUT_OPTIONS, Settings
 from callora.logs.tasks import register_task_logging
 
 PERIODIC_TASK_INTERVALS = {
+    "callora.adverse_events.tasks.forward_adverse_events": timedelta(minutes=1),
     "callora.auth.tasks.delete_expired_sessions": timedelta(hours=1),
     "callora.collateral.tasks.remove_abandoned_uploads": timedelta(hours=1),
     "callora.collateral.tasks.requeue_lost_uploads": timedelta(minutes=1),

@@ -1,6 +1,8 @@
 """Imports every model module, so that the metadata holds all tables."""
 
 # ruff: noqa: F401
+import callora.adverse_events.models
+import callora.audit.models
 import callora.auth.models
 import callora.call_plans.models
 import callora.calls.models

@@ -2,12 +2,15 @@
 
 import os
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 import psycopg
 from psycopg import sql
 from redis import Redis, RedisError
-from sqlalchemy import make_url
+from sqlalchemy import delete, make_url, text
 
+from callora.audit.models import AuditEvent
 from callora.database import Base
 from callora.extensions import db
 from callora.sync.lock import acquire_sync_lock
@@ -57,9 +60,26 @@ def drop_database(database_name: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
 
 
+@contextmanager
+def allow_audit_changes() -> Iterator[None]:
+    """Disable the append-only trigger for a block inside one transaction."""
+    db.session.execute(text("ALTER TABLE audit_events DISABLE TRIGGER refuse_audit_change"))
+    yield
+    db.session.flush()
+    db.session.execute(text("ALTER TABLE audit_events ENABLE TRIGGER refuse_audit_change"))
+
+
+def delete_audit_events() -> None:
+    with allow_audit_changes():
+        db.session.execute(delete(AuditEvent))
+
+
 def delete_all_rows() -> None:
     db.session.rollback()
     acquire_sync_lock()
     for table in reversed(Base.metadata.sorted_tables):
-        db.session.execute(table.delete())
+        if table.name != AuditEvent.__tablename__:
+            db.session.execute(table.delete())
+    # Last, because the other deletions add events.
+    delete_audit_events()
     db.session.commit()

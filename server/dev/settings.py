@@ -18,5 +18,6 @@ class DevSettings(Settings):
     media_directory: Path = INSTANCE_DIRECTORY / "media"
     public_url: HttpUrl = HttpUrl("http://127.0.0.1:8000")
     mail_sender: str = "Callora <no-reply@callora.example>"
+    safety_email: str = "safety@callora.example"
     # DevOutbox replaces SMTP.
     mail_server: str = ""

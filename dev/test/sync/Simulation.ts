@@ -22,6 +22,7 @@ import {
   editRow,
   getAuthorFields,
   getViewEventValues,
+  saveAdverseEvent,
   saveCall,
   saveDoctor,
   saveRow,
@@ -41,7 +42,7 @@ export class Simulation {
   readonly users: TestUser[] = []
   readonly devices: TestDevice[] = []
   /** The records that must reach the server. */
-  readonly savedIds = { calls: [] as string[], rcpaEntries: [] as string[] }
+  readonly savedIds = { adverseEvents: [] as string[], calls: [] as string[], rcpaEntries: [] as string[] }
   private readonly server: TestServer
   private readonly random: Random
 
@@ -167,6 +168,7 @@ export class Simulation {
       [1, editRandomRow(doctors, { lat: random.drawItem([12.5, 200]) })],
       [1, deleteRandomRow(doctors)],
       [8, withRow(doctors, async doctor => savedIds.calls.push(await saveCall(device, doctor.id)))],
+      [2, async () => savedIds.adverseEvents.push(await saveAdverseEvent(device))],
       [3, withRow(doctors, planCall)],
       [2, editRandomRow(callPlans, { status: random.drawItem(['done', 'missed']) })],
       [1, deleteRandomRow(callPlans)],

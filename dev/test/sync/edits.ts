@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import {
+  adverseEvents,
   calls,
   deleteRecord,
   doctors,
@@ -43,6 +44,10 @@ export function saveDoctor(device: TestDevice, fields = {}) {
     class: 'A',
     ...fields,
   })
+}
+
+export function saveAdverseEvent(device: TestDevice) {
+  return saveRow(device, adverseEvents, { ...getAuthorFields(device), reportedAt: new Date().toISOString() })
 }
 
 export function getViewEventValues(device: TestDevice) {

@@ -16,6 +16,7 @@ const RECORD_TABLES = [
   'sample_reviews',
   'rcpa_entries',
   'rcpa_lines',
+  'adverse_events',
 ]
 
 export async function createBackup(server: TestServer) {
@@ -47,6 +48,7 @@ const OWNER_COLUMNS = {
   rcpa_entries: 'rep_id',
   view_events: 'rep_id',
   call_voids: 'rep_id',
+  adverse_events: 'rep_id',
   stock_movements: 'rep_id',
   sample_flags: 'rep_id',
   sample_reviews: 'rep_id',

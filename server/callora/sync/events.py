@@ -21,8 +21,12 @@ def emit_sync_to_affected(
     scope: Scope, *, user_ids: Collection[UUID] = (), territory_ids: Collection[UUID] = ()
 ) -> None:
     """Notify the users who can read the records of `user_ids` or `territory_ids`."""
+    emit_sync_to_users(scope, list_reader_ids(user_ids, territory_ids))
+
+
+def emit_sync_to_users(scope: Scope, user_ids: Collection[UUID]) -> None:
     # Socket.IO treats an empty list of rooms as a broadcast.
-    if rooms := [get_user_room(user_id) for user_id in list_reader_ids(user_ids, territory_ids)]:
+    if rooms := [get_user_room(user_id) for user_id in user_ids]:
         socketio.emit("sync", {"scope": scope}, to=rooms)  # type: ignore[arg-type]
 
 

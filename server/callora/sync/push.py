@@ -35,6 +35,9 @@ def push_records(visibility: Visibility, items: dict[PushedType, list[object]]) 
         changes = [change for batch in unanswered_batches for change in batch.store_all_records()]
         db.session.commit()
         emit_sync_for_changes(changes)
+        for record_type in {change.record_type for change in changes}:
+            if record_type.after_commit:
+                record_type.after_commit()
 
     return [
         result

@@ -69,6 +69,10 @@ class PushedType(TableMapping):
     fixed_fields: tuple[str, ...] = ()
     # Runs in the transaction that stored the changes. Returns the further changes that it stored.
     after_store: Callable[[Sequence["Change"]], list["Change"]] | None = None
+    # Runs after the commit of a push that changed a record of this type.
+    after_commit: Callable[[], None] | None = None
+    # The server updates fields of the otherwise immutable record, so each push result includes its copy.
+    has_server_fields: bool = False
     # Selects the rows of this type when the table also holds children of another type.
     row_filter: ColumnElement[bool] | None = None
 

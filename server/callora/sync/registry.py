@@ -1,3 +1,4 @@
+from callora.adverse_events.sync import ADVERSE_EVENTS
 from callora.call_plans.sync import CALL_PLANS
 from callora.calls.sync import CALL_VOIDS, CALLS, VIEW_EVENTS
 from callora.chemists.sync import CHEMISTS
@@ -20,6 +21,7 @@ PUSHED_TYPES = [
     CALL_VOIDS,
     SAMPLE_REVIEWS,
     RCPA_ENTRIES,
+    ADVERSE_EVENTS,
 ]
 
 RECORD_TYPES: list[RecordType] = [

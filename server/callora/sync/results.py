@@ -28,7 +28,7 @@ def render_results(
         {"type": record_type.name, "id": get_item_id(item), **render_outcome(outcomes[index])}
         for index, item in enumerate(items)
     ]
-    if record_type.is_editable:
+    if record_type.is_editable or record_type.has_server_fields:
         ids = [parse_uuid(result["id"]) for result in results]
         records = render_records(record_type, list(filter(None, ids)), visibility)
         for record_id, result in zip(ids, results, strict=True):

@@ -10,6 +10,8 @@ from callora.collateral.models import Collateral
 from callora.extensions import db
 from callora.sync.models import UserSyncTime
 from callora.users.models import User
+from dev.demo.adverse_events import insert_adverse_events
+from dev.demo.audit import rewrite_audit_trail
 from dev.demo.calls import build_call_voids, build_calls
 from dev.demo.catalog import build_catalog
 from dev.demo.chemists import build_chemists
@@ -80,4 +82,7 @@ def seed_demo_company(current_time: datetime) -> None:
         calls = insert_territory_records(rep_context, rep, profile, doctor_names)
         insert_engagement(rep_context, calls, collateral)
         db.session.add(UserSyncTime(user_id=rep.id, last_sync_at=calls[-1].check_out_at))
+    insert_adverse_events(context)
+    # Last, because it revises the events of every earlier step.
+    rewrite_audit_trail(context)
     db.session.commit()

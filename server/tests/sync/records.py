@@ -30,6 +30,7 @@ build_view_event = define_builder("collateralId", slideIndex=1, startedAt=EARLY,
 build_form_answer = define_builder(
     "collateralId", collateralVersion=1, question="Preferred dose?", answers=["5 mg"], answeredAt=EARLY
 )
+build_adverse_event = define_builder(product="Tensora", description="Rash", reportedAt=EARLY)
 build_call_void = define_builder("callId", createdAt=LATE, reason="Entered twice")
 build_sample_review = define_builder("callId", createdAt=LATE)
 build_stock_movement = define_builder(

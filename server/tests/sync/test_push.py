@@ -7,6 +7,7 @@ from tests.sync.records import (
     EARLY,
     LATE,
     MIDDLE,
+    build_adverse_event,
     build_call,
     build_call_void,
     build_chemist,
@@ -35,6 +36,7 @@ def build_request_with_every_type(manager):
         "callVoids": [build_call_void(callId=call["id"])],
         "rcpaEntries": [build_rcpa_entry(lines=[build_rcpa_line()])],
         "stockMovements": [build_stock_movement(repId=manager.user_id)],
+        "adverseEvents": [build_adverse_event()],
         "sampleReviews": [build_sample_review(callId=call["id"])],
     }
 

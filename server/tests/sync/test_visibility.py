@@ -25,6 +25,7 @@ EXPECTED_WRITERS = {
     "sampleReviews": MANAGERS,
     "stockMovements": MANAGERS,
     "rcpaEntries": {"rep"},
+    "adverseEvents": {"rep"},
 }
 TYPE_NAMES = [record_type.name for record_type in PUSHED_TYPES]
 EDITABLE_TYPE_NAMES = [record_type.name for record_type in PUSHED_TYPES if record_type.is_editable]
@@ -50,6 +51,7 @@ def build_record_of(rep, type_name):
         "calls": records.build_call,
         "viewEvents": records.build_view_event,
         "rcpaEntries": records.build_rcpa_entry,
+        "adverseEvents": records.build_adverse_event,
     }[type_name]
     return build_record(
         ownerId=rep.user_id, repId=rep.user_id, createdBy=rep.user.manager_id, territoryId=rep.territory_id

@@ -62,7 +62,7 @@ export async function storeRecords(
   }
   const { table, children = [], localFields } = type
   const isSynced = isPushedType(type) ? eq(type.table.syncState, 'synced') : undefined
-  const isImmutable = isPushedType(type) && !isEditableTable(table)
+  const isImmutable = isPushedType(type) && !isEditableTable(table) && !type.hasServerFields
   const excludedColumns = getApiColumns(alias(table, 'excluded'), ['id', ...(localFields ?? [])])
   const writtenRows = await executor
     .insert<SQLiteTable>(table)

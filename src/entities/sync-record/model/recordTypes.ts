@@ -1,6 +1,7 @@
 import { eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import {
+  adverseEvents,
   callPlans,
   calls,
   callVoids,
@@ -45,6 +46,7 @@ export interface RecordType {
 }
 
 export type PushedTypeName =
+  | 'adverseEvents'
   | 'doctors'
   | 'chemists'
   | 'callPlans'
@@ -61,6 +63,8 @@ export interface PushedType extends RecordType {
   table: PushedTable
   /** The name and the time that identify a row to the user. */
   summary: { label: SQLWrapper; time: SQLiteColumn }
+  /** The server updates fields of the otherwise immutable record. */
+  hasServerFields?: boolean
   /** Matches the rows that are pushed as records of this type. The default is every row. */
   pushCondition?: SQL
   /** Matches the pending rows that count as an action of the user. The default is every row. */
@@ -71,6 +75,15 @@ export interface PushedType extends RecordType {
 
 /** In push order: a type comes after the types that it refers to. */
 export const pushedTypes: PushedType[] = [
+  // First, so that a short connection carries the most urgent records.
+  {
+    name: 'adverseEvents',
+    scope: 'tx',
+    table: adverseEvents,
+    summary: { label: adverseEvents.product, time: adverseEvents.reportedAt },
+    hasServerFields: true,
+    getWriteCondition: user => eq(adverseEvents.repId, user.id),
+  },
   {
     name: 'doctors',
     scope: 'master',

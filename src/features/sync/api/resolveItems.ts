@@ -15,9 +15,9 @@ import type { RejectedItem, SupersededItem, SyncItem } from './syncItems'
 
 type ItemKey = Pick<SyncItem, 'typeName' | 'id'>
 
-/** A call report is never discarded. After `too_large`, it is unknown whether the server has a copy. */
+/** A call report or adverse event is never discarded. After `too_large`, it is unknown whether the server has a copy. */
 export function canDiscardItem({ typeName, code }: RejectedItem): boolean {
-  return typeName !== 'calls' && code !== 'too_large'
+  return typeName !== 'calls' && typeName !== 'adverseEvents' && code !== 'too_large'
 }
 
 /** Restores the server's copy, or deletes the row if there is none. Does nothing if the row is no longer rejected. */

@@ -4,6 +4,7 @@ import { TestDevice } from '@test/sync'
 import { listVisibleIds } from '@test/sync/serverOperations'
 import { Simulation } from '@test/sync/Simulation'
 import {
+  adverseEvents,
   callPlans,
   chemists,
   doctors,
@@ -66,6 +67,12 @@ describe(`after ${OPERATION_COUNT} random operations with seed ${SEED}`, () => {
     expect(await queryIds('SELECT id FROM rcpa_entries')).toEqual([...simulation.savedIds.rcpaEntries].sort())
   })
 
+  test('every adverse event exists exactly once', async () => {
+    const ids = await queryIds('SELECT id FROM adverse_events')
+
+    expect(ids).toEqual([...simulation.savedIds.adverseEvents].sort())
+  })
+
   test('no device has unsent work or an error', async () => {
     for (const device of simulation.devices) {
       expect(await hasUnsentRecords(device.session.database.reader)).toBe(false)
@@ -96,6 +103,7 @@ describe(`after ${OPERATION_COUNT} random operations with seed ${SEED}`, () => {
         geofences,
         rcpaEntries,
         rcpaLines,
+        adverseEvents,
         sampleLines,
         stockMovements,
         sampleFlags,

@@ -11,6 +11,7 @@ interface ItemAppearance {
 }
 
 export const ITEM_APPEARANCES: Record<PushedTypeName, ItemAppearance> = {
+  adverseEvents: { icon: 'alert-triangle' },
   doctors: {
     icon: 'user',
     openForm: (doctorId, navigation) => navigation.navigate('DoctorForm', { doctorId }),

@@ -1,0 +1,66 @@
+"""Turns the events that seeding caused into a history with authors, dates and later edits."""
+
+from datetime import timedelta
+from typing import Any
+
+from sqlalchemy import select
+
+from callora.audit.models import AuditAction, AuditedType, AuditEvent
+from callora.extensions import db
+from callora.samples.models import StockMovement
+from callora.users.models import Role, User
+from dev.databases import allow_audit_changes
+from dev.demo.context import HISTORY_DAY_COUNT, DemoContext
+from dev.demo.doctors import FEATURED_DOCTOR_NAME
+from dev.demo.geography import Position, draw_position_at_distance
+
+EDITED_DOCTOR_FRACTION = 0.1
+
+
+def add_later_edit(context: DemoContext, insertion: AuditEvent, actor: User, **old_values: Any) -> None:
+    """Give `insertion` the `old_values`, and add the edit that leads to the seeded values."""
+    day = context.today - timedelta(days=context.random.randint(1, HISTORY_DAY_COUNT))
+    edit = AuditEvent(
+        recorded_at=context.build_local_time(day, context.random.uniform(10, 17)),
+        actor_id=actor.id,
+        actor_name=actor.name,
+        action=AuditAction.UPDATE,
+        record_type=insertion.record_type,
+        record_id=insertion.record_id,
+        record_name=insertion.record_name,
+        old_values=old_values,
+        new_values={field: insertion.new_values.get(field) for field in old_values},
+    )
+    db.session.add(edit)
+    insertion.new_values = insertion.new_values | old_values
+
+
+def add_doctor_edits(context: DemoContext, insertion: AuditEvent, owner: User) -> None:
+    values = insertion.new_values
+    manager = db.session.get_one(User, owner.manager_id)
+    add_later_edit(context, insertion, manager, **{"class": "C" if values["class"] == "B" else "B"})
+    add_later_edit(context, insertion, owner, interests=values["interests"][:1])
+    if position := values.get("position"):
+        origin = Position(position["lat"], position["lng"])
+        old_position = draw_position_at_distance(context, origin, context.random.uniform(60, 900))
+        add_later_edit(context, insertion, owner, position=position | old_position._asdict())
+
+
+def rewrite_audit_trail(context: DemoContext) -> None:
+    users = {str(user.id): user for user in db.session.scalars(select(User))}
+    admin = next(user for user in users.values() if user.role == Role.ADMIN)
+    movements = {movement.id: movement for movement in db.session.scalars(select(StockMovement))}
+    start_time = context.build_local_time(context.today - timedelta(days=HISTORY_DAY_COUNT + 14), 9)
+    with allow_audit_changes():
+        for index, event in enumerate(db.session.scalars(select(AuditEvent).order_by(AuditEvent.id)).all()):
+            actor = admin
+            event.recorded_at = start_time + timedelta(seconds=20 * index)
+            if event.record_type == AuditedType.DOCTOR:
+                actor = users[event.new_values["ownerId"]]
+                if event.record_name == FEATURED_DOCTOR_NAME or context.draw_boolean(EDITED_DOCTOR_FRACTION):
+                    add_doctor_edits(context, event, actor)
+            elif movement := movements.get(event.record_id):
+                actor, event.recorded_at = users[str(movement.created_by)], movement.created_at
+            elif brands := event.new_values.get("competitorBrands"):
+                add_later_edit(context, event, admin, competitorBrands=brands[:-1])
+            event.actor_id, event.actor_name = actor.id, actor.name
