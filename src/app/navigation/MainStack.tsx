@@ -49,6 +49,14 @@ import { RcpaEntryScreen } from '@/screens/RcpaEntry'
 import { RcpaHistoryScreen } from '@/screens/RcpaHistory'
 import { TargetingScreen } from '@/screens/Targeting'
 import { TeamMemberScreen } from '@/screens/TeamMember'
+import {
+  SampleFlagsScreen,
+  SampleLotScreen,
+  SampleStockScreen,
+  SIGNATURE_OPTIONS,
+  SignatureScreen,
+  StockIssueScreen,
+} from '@/screens/Samples'
 import { ContentProvider } from '../providers/ContentProvider'
 import { MainTabs } from './MainTabs'
 import { Stack, StackNavigator } from './Stack'
@@ -69,6 +77,11 @@ export function MainStack() {
         <Stack.Screen name='CallList' component={CallListScreen} />
         <Stack.Screen name='CallReport' component={CallReportScreen} />
         <Stack.Screen name='LateCall' component={LateCallScreen} />
+        <Stack.Screen name='Signature' component={SignatureScreen} options={SIGNATURE_OPTIONS} />
+        <Stack.Screen name='SampleStock' component={SampleStockScreen} />
+        <Stack.Screen name='SampleLot' component={SampleLotScreen} />
+        <Stack.Screen name='SampleFlags' component={SampleFlagsScreen} />
+        <Stack.Screen name='StockIssue' component={StockIssueScreen} />
         <Stack.Screen name='ContentItem' component={ContentItemScreen} />
         <Stack.Screen name='ContentDetails' component={ContentDetailsScreen} />
         <Stack.Screen name='ContentPreview' component={ContentPreviewScreen} options={PRESENTER_OPTIONS} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { CallDetail } from '@/features/call-detail'
+import { CallFlags } from '@/features/sample-flags'
 import type { ScreenProps } from '@/shared/navigation'
 import { Header, Screen } from '@/shared/ui'
 
@@ -8,7 +9,7 @@ export function CallDetailScreen({ route }: ScreenProps<'CallDetail'>) {
   return (
     <Screen>
       <Header title={t('report.title')} />
-      <CallDetail callId={route.params.callId} />
+      <CallDetail callId={route.params.callId} notices={<CallFlags callId={route.params.callId} />} />
     </Screen>
   )
 }

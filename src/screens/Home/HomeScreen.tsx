@@ -6,6 +6,7 @@ import { OpenCallBanner, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
 import { DueDoctorsBanner } from '@/features/planner'
 import { RemindersOffBanner } from '@/features/geofence-reminders'
+import { SampleFlagsBanner } from '@/features/sample-flags'
 import { SyncIndicator, useSyncStatus } from '@/features/sync'
 import { TeamOverview, useHasOwnActivity } from '@/features/team-overview'
 import { formatLongDate } from '@/shared/i18n'
@@ -31,6 +32,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
     <>
       <OpenCallBanner />
       <RemindersOffBanner />
+      {user.role === 'manager' && <SampleFlagsBanner />}
     </>
   )
   return (

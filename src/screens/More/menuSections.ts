@@ -4,6 +4,7 @@ import { ChemistsRow } from '@/features/chemist-list'
 import { GeofencesRow } from '@/features/geofence-list'
 import { LocationRemindersRow } from '@/features/geofence-reminders'
 import { ChangePasswordRow } from '@/features/password'
+import { SampleStockRow } from '@/features/sample-stock'
 import { AppearanceRow, StorageRow } from '@/features/settings'
 import { TargetingRow } from '@/features/team-overview'
 import { TerritoriesRow } from '@/features/territories'
@@ -23,6 +24,7 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
     { Row: PlannerRow, roles: ['rep', 'manager'] },
     { Row: CallReportsRow, roles: ['rep', 'manager'] },
     { Row: ChemistsRow, roles: ['rep', 'manager'] },
+    { Row: SampleStockRow, roles: ['rep', 'manager'] },
     { Row: TargetingRow, roles: ['manager'] },
     { Row: GeofencesRow, roles: ['manager'] },
     { Row: TerritoriesRow, roles: ['admin'] },

@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
-import type { DoctorClass } from '@/shared/database'
+import type { DoctorClass, SampleLine } from '@/shared/database'
 import type { CatalogEntry } from '@/shared/database'
 import type { DateRange } from '@/shared/lib'
 
@@ -46,8 +46,9 @@ export type RootParamList = {
   Import: { kind: 'doctors' | 'chemists' }
 
   Call: undefined
-  CallReport: undefined
-  LateCall: { doctorId?: string } | undefined
+  /** In both forms, `signature` carries the result of the Signature screen. */
+  CallReport: { signature?: string } | undefined
+  LateCall: { doctorId?: string; signature?: string } | undefined
   CallDetail: { callId: string }
   CallList:
     | {
@@ -60,6 +61,17 @@ export type RootParamList = {
         isUnplanned?: boolean
       }
     | undefined
+
+  Signature: {
+    doctorName: string
+    callDate: string
+    sampleLines: Pick<SampleLine, 'product' | 'lotNumber' | 'qty'>[]
+    formRouteKey: string
+  }
+  SampleStock: undefined
+  SampleLot: { product: string; lotNumber: string }
+  SampleFlags: undefined
+  StockIssue: { repId?: string; product?: string; lotNumber?: string }
 
   Planner: { date?: string; repId?: string } | undefined
   DueDoctors: undefined

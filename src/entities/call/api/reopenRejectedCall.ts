@@ -12,11 +12,18 @@ export async function reopenRejectedCall(executor: Executor, callId: string): Pr
   if (await findOpenCall(executor)) {
     throw new AppError('call_already_open', `Call ${callId} cannot be reopened while another draft exists`)
   }
-  const { productsDiscussed, feedbackScore, note, nextVisit } = call
-  const lines = (await listSampleLines(executor, callId)).map(({ product, qty }) => ({ product, qty }))
+  const { productsDiscussed, feedbackScore, note, nextVisit, signature } = call
+  const lines = (await listSampleLines(executor, callId)).map(({ product, lotNumber, qty }) => ({
+    product,
+    lotNumber,
+    qty,
+  }))
   await executor
     .insert(reportDrafts)
-    .values({ callId, formValues: { productsDiscussed, feedbackScore, note, nextVisit, sampleLines: lines } })
+    .values({
+      callId,
+      formValues: { productsDiscussed, feedbackScore, note, nextVisit, signature, sampleLines: lines },
+    })
   await executor.delete(sampleLines).where(eq(sampleLines.callId, callId))
   await executor
     .update(calls)

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
 import { useTeamMembers } from '@/entities/user'
@@ -10,7 +11,14 @@ import { AnswersSection, DiscussionSection, SamplesSection } from './ReportSecti
 import { ViewedCollateral } from './ViewedCollateral'
 import { VoidCallButton } from './VoidCallButton'
 
-function CallDetailContent({ detail }: { detail: CallDetailData }) {
+interface CallDetailSlots {
+  /** Displayed above the overview. */
+  notices: ReactNode
+  /** Displayed below the report. */
+  children?: ReactNode
+}
+
+function CallDetailContent({ detail, notices, children }: CallDetailSlots & { detail: CallDetailData }) {
   const { t } = useTranslation('calls')
   const { call, callVoid, sampleLines, viewedSlides, formAnswers } = detail
   const user = useCurrentUser()
@@ -29,24 +37,26 @@ function CallDetailContent({ detail }: { detail: CallDetailData }) {
           message={t('void.noticeMessage', { reason: callVoid.reason })}
         />
       )}
+      {notices}
       <CallOverview {...detail} />
       <DiscussionSection call={call} />
-      <SamplesSection sampleLines={sampleLines} />
+      <SamplesSection call={call} sampleLines={sampleLines} />
       <ViewedCollateral viewedSlides={viewedSlides} />
       {formAnswers.length > 0 && <AnswersSection formAnswers={formAnswers} />}
+      {children}
       {canVoid && !callVoid && <VoidCallButton call={call} />}
     </ScrollContent>
   )
 }
 
-export function CallDetail({ callId }: { callId: string }) {
+export function CallDetail({ callId, ...slots }: CallDetailSlots & { callId: string }) {
   const { t } = useTranslation('calls')
   const query = useDatabaseQuery(['callDetail', callId], executor => findCallDetail(executor, callId))
   return (
     <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
       {detail =>
         detail ? (
-          <CallDetailContent detail={detail} />
+          <CallDetailContent {...slots} detail={detail} />
         ) : (
           <EmptyState
             icon='file-text'

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
+import { SampleRow, SignatureImage } from '@/entities/sample'
 import type { Call, FormAnswer, SampleLine } from '@/shared/database'
-import { Card, Chip, ChipGroup, Column, IconTile, ListRow, RowGroup, SectionHeader, Text } from '@/shared/ui'
+import { useAppNavigation } from '@/shared/navigation'
+import { Card, Chip, ChipGroup, Column, RowGroup, SectionHeader, Text } from '@/shared/ui'
 
 export function DiscussionSection({ call }: { call: Call }) {
   const { t } = useTranslation('calls')
@@ -26,20 +28,30 @@ export function DiscussionSection({ call }: { call: Call }) {
   )
 }
 
-export function SamplesSection({ sampleLines }: { sampleLines: SampleLine[] }) {
-  const { t } = useTranslation('calls')
+function GivenSampleRow({ line }: { line: SampleLine }) {
+  const navigation = useAppNavigation()
+  const { product, lotNumber } = line
+  const openLot = lotNumber ? () => navigation.navigate('SampleLot', { product, lotNumber }) : undefined
+  return <SampleRow line={line} onPress={openLot} />
+}
+
+export function SamplesSection({ call, sampleLines }: { call: Call; sampleLines: SampleLine[] }) {
+  const { t } = useTranslation(['calls', 'samples'])
   return (
     <>
       <SectionHeader title={t('report.samples')} />
       <RowGroup>
         {sampleLines.map(line => (
-          <ListRow
-            key={line.id}
-            title={line.product}
-            leading={<IconTile icon='package' />}
-            trailing={<Text variant='label'>{t('sampleCount', { count: line.qty })}</Text>}
-          />
+          <GivenSampleRow key={line.id} line={line} />
         ))}
+        {!!call.signature && (
+          <Column padding='lg' gap='xs'>
+            <SignatureImage pathData={call.signature} />
+            <Text variant='caption' color='textSecondary' align='center'>
+              {t('samples:signature.signedBy', { name: call.doctorName })}
+            </Text>
+          </Column>
+        )}
         {sampleLines.length === 0 && (
           <Column padding='lg'>
             <Text color='textSecondary'>{t('report.noSamples')}</Text>

@@ -9,7 +9,7 @@ import { continueCall, endCall, findReportDraft, saveReportDraft } from './repor
 import { submitCall, submitLateCall } from './submitCall'
 
 const REPORT = { ...EMPTY_REPORT, productsDiscussed: ['Tensora'], feedbackScore: 4 }
-const SAMPLE_LINES = [{ product: 'Tensora', qty: 10 }]
+const SAMPLE_LINES = [{ product: 'Tensora', lotNumber: null, qty: 10 }]
 const YESTERDAY = addDays(getToday(), -1)
 
 let database

@@ -17,6 +17,7 @@ import {
 import { AppError, createId } from '@/shared/lib'
 import { toCheckInTime, type LateCallValues } from '../model/lateCallSchema'
 import type { ReportValues } from '../model/reportSchema'
+import { findSampleErrors } from './findSampleErrors'
 import { createCheckOutTime } from './reportDraft'
 
 // sourceCallId exists only on the device, so updateRecord must not add it to changedFields.
@@ -40,7 +41,12 @@ async function completePlan(
 }
 
 async function applyReport(executor: Executor, call: Call, report: ReportValues): Promise<void> {
-  const { productsDiscussed, feedbackScore, note, nextVisit } = report
+  // A sync can change the stock or the rules between the form's validation and this transaction.
+  const [sampleError] = await findSampleErrors(executor, call, report)
+  if (sampleError) {
+    throw new AppError('sample_rule_violated', `${sampleError.path.join('.')} violates a sample rule`)
+  }
+  const { productsDiscussed, feedbackScore, note, nextVisit, signature } = report
   await executor
     .update(calls)
     .set({
@@ -48,6 +54,7 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
       feedbackScore,
       note,
       nextVisit,
+      signature,
       planId: call.planId ?? (await completePlan(executor, call)),
       checkOutAt: call.checkOutAt ?? createCheckOutTime(call.checkInAt),
       status: 'submitted',

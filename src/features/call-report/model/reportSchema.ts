@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { Call } from '@/shared/database'
 import { formatDate, i18n } from '@/shared/i18n'
 import { addDays, getToday } from '@/shared/lib'
 import { noteSchema } from '@/shared/validation'
@@ -25,9 +26,11 @@ export const reportSchema = z.object({
   sampleLines: z.array(
     z.object({
       product: z.string(),
+      lotNumber: z.string().nullable(),
       qty: z.int(quantityError).min(1, quantityError).max(MAX_SAMPLE_QUANTITY, quantityError),
     }),
   ),
+  signature: z.string().nullable(),
   nextVisit: z
     .string()
     .refine(date => date >= getEarliestNextVisit(), {
@@ -38,10 +41,14 @@ export const reportSchema = z.object({
 
 export type ReportValues = z.infer<typeof reportSchema>
 
+/** In a late call, `doctorId` and `doctorName` are empty until the doctor is chosen. */
+export type ReportedCall = Pick<Call, 'repId' | 'doctorId' | 'doctorName' | 'callDate'>
+
 export const EMPTY_REPORT: ReportValues = {
   productsDiscussed: [],
   feedbackScore: null,
   note: '',
   sampleLines: [],
+  signature: null,
   nextVisit: null,
 }

@@ -6,7 +6,7 @@ const LATE_CALL = { ...REPORT, doctorId: 'a', callDate: '2026-03-09', startTime:
 
 const getInvalidPaths = (schema, values) =>
   schema.safeParse(values).error?.issues.map(issue => issue.path.join('.')) ?? []
-const createSamples = qty => ({ sampleLines: [{ product: 'Tensora', qty }] })
+const createSamples = qty => ({ sampleLines: [{ product: 'Tensora', lotNumber: null, qty }] })
 
 beforeAll(() => jest.useFakeTimers({ now: new Date(2026, 2, 10, 12) }))
 afterAll(() => jest.useRealTimers())

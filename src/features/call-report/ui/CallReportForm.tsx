@@ -1,9 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import type { ReactNode } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useDatabase } from '@/shared/database'
 import { Button, Footer, FormContent, Icon, Row, Text } from '@/shared/ui'
 import type { ReportDraft } from '../api/reportDraft'
 import { submitCall } from '../api/submitCall'
+import { createSampleRefinement } from '../model/createSampleRefinement'
 import { reportSchema, type ReportValues } from '../model/reportSchema'
 import { useDraftAutosave } from '../model/useDraftAutosave'
 import { useReportSubmission } from '../model/useReportSubmission'
@@ -33,17 +36,20 @@ function DraftAutosave({ callId }: { callId: string }) {
 }
 
 /** Saves each change at once, so leaving the form needs no confirmation. */
-export function CallReportForm({ draft }: { draft: ReportDraft }) {
+export function CallReportForm({ draft, children }: { draft: ReportDraft; children?: ReactNode }) {
   const { t } = useTranslation('calls')
   const callId = draft.call.id
-  const form = useForm({ resolver: zodResolver(reportSchema), defaultValues: draft.values })
+  const { reader } = useDatabase()
+  const schema = reportSchema.superRefine(createSampleRefinement(reader, () => draft.call))
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: draft.values })
   const submitReport = useReportSubmission(callId, (executor, values: ReportValues) =>
     submitCall(executor, callId, values),
   )
   return (
     <FormProvider {...form}>
       <FormContent>
-        <ReportFields shownProducts={draft.shownProducts} />
+        <ReportFields call={draft.call} shownProducts={draft.shownProducts} />
+        {children}
         <DraftAutosave callId={callId} />
       </FormContent>
       <Footer>

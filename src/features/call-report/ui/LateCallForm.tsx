@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
-import { FormProvider, useForm } from 'react-hook-form'
+import { FormProvider, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { useDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
+import { useDatabase } from '@/shared/database'
 import { addDays, createId, getToday } from '@/shared/lib'
 import { Button, Footer, FormContent, useDiscardGuard } from '@/shared/ui'
 import { submitLateCall } from '../api/submitCall'
+import { createSampleRefinement } from '../model/createSampleRefinement'
 import { lateCallSchema, type LateCallValues } from '../model/lateCallSchema'
 import { EMPTY_REPORT } from '../model/reportSchema'
 import { useReportSubmission } from '../model/useReportSubmission'
@@ -18,8 +21,13 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
   const { t } = useTranslation('calls')
   const user = useCurrentUser()
   const [callId] = useState(createId)
+  const { reader } = useDatabase()
+  const checkSamples = createSampleRefinement(reader, (values: LateCallValues) => ({
+    ...values,
+    repId: user.id,
+  }))
   const form = useForm({
-    resolver: zodResolver(lateCallSchema),
+    resolver: zodResolver(lateCallSchema.superRefine(checkSamples)),
     defaultValues: {
       doctorId,
       callDate: addDays(getToday(), -1),
@@ -28,6 +36,8 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
       ...EMPTY_REPORT,
     },
   })
+  const [selectedDoctorId, callDate] = useWatch({ control: form.control, name: ['doctorId', 'callDate'] })
+  const doctorName = useDoctor(selectedDoctorId).data?.name ?? ''
   const { disableGuard } = useDiscardGuard(form.formState.isDirty)
   const submitReport = useReportSubmission(
     callId,
@@ -38,7 +48,7 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
     <FormProvider {...form}>
       <FormContent>
         <LateCallFields />
-        <ReportFields />
+        <ReportFields call={{ repId: user.id, doctorId: selectedDoctorId, doctorName, callDate }} />
       </FormContent>
       <Footer>
         <Button label={t('report.submit')} flex={1} onPress={form.handleSubmit(submitReport)} />

@@ -1,84 +1,81 @@
-import { useFieldArray, useFormContext } from 'react-hook-form'
+import { useFieldArray, useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import styled from 'styled-components/native'
 import { useCatalog } from '@/entities/catalog'
-import { spacing } from '@/shared/theme'
 import {
-  FormField,
-  IconButton,
+  findNextLot,
+  formatExpiry,
+  listUnusedLots,
+  LotBadge,
+  requiresLot,
+  requiresSignature,
+  type SampleRules,
+  type SampleValues,
+} from '@/entities/sample'
+import { i18n } from '@/shared/i18n'
+import {
   IconTile,
   ListRow,
   OptionSheet,
-  Row,
+  QueryView,
   RowGroup,
   SectionHeader,
-  Stepper,
-  Text,
   TextButton,
-  toOptions,
+  useItemSheet,
   useSheet,
+  type Option,
 } from '@/shared/ui'
-import { MAX_SAMPLE_QUANTITY, type ReportValues } from '../model/reportSchema'
+import type { ReportedCall, ReportValues } from '../model/reportSchema'
+import { useSampleRules } from '../model/useSampleRules'
+import { formatLotBalance, SampleLineField } from './SampleLineField'
+import { SignatureField } from './SignatureField'
 
-const LineContainer = styled.View`
-  padding: ${spacing.md}px ${spacing.xs}px ${spacing.md}px ${spacing.lg}px;
-`
-
-// With a large font, the minimum width moves the stepper to its own line.
-const ProductName = styled(Text)`
-  flex: 1;
-  min-width: 72px;
-`
-
-function SampleLineField({
-  index,
-  product,
-  onRemove,
-}: {
-  index: number
-  product: string
-  onRemove: () => void
-}) {
-  const { t } = useTranslation('calls')
-  const { control } = useFormContext<ReportValues>()
-  return (
-    <LineContainer>
-      <FormField control={control} name={`sampleLines.${index}.qty`}>
-        {input => (
-          <Row gap='xs' wrap>
-            <ProductName variant='rowTitle'>{product}</ProductName>
-            <Stepper
-              {...input}
-              label={t('report.sampleQuantity', { product })}
-              minimum={1}
-              maximum={MAX_SAMPLE_QUANTITY}
-            />
-            <IconButton
-              icon='x'
-              size={18}
-              color='textSecondary'
-              label={t('report.removeSample', { product })}
-              onPress={onRemove}
-            />
-          </Row>
-        )}
-      </FormField>
-    </LineContainer>
-  )
+/** Offers a product that is already in `lines` only if it has another valid lot. */
+function listProductOptions(rules: SampleRules, products: string[], lines: SampleValues[]): Option[] {
+  return products.flatMap((product): Option[] => {
+    const option = { value: product, label: product }
+    const lot = findNextLot(rules, product, lines)
+    if (lot) {
+      return [{ ...option, description: formatLotBalance(lot) }]
+    }
+    if (lines.some(line => line.product === product)) {
+      return []
+    }
+    return [
+      requiresLot(rules, product) ? { ...option, description: i18n.t('samples:report.noStock') } : option,
+    ]
+  })
 }
 
-export function SamplesField() {
-  const { t } = useTranslation(['calls', 'common'])
-  const {
-    fields: lines,
-    append,
-    remove,
-  } = useFieldArray<ReportValues, 'sampleLines'>({ name: 'sampleLines' })
-  const sheet = useSheet()
-  const { data: products = [] } = useCatalog('product')
-  const remainingNames = products
-    .map(({ name }) => name)
-    .filter(name => lines.every(line => line.product !== name))
+function listLotOptions(rules: SampleRules, line: SampleValues, lines: SampleValues[]): Option[] {
+  const otherLines = lines.filter(other => other !== line)
+  return listUnusedLots(rules, line.product, otherLines).map(lot => ({
+    value: lot.lotNumber,
+    label: formatLotBalance(lot),
+    description: formatExpiry(lot.expiryDate),
+    trailing: <LotBadge lot={lot} date={rules.callDate} />,
+  }))
+}
+
+function SampleLines({ call, rules }: { call: ReportedCall; rules: SampleRules }) {
+  const { t } = useTranslation(['calls', 'common', 'samples'])
+  const { control, getValues } = useFormContext<ReportValues>()
+  const { fields: lines, append, remove, update } = useFieldArray({ control, name: 'sampleLines' })
+  const signature = useWatch({ control, name: 'signature' })
+  const products = useCatalog('product').data?.map(entry => entry.name) ?? []
+  const productSheet = useSheet()
+  const lotSheet = useItemSheet<number>()
+  const selectedIndex = lotSheet.item ?? -1
+  const selectedLine = lines[selectedIndex]
+
+  function addLine(product: string) {
+    const lotNumber = findNextLot(rules, product, lines)?.lotNumber ?? null
+    append({ product, lotNumber, qty: 1 }, { shouldFocus: false })
+  }
+
+  function changeLot(lotNumber: string) {
+    update(selectedIndex, { ...getValues(`sampleLines.${selectedIndex}`), lotNumber })
+  }
+
   return (
     <>
       <SectionHeader title={t('report.samples')}>
@@ -86,7 +83,7 @@ export function SamplesField() {
           icon='plus'
           label={t('common:actions.add')}
           accessibilityLabel={t('report.addSample')}
-          onPress={sheet.open}
+          onPress={productSheet.open}
         />
       </SectionHeader>
       <RowGroup>
@@ -94,7 +91,9 @@ export function SamplesField() {
           <SampleLineField
             key={line.id}
             index={index}
-            product={line.product}
+            line={line}
+            rules={rules}
+            onChooseLot={() => lotSheet.open(index)}
             onRemove={() => remove(index)}
           />
         ))}
@@ -103,18 +102,36 @@ export function SamplesField() {
             title={t('report.noSamples')}
             titleColor='textSecondary'
             leading={<IconTile icon='package' tone='neutral' />}
-            onPress={sheet.open}
+            onPress={productSheet.open}
           />
         )}
+        {(signature !== null || requiresSignature(rules, lines)) && <SignatureField call={call} />}
       </RowGroup>
       <OptionSheet
-        {...sheet.props}
+        {...productSheet.props}
         title={t('report.addSample')}
-        options={toOptions(remainingNames)}
+        options={listProductOptions(rules, products, lines)}
         emptyMessage={t('report.noMoreSamples')}
         value={null}
-        onChange={(product: string) => append({ product, qty: 1 }, { shouldFocus: false })}
+        onChange={addLine}
+      />
+      <OptionSheet
+        {...lotSheet.props}
+        title={t('samples:report.chooseLot')}
+        options={selectedLine ? listLotOptions(rules, selectedLine, lines) : []}
+        emptyMessage={t('samples:report.noOtherLots')}
+        value={selectedLine?.lotNumber}
+        onChange={changeLot}
       />
     </>
+  )
+}
+
+export function SamplesField({ call }: { call: ReportedCall }) {
+  const { t } = useTranslation('calls')
+  return (
+    <QueryView query={useSampleRules(call)} skeleton={<SectionHeader title={t('report.samples')} />}>
+      {rules => <SampleLines call={call} rules={rules} />}
+    </QueryView>
   )
 }

@@ -3,7 +3,6 @@ import admin from './admin.json'
 import calls from './calls.json'
 import chemists from './chemists.json'
 import common from './common.json'
-import compliance from './compliance.json'
 import contentAdmin from './contentAdmin.json'
 import doctors from './doctors.json'
 import errors from './errors.json'
@@ -18,6 +17,7 @@ import planner from './planner.json'
 import presenter from './presenter.json'
 import rcpa from './rcpa.json'
 import reports from './reports.json'
+import samples from './samples.json'
 import sync from './sync.json'
 import team from './team.json'
 
@@ -27,7 +27,6 @@ export const en = {
   calls,
   chemists,
   common,
-  compliance,
   contentAdmin,
   doctors,
   errors,
@@ -42,6 +41,7 @@ export const en = {
   presenter,
   rcpa,
   reports,
+  samples,
   sync,
   team,
 }

@@ -1,0 +1,7 @@
+export * from './api/lotBalances'
+export * from './api/readSampleRules'
+export * from './model/lots'
+export * from './model/sampleRules'
+export * from './ui/LotBadge'
+export * from './ui/SampleRow'
+export * from './ui/SignatureImage'

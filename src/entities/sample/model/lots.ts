@@ -1,0 +1,46 @@
+import { formatDate, i18n } from '@/shared/i18n'
+import { countDaysBetween } from '@/shared/lib'
+
+const EXPIRY_WARNING_DAY_COUNT = 30
+
+export interface LotKey {
+  product: string
+  lotNumber: string
+}
+
+/** The stock of one lot that `repId` holds. */
+export interface LotBalance extends LotKey {
+  repId: string
+  expiryDate: string
+  issuedQty: number
+  returnedQty: number
+  givenQty: number
+  /** Negative if offline devices together recorded more than was issued. */
+  balance: number
+}
+
+export type LotState = { balance: number; expiryDate: string | null }
+
+/** A lot is valid through its `expiryDate`. */
+export function isExpired({ expiryDate }: Pick<LotState, 'expiryDate'>, date: string): boolean {
+  return expiryDate !== null && expiryDate < date
+}
+
+export function getLotStatus(lot: LotState, date: string) {
+  if (lot.balance <= 0) {
+    return lot.balance < 0 ? 'negative' : 'empty'
+  }
+  if (isExpired(lot, date)) {
+    return 'expired'
+  }
+  const isExpiring = lot.expiryDate && countDaysBetween(date, lot.expiryDate) <= EXPIRY_WARNING_DAY_COUNT
+  return isExpiring ? 'expiring' : 'available'
+}
+
+export function formatLot(lotNumber: string): string {
+  return i18n.t('samples:lotName', { lotNumber })
+}
+
+export function formatExpiry(expiryDate: string): string {
+  return i18n.t('samples:expiry', { date: formatDate(expiryDate) })
+}

@@ -1,0 +1,3 @@
+export * from './ui/CallFlags'
+export * from './ui/FlaggedCallList'
+export * from './ui/FlagLinks'

@@ -1,0 +1,75 @@
+import moment from 'moment'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import styled from 'styled-components/native'
+import { SampleRow, type SampleValues } from '@/entities/sample'
+import { formatLongDate } from '@/shared/i18n'
+import { Button, Column, Footer, RowGroup, Text } from '@/shared/ui'
+import { isSignature } from '../model/signaturePath'
+import { SignaturePad } from './SignaturePad'
+
+// Limits the height of the pad on a tablet in landscape.
+const NarrowColumn = styled(Column)`
+  width: 100%;
+  max-width: 520px;
+  align-self: center;
+`
+
+interface SignatureFormProps {
+  doctorName: string
+  callDate: string
+  sampleLines: SampleValues[]
+  onConfirm: (pathData: string) => void
+}
+
+/** The doctor sees this form, so it displays nothing but their name, the date and the samples. */
+export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: SignatureFormProps) {
+  const { t } = useTranslation(['samples', 'common'])
+  const [pathData, setPathData] = useState('')
+  const [clearCount, setClearCount] = useState(0)
+
+  function clearPad() {
+    setPathData('')
+    setClearCount(clearCount + 1)
+  }
+
+  return (
+    <>
+      <ScrollView persistentScrollbar>
+        <NarrowColumn padding='lg' gap='md'>
+          <Column gap='xxs'>
+            <Text variant='title'>{doctorName}</Text>
+            <Text variant='bodyLarge' color='textSecondary'>
+              {t('signature.date', { date: formatLongDate(callDate), year: moment(callDate).year() })}
+            </Text>
+          </Column>
+          <RowGroup>
+            {sampleLines.map((line, index) => (
+              <SampleRow key={index} line={line} />
+            ))}
+          </RowGroup>
+        </NarrowColumn>
+      </ScrollView>
+      <NarrowColumn paddingX='lg' paddingY='md' gap='sm'>
+        <Text variant='label'>{t('signature.statement')}</Text>
+        <SignaturePad key={clearCount} onChange={setPathData} />
+      </NarrowColumn>
+      <Footer>
+        <Button
+          label={t('common:actions.clear')}
+          variant='secondary'
+          flex={1}
+          isDisabled={pathData === ''}
+          onPress={clearPad}
+        />
+        <Button
+          label={t('signature.confirm')}
+          flex={2}
+          isDisabled={!isSignature(pathData)}
+          onPress={() => onConfirm(pathData)}
+        />
+      </Footer>
+    </>
+  )
+}

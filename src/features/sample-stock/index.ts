@@ -1,0 +1,6 @@
+export { useLotDetail, useStockLots } from './model/hooks'
+export * from './ui/IssueForm'
+export * from './ui/LotDetail'
+export * from './ui/RecallExportButton'
+export * from './ui/SampleStockRow'
+export * from './ui/StockList'

@@ -1,0 +1,52 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useCurrentUser } from '@/entities/session'
+import { PersonChip } from '@/entities/user'
+import { SampleFlagsCard } from '@/features/sample-flags'
+import { StockList, useStockLots } from '@/features/sample-stock'
+import type { ScreenProps } from '@/shared/navigation'
+import { Button, FloatingButton, Header, QueryView, Row, Screen, SearchField } from '@/shared/ui'
+import { HistoryLoadingBanner } from './HistoryLoadingBanner'
+
+export function SampleStockScreen({ navigation }: ScreenProps<'SampleStock'>) {
+  const { t } = useTranslation('samples')
+  const user = useCurrentUser()
+  const isManager = user.role === 'manager'
+  const [repId, setRepId] = useState<string>()
+  const [searchText, setSearchText] = useState('')
+  const query = useStockLots(repId)
+  const hasLots = query.data?.length !== 0
+  const openIssueForm = () => navigation.navigate('StockIssue', { repId })
+  return (
+    <Screen>
+      <Header title={t('stock.title')}>
+        {(hasLots || repId !== undefined) && (
+          <>
+            <SearchField placeholder={t('stock.search')} value={searchText} onChange={setSearchText} />
+            {isManager && (
+              <Row>
+                <PersonChip manager={user} repId={repId} onChange={setRepId} />
+              </Row>
+            )}
+          </>
+        )}
+      </Header>
+      <QueryView query={query}>
+        {lots => (
+          <StockList
+            lots={lots}
+            searchText={searchText}
+            notices={
+              <>
+                {hasLots && <HistoryLoadingBanner />}
+                {isManager && <SampleFlagsCard />}
+              </>
+            }
+            emptyAction={isManager && <Button icon='plus' label={t('issue.title')} onPress={openIssueForm} />}
+          />
+        )}
+      </QueryView>
+      {isManager && hasLots && <FloatingButton label={t('issue.title')} onPress={openIssueForm} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,5 @@
+export * from './SampleFlagsScreen'
+export * from './SampleLotScreen'
+export * from './SampleStockScreen'
+export * from './SignatureScreen'
+export * from './StockIssueScreen'
