@@ -1,5 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from threading import Barrier, get_ident
 from unittest.mock import DEFAULT, Mock
 
 from sqlalchemy import select
@@ -86,6 +86,22 @@ def test_concurrent_imports_store_each_row_once(app, create_client, rep, monkeyp
         imported_counts = list(executor.map(import_file, clients))
 
     assert sum(imported_counts) == len(list_doctors()) == MULTI_CHUNK_ROW_COUNT
+
+
+def test_parsing_runs_outside_the_thread_that_serves_requests(import_doctors, monkeypatch):
+    thread_ids = []
+
+    def record_thread_id(_source):
+        thread_ids.append(get_ident())
+        return DEFAULT
+
+    monkeypatch.setattr(
+        service, "build_preview", Mock(wraps=service.build_preview, side_effect=record_thread_id)
+    )
+
+    import_doctors(build_doctor_csv({}))
+
+    assert thread_ids[0] != get_ident()
 
 
 def test_a_retry_completes_an_interrupted_import(import_doctors, monkeypatch):

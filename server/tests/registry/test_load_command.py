@@ -1,6 +1,7 @@
 import pytest
 
 from callora.registry.service import DatabaseRegistry
+from tests.imports.files import build_xlsx
 
 find_record = DatabaseRegistry().find_record
 
@@ -40,6 +41,15 @@ def test_joins_first_and_last_names(load_extract):
     load_extract("NPI,Last name,First name\n1,Rao,Anita")
 
     assert find_record("1").name == "Anita Rao"
+
+
+def test_loads_a_workbook(app, tmp_path):
+    path = tmp_path / "extract.xlsx"
+    path.write_bytes(build_xlsx(Extract=[["NPI", "Name"], [1234567890, "Mira"]]))
+
+    app.test_cli_runner().invoke(args=["registry", "load", str(path)])
+
+    assert find_record("1234567890").name == "Mira"
 
 
 def test_prefers_the_registration_number_to_a_serial_id(load_extract):

@@ -16,10 +16,12 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
   const isManager = user.role === 'manager'
   const owners = usePlanOwners().data ?? []
   const [selectedOwnerId, setSelectedOwnerId] = useState('')
-  const owner = isManager ? owners.find(({ id }) => id === selectedOwnerId) : user
   const flow = useImportFlow()
   const { state } = flow
   const { step } = state
+  // The selection can change while the file uploads, so later steps display the owner of the request.
+  const ownerId = state.step === 'file' ? selectedOwnerId : state.draft.request.ownerId
+  const owner = isManager ? owners.find(({ id }) => id === ownerId) : user
   return (
     <Screen>
       <Header

@@ -47,7 +47,9 @@ export function useImportFlow(): ImportFlow {
   })
   const commitMutation = useMutation({
     mutationFn: (request: ImportRequest) => commitImport(http, request),
-    onSuccess: () => void requestSync?.(),
+    onSuccess() {
+      void requestSync?.()
+    },
     onError: () => {},
   })
 
