@@ -44,6 +44,7 @@ export function buildWorkingCopy(fields = {}) {
     thumbnail: null,
     updatedAt: '2027-01-04T09:00:00Z',
     slides: [buildWorkingCopySlide(), buildWorkingCopySlide({ index: 2 })],
+    findingGroups: [],
     versions: [],
     ...fields,
   }

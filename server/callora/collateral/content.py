@@ -8,7 +8,7 @@ from pydantic import AfterValidator, Field
 
 from callora.collateral.models import CollateralType, FileFormat, SlideKind
 from callora.collateral.records import FormField, Hotspot
-from callora.schemas import ApiSchema, Count, Name, NameList, ShortText
+from callora.schemas import ApiSchema, Count, Name, NameList, Note, ShortText
 
 # Allows for fractions that were rounded separately.
 MAX_EDGE_FRACTION = 1.001
@@ -18,6 +18,30 @@ class PackageLayout(StrEnum):
     MANIFEST = "manifest"
     HTML_PAGES = "htmlPages"
     IMAGES = "images"
+    VEEVA_VAULT = "veevaVault"
+    VEEVA_LEGACY = "veevaLegacy"
+    VEEVA_MIXED = "veevaMixed"
+    OCE = "oce"
+
+
+class FindingKind(StrEnum):
+    MISSING_FILE = "missingFile"
+    REMOTE_RESOURCE = "remoteResource"
+    UNSUPPORTED_CALL = "unsupportedCall"
+
+
+class Finding(ApiSchema):
+    target: Note = Field(description="The missing path, the remote URL or the name of the call")
+    source_file: Note = Field(description="The first file that refers to `target`")
+    source_file_count: int
+
+
+class FindingGroup(ApiSchema):
+    """The parts of a package that will not work in the app. They do not prevent publication."""
+
+    kind: FindingKind
+    total_count: int
+    findings: list[Finding] = Field(description="May be truncated to fewer than `totalCount`")
 
 
 def validate_hotspot(hotspot: Hotspot) -> Hotspot:
@@ -75,6 +99,7 @@ class Content(ApiSchema):
     size_bytes: int
     thumbnail: str
     slides: list[ContentSlide]
+    finding_groups: list[FindingGroup] = Field(default_factory=list)
 
 
 def serialize_schema(value: ApiSchema) -> dict[str, Any]:

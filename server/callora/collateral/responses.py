@@ -49,5 +49,6 @@ def build_response(collateral: Collateral) -> CollateralResponse:
     return CollateralResponse(
         **dict(build_summary(collateral, working_copy)),
         slides=content.slides if content else [],
+        finding_groups=content.finding_groups if content else [],
         versions=collateral.versions[::-1],
     )

@@ -7,7 +7,7 @@ from uuid import UUID
 from apiflask.fields import UploadFile
 from pydantic import AfterValidator, AwareDatetime, Field
 
-from callora.collateral.content import CollateralDetails, ContentSlide, PackageLayout
+from callora.collateral.content import CollateralDetails, ContentSlide, FindingGroup, PackageLayout
 from callora.collateral.failures import ProcessingFailure
 from callora.collateral.models import CollateralStatus, CollateralType, FileFormat, ProcessingState
 from callora.collateral.records import CollateralVersionRecord, FormField
@@ -87,4 +87,5 @@ class VersionHistoryEntry(CollateralVersionRecord):
 
 class CollateralResponse(CollateralSummary):
     slides: list[ContentSlide] = Field(description="Empty unless `processingState` is `ready`")
+    finding_groups: list[FindingGroup]
     versions: list[VersionHistoryEntry] = Field(description="Newest first")

@@ -1,4 +1,7 @@
+from base64 import b64decode
 from io import BytesIO
+
+from PIL import Image
 
 from tests.collateral.files import build_image_deck
 
@@ -15,6 +18,14 @@ def get_url(item, suffix=""):
 
 def get_error(response):
     return response.status_code, response.json["code"]
+
+
+def list_slide_values(item, field):
+    return [slide[field] for slide in item["slides"]]
+
+
+def open_cover(item):
+    return Image.open(BytesIO(b64decode(item["thumbnail"].removeprefix("data:image/jpeg;base64,"))))
 
 
 class AdminApi:

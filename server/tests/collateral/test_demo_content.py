@@ -20,6 +20,13 @@ def test_demo_content_has_an_item_of_every_status():
     assert set(db.session.scalars(select(Collateral.status))) == set(CollateralStatus)
 
 
+def test_demo_content_has_no_findings(admin):
+    publish_demo_content()
+
+    items = admin.client.get("/collateral").json["items"]
+    assert [group for item in items for group in admin.get_item(item)["findingGroups"]] == []
+
+
 def test_demo_content_is_under_5_megabytes():
     assert sum(path.stat().st_size for path in CONTENT_DIRECTORY.rglob("*")) < 5 * MEGABYTE
 

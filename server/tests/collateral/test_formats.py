@@ -1,21 +1,11 @@
 import unicodedata
-from base64 import b64decode
-from io import BytesIO
 from zipfile import ZIP_STORED, ZipInfo
 
 import pytest
 from PIL import ExifTags, Image
 
-from tests.collateral.api import build_hotspot
+from tests.collateral.api import build_hotspot, list_slide_values, open_cover
 from tests.collateral.files import build_image, build_manifest_package, build_pdf, build_video, build_zip
-
-
-def list_slide_values(item, field):
-    return [slide[field] for slide in item["slides"]]
-
-
-def open_cover(item):
-    return Image.open(BytesIO(b64decode(item["thumbnail"].removeprefix("data:image/jpeg;base64,"))))
 
 
 def test_pdf_has_one_slide_per_page(admin):

@@ -26,8 +26,26 @@
   // Fills the elements that the page adds later.
   const fieldObserver = new MutationObserver(fillFields)
 
+  // A page starts hidden, because it may be preloaded off screen.
+  let isVisible = false
+  const visibilityListeners = []
+  // A listener that throws does not affect the others.
+  const notifyListener = (listener, value) => queueMicrotask(() => listener(value))
+
+  // A page that navigates from its own swipe handler must not also move by the presenter's swipe.
+  const sendNavigation = message => {
+    window.calloraHost.cancelGesture()
+    sendMessage(message)
+  }
+
   window.calloraHost = {
     sendMessage,
+    setVisibility(value) {
+      if (value !== isVisible) {
+        isVisible = value
+        visibilityListeners.forEach(listener => notifyListener(listener, value))
+      }
+    },
     setContext(context) {
       fieldValues = new Map([
         ['doctor.name', context.doctor?.name],
@@ -44,7 +62,16 @@
 
   window.callora = {
     getContext: () => contextPromise,
-    goToSlide: index => sendMessage({ type: 'goToSlide', index: Number(index) }),
+    addVisibilityListener(listener) {
+      visibilityListeners.push(listener)
+      if (isVisible) {
+        notifyListener(listener, true)
+      }
+    },
+    goToSlide: index => sendNavigation({ type: 'goToSlide', index: Number(index) }),
+    goToSlideByName: name => sendNavigation({ type: 'goToSlideByName', name }),
+    goToNextSlide: () => sendNavigation({ type: 'goToAdjacentSlide', direction: 'next' }),
+    goToPreviousSlide: () => sendNavigation({ type: 'goToAdjacentSlide', direction: 'previous' }),
     openForm: formId => sendMessage({ type: 'openForm', formId }),
     saveAnswer: (question, answer) =>
       sendMessage({ type: 'saveAnswer', question, answers: [answer ?? []].flat().map(String) }),

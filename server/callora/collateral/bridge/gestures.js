@@ -15,14 +15,30 @@
     ((element.scrollWidth > element.clientWidth && /auto|scroll/.test(getComputedStyle(element).overflowX)) ||
       isInHorizontalScroller(element.parentElement))
 
+  // Rectangles in the CSS pixels of the stage, by the page's ID for them.
+  const noSwipeRegions = new Map()
+
+  const isInNoSwipeRegion = point => {
+    const stage = document.documentElement
+    const scale = stage.getBoundingClientRect().width / stage.offsetWidth
+    const [stageX, stageY] = [point.clientX / scale, point.clientY / scale]
+    return [...noSwipeRegions.values()].some(
+      ({ x, y, width, height }) => stageX >= x && stageX <= x + width && stageY >= y && stageY <= y + height,
+    )
+  }
+
   // The gesture in progress, or null if it belongs to the page.
   let gesture = null
 
+  const cancelGesture = () => {
+    gesture = null
+  }
+  Object.assign(window.calloraHost, { noSwipeRegions, cancelGesture })
+
   const startGesture = (event, point) => {
     const belongsToPage = event.touches?.length > 1 || isInteractive(event.target)
-    gesture = belongsToPage
-      ? null
-      : { x: point.clientX, y: point.clientY, canSwipe: !isInHorizontalScroller(event.target) }
+    const canSwipe = !isInHorizontalScroller(event.target) && !isInNoSwipeRegion(point)
+    gesture = belongsToPage ? null : { x: point.clientX, y: point.clientY, canSwipe }
   }
 
   const measureGesture = point => ({
@@ -57,7 +73,7 @@
 
   const cancelHandledGesture = event => {
     if (event.defaultPrevented) {
-      gesture = null
+      cancelGesture()
     }
   }
 

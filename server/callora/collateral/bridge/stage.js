@@ -3,6 +3,9 @@
   const stageWidth = Number(document.currentScript.dataset.stageWidth)
   const stageHeight = Number(document.currentScript.dataset.stageHeight)
 
+  // A page that sizes itself from the window would otherwise be scaled twice.
+  Object.assign(window, { innerWidth: stageWidth, innerHeight: stageHeight })
+
   const stageStyle = document.createElement('style')
   document.head.append(
     Object.assign(document.createElement('meta'), { name: 'viewport', content: `width=${stageWidth}` }),

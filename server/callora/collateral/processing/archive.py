@@ -18,6 +18,8 @@ from callora.collateral.failures import FailureCode, ProcessingError, check_limi
 ENCRYPTED_FLAG = 0x1
 UTF8_NAME_FLAG = 0x800
 IGNORED_NAMES = {"__macosx", ".ds_store", "thumbs.db", "desktop.ini"}
+# Veeva's control files hold FTP credentials.
+CONTROL_FILE_SUFFIX = ".ctl"
 # Entries that identify Office Open XML, OpenDocument and iWork files.
 OFFICE_ENTRY_NAMES = {"[Content_Types].xml", "META-INF/manifest.xml", "Index/Document.iwa"}
 PATH_ERROR_NUMBERS = {errno.EEXIST, errno.EISDIR, errno.ENOTDIR, errno.ENAMETOOLONG}
@@ -56,6 +58,8 @@ def decode_entry_name(entry: ZipInfo) -> str:
 
 
 def is_ignored_path(path: PurePosixPath) -> bool:
+    if path.suffix.lower() == CONTROL_FILE_SUFFIX:
+        return True
     return any(part.lower() in IGNORED_NAMES or part.startswith("._") for part in path.parts)
 
 

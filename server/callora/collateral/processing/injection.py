@@ -3,6 +3,7 @@
 import re
 from pathlib import Path
 
+from callora.collateral.content import PackageLayout
 from callora.collateral.processing.package import HTML_SUFFIXES, Deck, Package
 
 # 'self' does not match file: URLs in every web view, so the scheme is listed too.
@@ -12,12 +13,26 @@ CONTENT_SECURITY_POLICY = (
 )
 BRIDGE_DIRECTORY = Path(__file__).parent.parent / "bridge"
 BRIDGE_SCRIPT_NAMES = ["api.js", "stage.js", "gestures.js"]
+VEEVA_SCRIPT_NAMES = ["veevaCommands.js", "veevaTransports.js"]
+OCE_SCRIPT_NAMES = ["oce.js"]
 DOCTYPE_PATTERN = re.compile(r"<!doctype[^<>]*>", re.IGNORECASE)
+
+
+def list_vendor_script_names(layout: PackageLayout | None) -> list[str]:
+    """An agency deck receives only its vendor's API, because decks detect their host by its globals."""
+    match layout:
+        case PackageLayout.VEEVA_VAULT | PackageLayout.VEEVA_LEGACY | PackageLayout.VEEVA_MIXED:
+            return VEEVA_SCRIPT_NAMES
+        case PackageLayout.OCE:
+            return OCE_SCRIPT_NAMES
+        case _:
+            return VEEVA_SCRIPT_NAMES + OCE_SCRIPT_NAMES
 
 
 def build_page_prefix(deck: Deck) -> str:
     width, height = deck.stage_size
-    script = "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in BRIDGE_SCRIPT_NAMES)
+    script_names = BRIDGE_SCRIPT_NAMES + list_vendor_script_names(deck.layout)
+    script = "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in script_names)
     return (
         f'<meta http-equiv="Content-Security-Policy" content="{CONTENT_SECURITY_POLICY}">'
         '<meta charset="utf-8">'

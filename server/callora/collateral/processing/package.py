@@ -1,14 +1,15 @@
 """The input and the output of a package reader."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
+from typing import NamedTuple
 
 from charset_normalizer import from_bytes
 from natsort import natsorted, ns
 from pydantic import Field
 
 from callora.collateral import limits
-from callora.collateral.content import HotspotList, PackageLayout
+from callora.collateral.content import FindingKind, HotspotList, PackageLayout
 from callora.collateral.failures import FailureCode, ProcessingError, check_limit
 from callora.collateral.processing.archive import normalize_path
 from callora.schemas import ApiSchema, NameList, Note, Ordinal, ShortText
@@ -30,6 +31,14 @@ class SlideSource(ApiSchema):
     hotspots: HotspotList = Field(default_factory=list)
 
 
+class Occurrence(NamedTuple):
+    """One file's reference to the target of a finding."""
+
+    kind: FindingKind
+    target: str
+    source_file: str
+
+
 @dataclass(frozen=True)
 class Deck:
     # None for an upload that is a single file.
@@ -37,12 +46,16 @@ class Deck:
     slides: list[SlideSource]
     # The size of the HTML slides in CSS pixels.
     stage_size: tuple[int, int] = (DEFAULT_STAGE_WIDTH, DEFAULT_STAGE_HEIGHT)
+    occurrences: list[Occurrence] = field(default_factory=list)
 
 
 class Package:
     """The files of an upload, by their POSIX path in the package."""
 
     def __init__(self, files: dict[str, Path]) -> None:
+        self.replace_files(files)
+
+    def replace_files(self, files: dict[str, Path]) -> None:
         self.files = files
         self._names_by_folded_name = {name.casefold(): name for name in sorted(files)}
 
@@ -55,6 +68,9 @@ class Package:
         """Return the path that `reference` names, ignoring letter case and Unicode normalization."""
         name = str(normalize_path(reference))
         return name if name in self.files else self._names_by_folded_name.get(name.casefold())
+
+    def find_first_name(self, references: list[str]) -> str | None:
+        return next(filter(None, map(self.find_name, references)), None)
 
     def require_name(self, reference: str) -> str:
         name = self.find_name(reference)
@@ -80,6 +96,19 @@ class Package:
             if match is None:
                 raise ProcessingError(FailureCode.CORRUPT_FILE, "The file is not text", path=name) from error
             return str(match)
+
+    def read_source(self, name: str) -> str:
+        """Return source code for pattern matching, or an empty string for a file over the size limit.
+
+        Bytes that are not UTF-8 become surrogates, which `write_source` restores.
+        """
+        path = self.files[name]
+        if path.stat().st_size > limits.MAX_TEXT_FILE_BYTES:
+            return ""
+        return path.read_bytes().decode(errors="surrogateescape")
+
+    def write_source(self, name: str, source: str) -> None:
+        self.files[name].write_bytes(source.encode(errors="surrogateescape"))
 
 
 def load_package(directory: Path) -> Package:

@@ -14,6 +14,7 @@ from callora.collateral.failures import FailureCode, ProcessingError, check_limi
 from callora.collateral.models import FileFormat, SlideKind
 from callora.collateral.processing import media, thumbnails
 from callora.collateral.processing.archive import unpack_archive, write_archive
+from callora.collateral.processing.findings import list_finding_groups
 from callora.collateral.processing.injection import inject_bridge
 from callora.collateral.processing.package import (
     DEFAULT_STAGE_HEIGHT,
@@ -110,9 +111,12 @@ def process_package(upload_path: Path, file_key: str) -> Content:
         package = load_package(Path(directory_name))
         deck = read_deck(package)
         slides = process_slides(package, deck, file_key)
+        finding_groups = list_finding_groups(package, deck)
         inject_bridge(package, deck)
         write_archive(package.files, output_path)
-    return describe_content(file_key, FileFormat.PACKAGE, slides, deck.layout)
+    content = describe_content(file_key, FileFormat.PACKAGE, slides, deck.layout)
+    content.finding_groups = finding_groups
+    return content
 
 
 def process_single_file(upload_path: Path, file_key: str, file_type: FileType) -> Content:

@@ -3,10 +3,19 @@
 from callora.collateral.failures import FailureCode, ProcessingError
 from callora.collateral.processing.package import Deck, Package
 from callora.collateral.processing.readers.manifest import read_manifest
+from callora.collateral.processing.readers.oce import read_oce
 from callora.collateral.processing.readers.unlisted import read_html_pages, read_images
+from callora.collateral.processing.readers.veeva import read_veeva_directories, read_veeva_root_slide
 
 # The most specific layout comes first.
-READERS = [read_manifest, read_html_pages, read_images]
+READERS = [
+    read_manifest,
+    read_veeva_directories,
+    read_oce,
+    read_veeva_root_slide,
+    read_html_pages,
+    read_images,
+]
 
 
 def read_deck(package: Package) -> Deck:

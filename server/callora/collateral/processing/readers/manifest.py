@@ -30,8 +30,12 @@ def read_manifest(package: Package) -> Deck | None:
     name = package.find_name("manifest.json")
     if name is None:
         return None
+    text = package.read_text(name)
+    # Build tools give a web app manifest the same file name.
+    if '"start_url"' in text and '"slides"' not in text:
+        return None
     try:
-        manifest = Manifest.model_validate_json(package.read_text(name))
+        manifest = Manifest.model_validate_json(text)
     except ValidationError as error:
         first_error = error.errors()[0]
         location = ".".join(map(str, first_error["loc"])) or name
