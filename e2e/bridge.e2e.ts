@@ -1,8 +1,6 @@
-import { writeFile } from 'node:fs/promises'
-import { pathToFileURL } from 'node:url'
 import type { Page } from '@playwright/test'
-import { unzipSync } from 'fflate'
-import { test as baseTest, createPackage, expect, publishCollateral } from './support'
+import { expect } from './support'
+import { dragTouch, getMessagesAfterReady, setContext, test } from './support/slidePage'
 
 const CALL_CONTEXT = {
   doctor: { name: `Dr. <b>"O'Neil"</b>`, specialty: 'Cardiology', clinic: 'Lakeview' },
@@ -12,53 +10,10 @@ const CALL_CONTEXT = {
 const LIBRARY_CONTEXT = { doctor: null, rep: null, interests: [] }
 const FULL_STAGE_STYLE = 'position: absolute; top: 0; left: 0; width: 1024px; height: 768px;'
 
-/** Opens a processed page from file:// in a touch browser, as the native web view does. */
-const test = baseTest.extend<{ openSlide: (html: string, files?: Record<string, string>) => Promise<void> }>({
-  openSlide: ({ page, server, team }, provide, testInfo) =>
-    provide(async (html, files = {}) => {
-      const file = createPackage({ 'slide.html': html, ...files })
-      const { id } = await publishCollateral(server, team.admin, { file })
-      const api = await server.createApiClient(team.rep)
-      const response = await api.get(`/collateral/${id}/file`, { responseType: 'arraybuffer' })
-      for (const [name, bytes] of Object.entries(unzipSync(new Uint8Array(response.data)))) {
-        await writeFile(testInfo.outputPath(name), bytes)
-      }
-      await page.addInitScript(`
-        window.messages = []
-        window.ReactNativeWebView = { postMessage: text => messages.push(JSON.parse(text)) }
-        window.violations = []
-        addEventListener('securitypolicyviolation', event => violations.push(event.effectiveDirective))
-      `)
-      await page.goto(pathToFileURL(testInfo.outputPath('slide.html')).href)
-    }),
-})
-
 test.use({ isMobile: true, viewport: { width: 400, height: 300 } })
-
-const getMessagesAfterReady = (page: Page) => page.evaluate('messages.slice(1)')
-
-const setContext = (page: Page, context: object) =>
-  page.evaluate(`calloraHost.setContext(${JSON.stringify(context)})`)
 
 const getStageToViewRatio = (page: Page) =>
   page.locator('main').evaluate(main => main.getBoundingClientRect().width / window.visualViewport!.width)
-
-/** The deltas are in screen points. The protocol takes CSS pixels. */
-async function dragTouch(page: Page, deltaX: number, deltaY = 0) {
-  const session = await page.context().newCDPSession(page)
-  const scale = await page.evaluate(() => window.visualViewport!.scale)
-  const getTouchPoints = (fraction: number) => [
-    { x: (200 + deltaX * fraction) / scale, y: (100 + deltaY * fraction) / scale },
-  ]
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(0) })
-  for (const fraction of [0.5, 1]) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: getTouchPoints(fraction),
-    })
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
-}
 
 test('bridge: reports that the page is ready', async ({ page, openSlide }) => {
   await openSlide('<p>Slide</p>')

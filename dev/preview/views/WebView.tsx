@@ -39,7 +39,7 @@ export function WebView(props: WebViewProps) {
   useImperativeHandle(ref, () => ({
     executeScript(text) {
       const page = frameRef.current?.contentDocument
-      page?.head.appendChild(Object.assign(page.createElement('script'), { text })).remove()
+      page?.head?.appendChild(Object.assign(page.createElement('script'), { text })).remove()
     },
   }))
 

@@ -7,6 +7,7 @@ import { useIsTablet } from '@/shared/theme'
 import { Card, Column, Row, ScrollContent, SectionHeader, Text, TextButton } from '@/shared/ui'
 import { DetailsCard } from './DetailsCard'
 import { EditorLinks } from './EditorLinks'
+import { PackageFindings } from './PackageFindings'
 import { StatusBanner } from './StatusBanner'
 
 interface ContentOverviewProps {
@@ -38,6 +39,7 @@ export function ContentOverview({ item, onReplaceFile, onRefresh }: ContentOverv
       </Card>
       <StatusBanner item={item} />
       <EditorLinks item={item} onReplaceFile={onReplaceFile} />
+      <PackageFindings item={item} />
       <SectionHeader title={t('details.heading')}>
         <TextButton
           icon='edit-2'

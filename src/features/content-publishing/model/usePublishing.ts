@@ -23,10 +23,14 @@ export function usePublishing(item: WorkingCopy) {
   const nextVersion = item.version + 1
 
   async function publishDraft() {
+    const message = t(isTargeted(item) ? 'publish.message' : 'publish.untargetedMessage', {
+      title: item.title,
+    })
+    const findingCount = item.findingGroups.reduce((sum, group) => sum + group.totalCount, 0)
     const isConfirmed = await requestConfirmation({
       icon: 'send',
       title: t('publish.title', { version: nextVersion }),
-      message: t(isTargeted(item) ? 'publish.message' : 'publish.untargetedMessage', { title: item.title }),
+      message: findingCount > 0 ? `${t('publish.findings', { count: findingCount })}\n\n${message}` : message,
       confirmLabel: t('publish.confirm'),
     })
     if (isConfirmed) {

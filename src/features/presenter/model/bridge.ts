@@ -5,6 +5,9 @@ import { MAX_NOTE_LENGTH } from '@/shared/validation'
 /** The server's limit on the answers to one question. */
 const MAX_ANSWER_COUNT = 50
 const HTML_FILE_PATTERN = /\.html?$/i
+const VEEVA_URL_PATTERN = /^veeva:/i
+
+export const INDEX_OFFSETS = { next: 1, previous: -1 }
 
 /** Everything that a slide may know about the call. */
 export interface SlideContext {
@@ -16,12 +19,15 @@ export interface SlideContext {
 export const ANONYMOUS_CONTEXT: SlideContext = { doctor: null, rep: null, interests: [] }
 
 const textSchema = z.string().trim().max(MAX_NOTE_LENGTH)
+const directionSchema = z.enum(['next', 'previous'])
 
 const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('tap') }),
-  z.object({ type: z.literal('swipe'), direction: z.enum(['next', 'previous']) }),
+  z.object({ type: z.literal('swipe'), direction: directionSchema }),
   z.object({ type: z.literal('goToSlide'), index: z.int().min(1) }),
+  z.object({ type: z.literal('goToSlideByName'), name: textSchema }),
+  z.object({ type: z.literal('goToAdjacentSlide'), direction: directionSchema }),
   z.object({ type: z.literal('openForm'), formId: z.guid() }),
   z.object({
     type: z.literal('saveAnswer'),
@@ -41,6 +47,18 @@ export function parseBridgeMessage(text: string): z.infer<typeof messageSchema> 
 
 export function createContextScript(context: SlideContext): string {
   return `window.calloraHost.setContext(${JSON.stringify(context)});`
+}
+
+export function createVisibilityScript(isVisible: boolean): string {
+  // A web view that is between two pages has no bridge.
+  return `window.calloraHost?.setVisibility(${isVisible});`
+}
+
+/** Returns the script that passes a `veeva:` request back to its page, or undefined for any other `url`. */
+export function createVeevaRequestScript(url: string): string | undefined {
+  return VEEVA_URL_PATTERN.test(url)
+    ? `window.calloraHost.handleVeevaUrl?.(${JSON.stringify(url)});`
+    : undefined
 }
 
 function decodeFileUrl(url: string): string | undefined {

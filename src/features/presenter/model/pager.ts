@@ -16,8 +16,10 @@ export interface Pager {
   slideIndex: number
   slideCount: number
   pageWidth: number
+  /** The URL that the current slide loads instead of its file, if a link to it named a page or a fragment. */
+  linkUrl?: string
   /** Also receives the indexes just outside the range, after a swipe past either end. */
-  goToSlide: (slideIndex: number) => void
+  goToSlide: (slideIndex: number, linkUrl?: string) => void
 }
 
 /** Follows `slideIndex`, with a transition to an adjacent slide and without one to any other. */

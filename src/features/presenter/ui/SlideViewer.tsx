@@ -28,9 +28,11 @@ export function SlideViewer({ likedIndexes, nextItemButton, onToggleLike, ...vie
   const playback = useVideoPlayback(slideIndex)
   const controls = useControlsVisibility(slide.kind === 'form' || playback.status !== 'playing')
   const position = usePagerPosition(slideIndex)
+  const [linkUrl, setLinkUrl] = useState<string>()
 
-  function goToSlide(targetIndex: number) {
+  function goToSlide(targetIndex: number, targetUrl?: string) {
     if (slides[targetIndex - 1]) {
+      setLinkUrl(targetUrl)
       viewer.onSlideChange(targetIndex)
     }
     if (targetIndex > slides.length || (targetIndex === slides.length && nextItemButton)) {
@@ -38,7 +40,14 @@ export function SlideViewer({ likedIndexes, nextItemButton, onToggleLike, ...vie
     }
   }
 
-  const pager: Pager = { position, slideIndex, slideCount: slides.length, pageWidth: frame.width, goToSlide }
+  const pager: Pager = {
+    position,
+    slideIndex,
+    slideCount: slides.length,
+    pageWidth: frame.width,
+    linkUrl,
+    goToSlide,
+  }
   // The adjacent slides are mounted off screen, so that they have loaded before a swipe.
   const mountedSlides = slides.slice(Math.max(0, slideIndex - 2), slideIndex + 1)
 

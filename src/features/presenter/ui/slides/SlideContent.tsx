@@ -2,6 +2,7 @@ import { Image, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
 import { getFilesDirectory, getThumbnailPath } from '@/entities/collateral'
 import { useDeviceServices } from '@/shared/services'
+import { isStandaloneSlide } from '../../model/slideLookup'
 import type { VideoPlayback } from '../../model/useVideoPlayback'
 import { HtmlSlide, type HtmlSlideProps } from './HtmlSlide'
 
@@ -17,25 +18,41 @@ const OversampledArea = styled.View`
 
 interface SlideContentProps extends Omit<HtmlSlideProps, 'uri' | 'packageUri'> {
   directory: string
+  linkUrl?: string
+  /** True while the slide is mounted off screen. */
+  isPreloaded?: boolean
   playback: VideoPlayback
 }
 
 /** The file of a slide, in the view for its kind. It fills its parent. */
-export function SlideContent({ directory, playback, ...props }: SlideContentProps) {
+export function SlideContent({ directory, linkUrl, isPreloaded, playback, ...props }: SlideContentProps) {
   const { viewer, slide, onError } = props
   const { fileSystem, views } = useDeviceServices()
   const filesDirectory = getFilesDirectory(directory)
   const uri = fileSystem.getFileUri(`${filesDirectory}/${slide.file}`)
   const thumbnailUri = fileSystem.getFileUri(getThumbnailPath(directory, slide.index))
   const isCurrent = slide.index === viewer.slideIndex
+  // The thumbnail is visible until the file is loaded.
+  const thumbnail = <Image source={{ uri: thumbnailUri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
 
   if (slide.kind === 'html') {
-    return <HtmlSlide {...props} uri={uri} packageUri={fileSystem.getFileUri(filesDirectory)} />
+    const page = (
+      <HtmlSlide {...props} uri={linkUrl ?? uri} packageUri={fileSystem.getFileUri(filesDirectory)} />
+    )
+    if (!isStandaloneSlide(viewer.slides, slide)) {
+      return page
+    }
+    // A standalone page starts its animations, timers and tracking when it loads, so it loads on screen.
+    return (
+      <>
+        {thumbnail}
+        {!isPreloaded && page}
+      </>
+    )
   }
   return (
     <>
-      {/* The thumbnail is visible until the file is decoded. */}
-      <Image source={{ uri: thumbnailUri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+      {thumbnail}
       {slide.kind === 'image' && (
         <Image
           source={{ uri }}

@@ -115,6 +115,8 @@ export function SlidePage({ viewer, slide, stage, layout, pager, controls, playb
                     slide={slide}
                     label={label}
                     directory={viewer.directory}
+                    linkUrl={isCurrent ? pager.linkUrl : undefined}
+                    isPreloaded={!isCurrent}
                     playback={playback}
                     onNavigate={goToSlide}
                     onSwipe={indexOffset => canSwipe && goToSlide(index + indexOffset)}
