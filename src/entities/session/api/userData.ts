@@ -1,4 +1,4 @@
-import { Database } from '@/shared/database'
+import { Database, hasUnsentRecords } from '@/shared/database'
 import { createId } from '@/shared/lib'
 import type { DeviceServices } from '@/shared/services'
 
@@ -15,6 +15,12 @@ export async function openUserDatabase(services: DeviceServices, userId: string)
     await secureStorage.setItem(getEncryptionKeyName(userId), encryptionKey)
   }
   return Database.open(await databaseDriver.openDatabase(getDatabaseName(userId), encryptionKey))
+}
+
+/** Call it after the session has closed, so that no save can follow the check. */
+export async function hasUnsentWork(services: DeviceServices, userId: string): Promise<boolean> {
+  const database = await openUserDatabase(services, userId)
+  return hasUnsentRecords(database.reader).finally(() => database.close())
 }
 
 /** The key is deleted after the database, so that an interruption never leaves an unreadable database. */

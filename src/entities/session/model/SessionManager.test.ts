@@ -74,6 +74,19 @@ test('sign-out keeps a draft call', async () => {
   expect(await device.listRows(calls)).toHaveLength(1)
 })
 
+test('sign-out keeps a call that is saved while it runs', async () => {
+  const { removeItem } = services.secureStorage
+  jest.spyOn(services.secureStorage, 'removeItem').mockImplementationOnce(async key => {
+    await saveCall(device, doctor.id)
+    await removeItem(key)
+  })
+  await device.sessionManager.signOut()
+
+  await device.signIn(context.rep)
+
+  expect(await device.listRows(calls)).toHaveLength(1)
+})
+
 describe('after a sign-out with unsent work', () => {
   const queryUnsentDoctors = () =>
     context.server.queryRows("SELECT owner_id FROM doctors WHERE name = 'Dr. Unsent'")

@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex'
 import { createStore } from 'zustand'
 import type { ApiSchemas, SessionEndReason } from '@/shared/api'
-import { hasUnsentRecords } from '@/shared/database'
 import type { DeviceServices } from '@/shared/services'
 import { requestLogin, requestLogout } from '../api/authRequests'
 import { deleteCredentials, loadCredentials, saveCredentials } from '../api/credentials'
-import { deleteUserData } from '../api/userData'
+import { deleteUserData, hasUnsentWork } from '../api/userData'
 import { openSession, type ClosableSession } from './openSession'
 
 export type SessionState =
@@ -68,13 +67,12 @@ export class SessionManager {
   signOut(): Promise<void> {
     return this.runWithSession(async session => {
       const credentials = await loadCredentials(this.services.secureStorage)
-      const hasUnsentWork = await hasUnsentRecords(session.database.reader)
       await this.closeSession(session)
       if (credentials) {
         // Sign-out works offline. A token that is not revoked expires on the server.
         requestLogout(this.services, credentials.refreshToken).catch(() => undefined)
       }
-      if (!hasUnsentWork) {
+      if (!(await hasUnsentWork(this.services, session.userId))) {
         await deleteUserData(this.services, session.userId)
       }
     })
