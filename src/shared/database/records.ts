@@ -55,13 +55,12 @@ function createRowUpdate(row: EditableRow, values: object, extraChangedFields: s
   }
   const updatedAt = new Date(Math.max(serverTime, Date.parse(row.updatedAt) + 1)).toISOString()
   const unsentFields = row.syncState === 'synced' ? [] : row.changedFields
-  // A push of every field gives an unstamped field the new `updatedAt`, with which it would win over newer edits.
-  const unstampedFields = unsentFields ? [] : Object.keys(row).filter(isDataField)
   return {
     ...Object.fromEntries(changes),
     updatedAt,
     fieldUpdatedAt: {
-      ...stampFields(unstampedFields, row.updatedAt),
+      // In a push of every field, an unstamped one would take the new `updatedAt` and win over newer edits.
+      ...stampFields(Object.keys(row).filter(isDataField), row.updatedAt),
       ...row.fieldUpdatedAt,
       ...stampFields(fields, updatedAt),
     },
