@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm'
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { isEditableTable, isPushedType, pushedTypes, type RecordType } from '@/entities/sync-record'
-import { isUnsent, syncCursors, type Executor, type User } from '@/shared/database'
+import { isUnsent, syncCursors, syncRejections, type Executor, type User } from '@/shared/database'
 import { updateSyncMeta } from './syncMeta'
 
 function matchSynced(type: RecordType): SQL | undefined {
@@ -10,6 +10,11 @@ function matchSynced(type: RecordType): SQL | undefined {
 
 export async function markRowsStale(executor: Executor, type: RecordType): Promise<void> {
   await executor.update<SQLiteTable>(type.table).set({ isStale: true }).where(matchSynced(type))
+  // A discard must not restore a record that is no longer visible. The reset delivers the visible ones again.
+  await executor
+    .update(syncRejections)
+    .set({ serverRecord: null })
+    .where(eq(syncRejections.recordType, type.name))
 }
 
 export async function deleteStaleRows(executor: Executor, type: RecordType): Promise<void> {
@@ -17,12 +22,11 @@ export async function deleteStaleRows(executor: Executor, type: RecordType): Pro
 }
 
 /**
- * Queues every row that `user` may write for a server that was restored from a backup.
+ * Queues every row that `user` may write for the restored server database `databaseId`.
  * A queued row is stale until the user edits it, which distinguishes it from unsent work.
  */
-export async function requeueWritableRows(executor: Executor, user: User): Promise<void> {
-  // The next response supplies the new ID, before any row is acknowledged.
-  await updateSyncMeta(executor, { databaseId: null })
+export async function requeueWritableRows(executor: Executor, user: User, databaseId: string): Promise<void> {
+  await updateSyncMeta(executor, { databaseId })
   await executor.delete(syncCursors)
   for (const type of pushedTypes) {
     await executor

@@ -20,6 +20,9 @@ async function editAsManager(values) {
   await managerDevice.runSync()
 }
 
+const moveToManager = () =>
+  editAsManager({ ownerId: context.manager.id, territoryId: context.manager.territoryId })
+
 async function discardFirstItem() {
   const { rejected } = await device.listItems()
   await device.runTransaction(executor => discardRejectedItem(executor, rejected[0]))
@@ -63,11 +66,41 @@ describe('a rejected record', () => {
 
     expect(await device.listRows(doctors)).toMatchObject([{ id: doctor.id }])
   })
+
+  test('is deleted when discarded if it left the territory after its rejection', async () => {
+    await editRow(device, doctors, doctor.id, { lat: 200 })
+    await device.runSync(injectAt(0, delayResponse(moveToManager)))
+
+    await discardFirstItem()
+
+    expect(await device.listRows(doctors)).toEqual([])
+  })
+})
+
+test('discarding a forbidden edit during a pull keeps the other rows', async () => {
+  const retainedId = await saveDoctor(device)
+  await editRow(device, doctors, doctor.id, { clinic: 'South' })
+  await moveToManager()
+  await device.runSync()
+
+  await device.runSync(injectAt(1, delayResponse(discardFirstItem)))
+
+  expect(await device.listRows(doctors)).toMatchObject([{ id: retainedId }])
 })
 
 test('concurrent edits of different fields both survive', async () => {
   await editRow(device, doctors, doctor.id, { lat: 12.5 })
   await editAsManager({ class: 'C' })
+
+  await device.runSync()
+
+  expect(await device.listRows(doctors)).toMatchObject([{ lat: 12.5, class: 'C' }])
+})
+
+test('concurrent edits of different fields both survive a restore', async () => {
+  await editAsManager({ class: 'C' })
+  await editRow(device, doctors, doctor.id, { lat: 12.5 })
+  await context.server.runCommand('rotate_database_id')
 
   await device.runSync()
 

@@ -1,4 +1,4 @@
-import type { AxiosRequestConfig } from 'axios'
+import { HttpStatusCode, type AxiosRequestConfig } from 'axios'
 import { z } from 'zod'
 import type { Session } from '@/entities/session'
 import type { SyncRecord, SyncScope } from '@/shared/database'
@@ -14,6 +14,8 @@ const PAGE_SIZES: Record<SyncScope, number> = { master: 500, tx: 100 }
 const recordSchema = z.custom<SyncRecord>(value => typeof (value as SyncRecord | null)?.id === 'string')
 
 const envelopeSchema = z.object({ serverTime: z.iso.datetime({ offset: true }), databaseId: z.string() })
+
+const databaseChangedSchema = z.object({ code: z.literal('database_changed'), databaseId: z.string() })
 
 const pushResultSchema = z.object({
   type: z.string(),
@@ -40,13 +42,31 @@ export type PushResult = z.infer<typeof pushResultSchema>
 export type PushResponse = z.infer<typeof pushResponseSchema>
 export type PullResponse = z.infer<typeof pullResponseSchema>
 
+/** The server's database was restored from a backup. */
+export class DatabaseChangedError extends AppError {
+  readonly databaseId: string
+
+  constructor(databaseId: string) {
+    super('database_changed', `The server's databaseId is now ${databaseId}`)
+    this.databaseId = databaseId
+  }
+}
+
 async function sendRequest<Body>(
   { api, database }: Session,
   config: AxiosRequestConfig,
   responseSchema: z.ZodType<Body>,
 ): Promise<Body> {
   const { databaseId } = await getSyncMeta(database.reader)
-  const response = await api.http.request({ ...config, headers: { 'X-Database-Id': databaseId } })
+  const response = await api.http.request({
+    ...config,
+    headers: { 'X-Database-Id': databaseId },
+    validateStatus: status => status === HttpStatusCode.Ok || status === HttpStatusCode.Conflict,
+  })
+  const { data: conflict } = databaseChangedSchema.safeParse(response.data)
+  if (conflict) {
+    throw new DatabaseChangedError(conflict.databaseId)
+  }
   const { data, error } = responseSchema.safeParse(response.data)
   if (error) {
     throw new AppError('invalid_response', `The response of ${config.url} does not match its schema`, {

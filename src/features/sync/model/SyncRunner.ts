@@ -5,6 +5,7 @@ import { AppError } from '@/shared/lib'
 import type { Network } from '@/shared/services'
 import { requeueWritableRows } from '../api/resets'
 import { updateSyncMeta } from '../api/syncMeta'
+import { DatabaseChangedError } from '../api/syncRequests'
 import { pullChanges } from './pullChanges'
 import { pushChanges } from './pushChanges'
 
@@ -74,11 +75,12 @@ export class SyncRunner {
     try {
       await this.pushAndPull()
     } catch (error) {
-      const isServerRestored = error instanceof ApiError && error.code === 'database_changed'
-      if (!isServerRestored) {
+      if (!(error instanceof DatabaseChangedError)) {
         throw error
       }
-      await database.runTransaction(executor => requeueWritableRows(executor, userStore.getState()))
+      await database.runTransaction(executor =>
+        requeueWritableRows(executor, userStore.getState(), error.databaseId),
+      )
       await this.pushAndPull()
     }
   }

@@ -99,6 +99,16 @@ test('a manager receives the last sync time of their representative', async () =
   expect((await managerDevice.listRows(userSyncTimes)).map(row => row.userId)).toContain(context.rep.id)
 })
 
+test("a manager's device drops the last sync time of a representative who left the team", async () => {
+  await context.openSyncedDevice()
+  const managerDevice = await context.openSyncedDevice(context.manager)
+  await queryRows('UPDATE users SET manager_id = NULL')
+
+  await managerDevice.runSync()
+
+  expect(await managerDevice.listRows(userSyncTimes)).toEqual([])
+})
+
 test.each(['rep', 'manager'])('an idle sync of a %s changes only the sync tables', async role => {
   await createDoctors(context.rep, 1)
   const device = await context.openSyncedDevice(context[role])
@@ -207,6 +217,14 @@ describe('after the server is restored from a backup', () => {
 
     expect(await queryRows(RESTORED_CALLS_QUERY)).toEqual([{ id: callId }])
     expect(await hasUnsentRecords(device.session.database.reader)).toBe(false)
+  })
+
+  test('the new databaseId is stored before the first push', async () => {
+    const { databaseId } = await (await context.openSyncedDevice()).getMeta()
+
+    await device.runSync(injectAt(1, dropRequest))
+
+    expect(await device.getMeta()).toMatchObject({ databaseId })
   })
 
   test('the call returns although the app restarts before the push', async () => {

@@ -1,6 +1,6 @@
-import { eq, ne, sql } from 'drizzle-orm'
+import { eq, ne, not, sql } from 'drizzle-orm'
 import type { Session } from '@/entities/session'
-import { recordTypes, storeRecords } from '@/entities/sync-record'
+import { matchIds, recordTypes, storeRecords } from '@/entities/sync-record'
 import { syncCursors, userSyncTimes, type Executor, type SyncScope } from '@/shared/database'
 import { sumBy } from '@/shared/lib'
 import { updateRejectedCopies } from '../api/rejections'
@@ -17,7 +17,9 @@ export function findCursor(
   return executor.select().from(syncCursors).where(eq(syncCursors.scope, scope)).get()
 }
 
-async function storeUserSyncTimes(executor: Executor, times: PullResponse['userSyncTimes']): Promise<void> {
+async function replaceUserSyncTimes(executor: Executor, times: PullResponse['userSyncTimes']): Promise<void> {
+  const userIds = times.map(time => time.userId)
+  await executor.delete(userSyncTimes).where(not(matchIds(userSyncTimes.userId, userIds)))
   if (times.length > 0) {
     const lastSyncAt = sql`excluded.last_sync_at`
     await executor
@@ -63,7 +65,9 @@ async function storePage(executor: Executor, scope: SyncScope, page: PullRespons
     .insert(syncCursors)
     .values({ scope, ...position })
     .onConflictDoUpdate({ target: syncCursors.scope, set: position })
-  await storeUserSyncTimes(executor, page.userSyncTimes)
+  if (scope === 'tx' && !page.hasMore) {
+    await replaceUserSyncTimes(executor, page.userSyncTimes)
+  }
   await storeServerState(executor, page)
   if (!page.hasMore) {
     await updateSyncMeta(executor, { [LAST_SYNC_FIELDS[scope]]: new Date().toISOString() })
@@ -75,11 +79,17 @@ export async function pullChanges(session: Session, scope: SyncScope): Promise<v
   const { database } = session
   let hasMore = true
   while (hasMore) {
-    const storedCursor = await findCursor(database.reader, scope)
-    const page = await requestPull(session, scope, storedCursor?.cursor)
+    const since = (await findCursor(database.reader, scope))?.cursor
+    const page = await requestPull(session, scope, since)
     // The user's own time changes with every run, and would refresh the team's screens each time.
     page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== session.userId)
-    await database.runTransaction(executor => storePage(executor, scope, page))
-    hasMore = page.hasMore
+    hasMore = await database.runTransaction(async executor => {
+      // A discard can delete the cursor during the request. `page` would then pass for the whole scope.
+      if ((await findCursor(executor, scope))?.cursor !== since) {
+        return true
+      }
+      await storePage(executor, scope, page)
+      return page.hasMore
+    })
   }
 }

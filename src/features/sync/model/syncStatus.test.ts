@@ -20,3 +20,7 @@ test.each([
 ])('the state is %s with %j', (expectedState, fields) => {
   expect(getSyncStatus({ ...SYNCED, ...fields }, CURRENT_TIME).state).toBe(expectedState)
 })
+
+test('a rejected record sets lastError', () => {
+  expect(getSyncStatus({ ...SYNCED, rejectedCount: 1 }, CURRENT_TIME).lastError).toBe('record_rejected')
+})

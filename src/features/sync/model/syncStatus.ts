@@ -17,17 +17,19 @@ export interface SyncStatus extends SyncProgress {
 }
 
 function getSyncState(progress: SyncProgress, currentTime: number): SyncState {
-  const { isSyncing, lastMasterSync, lastError, pendingCount, rejectedCount } = progress
+  const { isSyncing, lastMasterSync, lastError, pendingCount } = progress
   if (isSyncing) {
     return 'syncing'
   }
   const isOutdated = lastMasterSync !== null && currentTime - Date.parse(lastMasterSync) > MAX_MASTER_AGE_MS
-  if (lastError || rejectedCount > 0 || isOutdated) {
+  if (lastError || isOutdated) {
     return 'failed'
   }
   return pendingCount > 0 ? 'pending' : 'synced'
 }
 
+/** `lastError` is `record_rejected` while a record is rejected, unless the last run failed. */
 export function getSyncStatus(progress: SyncProgress, currentTime: number): SyncStatus {
-  return { ...progress, state: getSyncState(progress, currentTime) }
+  const lastError = progress.lastError ?? (progress.rejectedCount > 0 ? 'record_rejected' : null)
+  return { ...progress, lastError, state: getSyncState({ ...progress, lastError }, currentTime) }
 }

@@ -25,12 +25,12 @@ const SUMMARY_ICONS: Record<string, IconName> = {
   offline: 'wifi-off',
 }
 
-function getSummaryKey({ state, lastError, rejectedCount }: SyncStatus, isOffline: boolean) {
+function getSummaryKey({ state, lastError }: SyncStatus, isOffline: boolean) {
   if (state === 'failed' && lastError) {
-    return 'interrupted'
+    return lastError === 'record_rejected' ? 'rejected' : 'interrupted'
   }
   if (state === 'failed') {
-    return rejectedCount > 0 ? 'rejected' : 'outdated'
+    return 'outdated'
   }
   return isOffline ? 'offline' : state
 }
