@@ -50,12 +50,20 @@ export function buildWorkingCopy(fields = {}) {
   }
 }
 
-/** Opens an admin's session whose server holds `items`. `sendRequest` receives every edit and upload. */
-export async function createAdminApp(items, device = {}) {
+/**
+ * Opens an admin's session whose server holds `items`. `sendRequest` receives every edit and upload.
+ * `routes` maps further GET URLs to functions from the query parameters to the response body.
+ */
+export async function createAdminApp(items, device = {}, routes = {}) {
   const app = await createTestApp({ user: { role: 'admin' }, device: { connectionType: 'wifi', ...device } })
   const { http } = app.session.api
-  jest.spyOn(http, 'get').mockImplementation(async url => ({
-    data: url === '/collateral' ? { items } : items.find(({ id }) => url === `/collateral/${id}`),
+  const handlers = {
+    '/collateral': () => ({ items }),
+    '/adverse-events/unforwarded': () => ({ safetyEmail: 'safety@example.com', items: [] }),
+    ...routes,
+  }
+  jest.spyOn(http, 'get').mockImplementation(async (url, config) => ({
+    data: handlers[url]?.(config?.params) ?? items.find(({ id }) => url === `/collateral/${id}`),
   }))
   const sendRequest = jest.spyOn(http, 'request').mockResolvedValue({ data: items[0] ?? buildWorkingCopy() })
   return { ...app, sendRequest }

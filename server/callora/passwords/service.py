@@ -1,6 +1,7 @@
 from sqlalchemy import or_, select
 from werkzeug.security import check_password_hash, generate_password_hash
 
+from callora.audit.actor import set_audit_actor
 from callora.auth.models import AuthSession
 from callora.auth.rate_limits import clear_login_attempts
 from callora.auth.service import load_valid_session, revoke_user_sessions
@@ -46,6 +47,7 @@ def redeem_link(token: str, password: str) -> bool:
     link = find_valid_link(token)
     if link is None:
         return False
+    set_audit_actor(link.user.id)
     store_password(link.user, password_hash)
     return True
 

@@ -98,6 +98,14 @@ def test_password_change_is_recorded_without_values(admin, client, transport):
     assert get_last_values("user") == ({"password": None}, {"password": None})
 
 
+def test_password_link_is_attributed_to_its_user(admin, client, transport):
+    user = invite_user(admin.http)
+
+    set_password(client, transport.receive_token())
+
+    assert list_events("user")[-1].actor_id == user.id
+
+
 @pytest.mark.parametrize("column", ["password_hash", "auth_id"])
 def test_new_user_event_holds_no_secret(column):
     user = create_user(password="a secret password")

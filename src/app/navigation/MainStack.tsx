@@ -1,4 +1,11 @@
 import { useCurrentUser } from '@/entities/session'
+import {
+  AdverseEventDetailScreen,
+  AdverseEventFormScreen,
+  AdverseEventsScreen,
+  UnforwardedEventsScreen,
+} from '@/screens/AdverseEvents'
+import { AuditLogScreen, DoctorAuditScreen } from '@/screens/Audit'
 import { CallScreen } from '@/screens/Call'
 import { CallDetailScreen } from '@/screens/CallDetail'
 import { CallListScreen } from '@/screens/CallList'
@@ -82,6 +89,12 @@ export function MainStack() {
         <Stack.Screen name='SampleLot' component={SampleLotScreen} />
         <Stack.Screen name='SampleFlags' component={SampleFlagsScreen} />
         <Stack.Screen name='StockIssue' component={StockIssueScreen} />
+        <Stack.Screen name='AdverseEventDetail' component={AdverseEventDetailScreen} />
+        <Stack.Screen name='AdverseEventForm' component={AdverseEventFormScreen} />
+        <Stack.Screen name='AdverseEvents' component={AdverseEventsScreen} />
+        <Stack.Screen name='UnforwardedEvents' component={UnforwardedEventsScreen} />
+        <Stack.Screen name='AuditLog' component={AuditLogScreen} />
+        <Stack.Screen name='DoctorAudit' component={DoctorAuditScreen} />
         <Stack.Screen name='ContentItem' component={ContentItemScreen} />
         <Stack.Screen name='ContentDetails' component={ContentDetailsScreen} />
         <Stack.Screen name='ContentPreview' component={ContentPreviewScreen} options={PRESENTER_OPTIONS} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
 import { useViewedSlides } from '@/entities/call'
 import { useOpenCollateral } from '@/entities/collateral'
+import { CallAdverseEvents } from '@/features/adverse-events'
 import { findNextEntry, Playlist, usePlaylist } from '@/features/call-playlist'
 import { useContinueCall, useEndCall } from '@/features/call-report'
 import { CallBrief, CallTimer, CheckInStatus, CloseCallButton } from '@/features/call-session'
@@ -74,7 +75,12 @@ export function OpenCall({ call }: { call: Call }) {
           </BriefPane>
         )}
         <Column flex={3}>
-          <Playlist call={call} header={!isTablet && brief} onPresent={presentCollateral} />
+          <Playlist
+            call={call}
+            header={!isTablet && brief}
+            footer={<CallAdverseEvents callId={call.id} />}
+            onPresent={presentCollateral}
+          />
         </Column>
       </Row>
       <Footer>

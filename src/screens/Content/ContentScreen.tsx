@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { UnforwardedEventsAlert } from '@/features/adverse-events'
 import { SetupBanner } from '@/features/company-setup'
 import { ContentList } from '@/features/content-list'
 import { AddContentSheet } from '@/features/content-upload'
@@ -15,7 +16,12 @@ export function ContentScreen({ navigation }: TabScreenProps<'Content'>) {
       <ContentList
         key={uploadCount}
         headerActions={<SyncIndicator />}
-        banner={<SetupBanner />}
+        banner={
+          <>
+            <UnforwardedEventsAlert />
+            <SetupBanner />
+          </>
+        }
         onAdd={addSheet.open}
       />
       <AddContentSheet

@@ -1,9 +1,10 @@
 import { useCurrentUser } from '@/entities/session'
+import { DoctorAuditRow } from '@/features/audit-trail'
 import { DoctorFigures, DoctorInterests, DoctorProfile, InactiveDoctorBanner } from '@/features/doctor-detail'
 import { LocationRow } from '@/features/location-tagging'
 import { TargetingButtons } from '@/features/targeting'
 import { doctors, type Doctor } from '@/shared/database'
-import { Row, ScrollContent } from '@/shared/ui'
+import { Row, RowGroup, ScrollContent } from '@/shared/ui'
 import { DoctorHistory } from './DoctorHistory'
 
 /** The scrolling part of the detail screen and of the tablet pane. */
@@ -21,6 +22,11 @@ export function DoctorDetailContent({ doctor }: { doctor: Doctor }) {
         <Row gap='md' align='stretch'>
           <TargetingButtons doctors={[doctor]} isCompact />
         </Row>
+      )}
+      {isManager && (
+        <RowGroup>
+          <DoctorAuditRow doctorId={doctor.id} />
+        </RowGroup>
       )}
       <DoctorInterests doctor={doctor} />
       <DoctorHistory doctor={doctor} />

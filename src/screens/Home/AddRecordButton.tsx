@@ -40,6 +40,12 @@ export function AddRecordButton() {
       onPress: () => navigation.navigate('RcpaEntry'),
     },
     {
+      icon: 'alert-triangle',
+      label: t('adverseEvent.label'),
+      description: t('adverseEvent.description'),
+      onPress: () => navigation.navigate('AdverseEventForm'),
+    },
+    {
       icon: 'user-plus',
       label: t('doctor.label'),
       description: t('doctor.description'),

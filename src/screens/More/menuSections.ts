@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react'
+import { AdverseEventsRow, UnforwardedEventsRow } from '@/features/adverse-events'
+import { AuditLogRow } from '@/features/audit-trail'
 import { CatalogRow } from '@/features/catalog-editor'
 import { ChemistsRow } from '@/features/chemist-list'
 import { GeofencesRow } from '@/features/geofence-list'
@@ -29,6 +31,9 @@ export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
     { Row: GeofencesRow, roles: ['manager'] },
     { Row: TerritoriesRow, roles: ['admin'] },
     { Row: CatalogRow, roles: ['admin'] },
+    { Row: AdverseEventsRow, roles: ['rep', 'manager'] },
+    { Row: UnforwardedEventsRow, roles: ['admin'] },
+    { Row: AuditLogRow, roles: ['admin'] },
   ],
   settings: [
     { Row: SyncRow },

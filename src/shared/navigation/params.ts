@@ -73,6 +73,13 @@ export type RootParamList = {
   SampleFlags: undefined
   StockIssue: { repId?: string; product?: string; lotNumber?: string }
 
+  AdverseEvents: undefined
+  AdverseEventForm: { callId?: string } | undefined
+  AdverseEventDetail: { eventId: string }
+  UnforwardedEvents: undefined
+  AuditLog: undefined
+  DoctorAudit: { doctorId: string }
+
   Planner: { date?: string; repId?: string } | undefined
   DueDoctors: undefined
 

@@ -24,10 +24,11 @@ interface PlaylistProps {
   call: Pick<Call, 'id' | 'doctorId'>
   /** Scrolls with the playlist, above it. */
   header?: ReactNode
+  footer?: ReactNode
   onPresent: (collateralId: string) => void
 }
 
-export function Playlist({ call, header, onPresent }: PlaylistProps) {
+export function Playlist({ call, header, footer, onPresent }: PlaylistProps) {
   const { t } = useTranslation(['calls', 'common'])
   const scrollRef = useAnimatedRef<Animated.ScrollView>()
   const addSheet = useSheet()
@@ -91,6 +92,7 @@ export function Playlist({ call, header, onPresent }: PlaylistProps) {
             )
           }
         </QueryView>
+        {footer}
       </Column>
       {query.isSuccess && (
         <AddToPlaylistSheet {...addSheet.props} collateralIds={collateralIds} onChange={saveOrder} />

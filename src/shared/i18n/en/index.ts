@@ -1,5 +1,7 @@
 import accounts from './accounts.json'
 import admin from './admin.json'
+import adverseEvents from './adverseEvents.json'
+import audit from './audit.json'
 import calls from './calls.json'
 import chemists from './chemists.json'
 import common from './common.json'
@@ -24,6 +26,8 @@ import team from './team.json'
 export const en = {
   accounts,
   admin,
+  adverseEvents,
+  audit,
   calls,
   chemists,
   common,

@@ -1,0 +1,7 @@
+export * from './ui/AdverseEventDetail'
+export * from './ui/AdverseEventForm'
+export * from './ui/AdverseEventList'
+export * from './ui/CallAdverseEvents'
+export * from './ui/MenuRows'
+export * from './ui/UnforwardedEventList'
+export * from './ui/UnforwardedEventsAlert'

@@ -1,0 +1,3 @@
+export * from './ui/AuditLog'
+export * from './ui/DoctorAuditTrail'
+export * from './ui/MenuRows'

@@ -1,0 +1,4 @@
+export * from './AdverseEventDetailScreen'
+export * from './AdverseEventFormScreen'
+export * from './AdverseEventsScreen'
+export * from './UnforwardedEventsScreen'

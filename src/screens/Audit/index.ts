@@ -1,0 +1,2 @@
+export * from './AuditLogScreen'
+export * from './DoctorAuditScreen'
