@@ -28,6 +28,9 @@ PRODUCTS = {
     "Osteva": Product(["Calcivon", "Densira"], ["Osteoporosis", "Elderly care"], 0.08, 0.21),
 }
 
+YEARLY_SAMPLE_LIMITS = {"Tensora": 60}
+SIGNATURE_PRODUCT = "Tensora"
+
 SPECIALTIES = {
     "Cardiology": Specialty(22, ["Tensora", "Glycora"], ["Heart Clinic", "Cardiac Centre"]),
     "Diabetology": Specialty(20, ["Glycora", "Tensora"], ["Diabetes Centre", "Endocrine Clinic"]),
@@ -47,7 +50,13 @@ def build_catalog(collateral: Sequence[Collateral]) -> list[CatalogEntry]:
         specialties.update(item.specialties)
     return [
         *(
-            CatalogEntry(kind=CatalogKind.PRODUCT, name=name, competitor_brands=product.competitor_brands)
+            CatalogEntry(
+                kind=CatalogKind.PRODUCT,
+                name=name,
+                competitor_brands=product.competitor_brands,
+                yearly_sample_limit=YEARLY_SAMPLE_LIMITS.get(name),
+                requires_signature=name == SIGNATURE_PRODUCT,
+            )
             for name, product in PRODUCTS.items()
         ),
         *(CatalogEntry(kind=CatalogKind.TOPIC, name=name) for name in sorted(topics)),
