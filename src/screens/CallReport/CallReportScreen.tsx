@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { CallAdverseEvents } from '@/features/adverse-events'
 import { CallReportForm, useReportDraft } from '@/features/call-report'
 import { NoOpenCallState } from '@/features/call-session'
 import { Header, QueryView, Screen, Skeleton, Text } from '@/shared/ui'
@@ -17,7 +18,15 @@ export function CallReportScreen() {
         }
       />
       <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
-        {draft => (draft ? <CallReportForm draft={draft} /> : <NoOpenCallState />)}
+        {draft =>
+          draft ? (
+            <CallReportForm draft={draft}>
+              <CallAdverseEvents callId={draft.call.id} />
+            </CallReportForm>
+          ) : (
+            <NoOpenCallState />
+          )
+        }
       </QueryView>
     </Screen>
   )

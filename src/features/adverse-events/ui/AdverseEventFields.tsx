@@ -2,37 +2,48 @@ import { useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/entities/catalog'
 import { adverseEvents } from '@/shared/database'
-import { Banner, FormField, FormTextField, SectionHeader, TextField } from '@/shared/ui'
+import { filterBySearchText } from '@/shared/lib'
+import { Banner, FormField, FormTextField, SectionHeader, TextField, type FieldInputProps } from '@/shared/ui'
 import { MAX_NAME_LENGTH } from '@/shared/validation'
 import type { AdverseEventValues } from '../model/adverseEventSchema'
 import { OptionalChoice } from './OptionalChoice'
+
+const MAX_SUGGESTION_COUNT = 8
 
 interface FieldsProps {
   control: Control<AdverseEventValues>
 }
 
+/** Free text, because the product may be retired or missing from the catalog. Typing filters a long catalog. */
+function ProductInput(input: FieldInputProps<string>) {
+  const { t } = useTranslation('adverseEvents')
+  const names = useCatalog('product').data?.map(product => product.name) ?? []
+  const suggestions =
+    names.length > MAX_SUGGESTION_COUNT ? filterBySearchText(names, input.value, name => name) : names
+  return (
+    <>
+      <TextField {...input} label={t('fields.product')} autoCapitalize='words' returnKeyType='done' />
+      {suggestions.length > 0 && (
+        <OptionalChoice
+          {...input}
+          label={t('form.catalogProducts')}
+          hidesLabel
+          options={suggestions.slice(0, MAX_SUGGESTION_COUNT)}
+          getOptionLabel={name => name}
+          onChange={name => input.onChange(name ?? '')}
+        />
+      )}
+    </>
+  )
+}
+
 export function EventFields({ control }: FieldsProps) {
   const { t } = useTranslation('adverseEvents')
-  const productNames = useCatalog('product').data?.map(product => product.name) ?? []
   return (
     <>
       <SectionHeader title={t('sections.event')} />
       <FormField control={control} name='product'>
-        {input => (
-          <>
-            <TextField {...input} label={t('fields.product')} autoCapitalize='words' returnKeyType='done' />
-            {productNames.length > 0 && (
-              <OptionalChoice
-                {...input}
-                label={t('form.catalogProducts')}
-                hidesLabel
-                options={productNames}
-                getOptionLabel={name => name}
-                onChange={name => input.onChange(name ?? '')}
-              />
-            )}
-          </>
-        )}
+        {input => <ProductInput {...input} />}
       </FormField>
       <FormTextField
         control={control}

@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import type { AxiosInstance } from 'axios'
 import { useApi, type ApiSchemas } from '@/shared/api'
 import type { Doctor } from '@/shared/database'
@@ -26,6 +26,7 @@ const getPageEvents = ({ events, names }: AuditPage): AuditEvent[] =>
 /** Loads the events again when `versionKey` changes. */
 function useAuditEvents(url: string, filter: AuditLogFilter, versionKey?: string) {
   const { http } = useApi()
+  const isOnline = useIsOnline()
   return useInfiniteQuery({
     queryKey: ['auditEvents', url, filter, versionKey],
     queryFn: async ({ pageParam: cursor }) =>
@@ -33,7 +34,8 @@ function useAuditEvents(url: string, filter: AuditLogFilter, versionKey?: string
     initialPageParam: null as number | null,
     getNextPageParam: page => page.nextCursor,
     select: ({ pages }) => ({ events: pages.flatMap(getPageEvents), totalCount: pages[0]!.totalCount! }),
-    enabled: useIsOnline(),
+    enabled: isOnline,
+    placeholderData: isOnline ? keepPreviousData : undefined,
   })
 }
 
