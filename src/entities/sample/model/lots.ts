@@ -1,4 +1,5 @@
-import { formatDate, i18n } from '@/shared/i18n'
+import moment from 'moment'
+import { i18n } from '@/shared/i18n'
 import { countDaysBetween } from '@/shared/lib'
 
 const EXPIRY_WARNING_DAY_COUNT = 30
@@ -41,6 +42,11 @@ export function formatLot(lotNumber: string): string {
   return i18n.t('samples:lotName', { lotNumber })
 }
 
+/** Unlike `formatDate`, this always includes the year: an expiry date can be in the past or the future. */
+export function formatExpiryDate(expiryDate: string): string {
+  return moment(expiryDate).format('D MMM YYYY')
+}
+
 export function formatExpiry(expiryDate: string): string {
-  return i18n.t('samples:expiry', { date: formatDate(expiryDate) })
+  return i18n.t('samples:expiry', { date: formatExpiryDate(expiryDate) })
 }

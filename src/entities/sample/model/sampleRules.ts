@@ -1,7 +1,7 @@
 import type { SampleLine } from '@/shared/database'
-import { formatDate, i18n } from '@/shared/i18n'
+import { i18n } from '@/shared/i18n'
 import { sumBy } from '@/shared/lib'
-import { isExpired, type LotBalance } from './lots'
+import { formatExpiryDate, isExpired, type LotBalance } from './lots'
 
 const t = i18n.getFixedT(null, 'samples')
 
@@ -65,7 +65,7 @@ function findStockError(rules: SampleRules, line: SampleValues): string | undefi
     return findNextLot(rules, product, []) ? t('errors.lotRequired') : t('errors.noStock', { product })
   }
   if (isExpired(lot, rules.callDate)) {
-    return t('errors.expired', { date: formatDate(lot.expiryDate) })
+    return t('errors.expired', { date: formatExpiryDate(lot.expiryDate) })
   }
   return line.qty > lot.balance ? t('errors.balance', { count: Math.max(0, lot.balance) }) : undefined
 }

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native'
 import styled from 'styled-components/native'
 import { SampleRow, type SampleValues } from '@/entities/sample'
 import { formatLongDate } from '@/shared/i18n'
+import { sumBy } from '@/shared/lib'
 import { Button, Column, Footer, RowGroup, Text } from '@/shared/ui'
 import { isSignature } from '../model/signaturePath'
 import { SignaturePad } from './SignaturePad'
@@ -52,7 +53,9 @@ export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: 
         </NarrowColumn>
       </ScrollView>
       <NarrowColumn paddingX='lg' paddingY='md' gap='sm'>
-        <Text variant='label'>{t('signature.statement')}</Text>
+        <Text variant='label'>
+          {t('signature.statement', { count: sumBy(sampleLines, line => line.qty) })}
+        </Text>
         <SignaturePad key={clearCount} onChange={setPathData} />
       </NarrowColumn>
       <Footer>

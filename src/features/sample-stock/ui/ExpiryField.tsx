@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { formatExpiryDate } from '@/entities/sample'
 import { useDatabaseQuery } from '@/shared/database'
-import { formatDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import { Banner, DateField, FormField } from '@/shared/ui'
 import { findExpiryDate } from '../api/movements'
@@ -45,7 +45,7 @@ export function ExpiryField() {
       {isEdited && !!recordedDate && recordedDate !== expiryDate && (
         <Banner
           icon='alert-triangle'
-          title={t('issue.expiryDiffersTitle', { date: formatDate(recordedDate) })}
+          title={t('issue.expiryDiffersTitle', { date: formatExpiryDate(recordedDate) })}
           message={t('issue.expiryDiffersMessage')}
         />
       )}
