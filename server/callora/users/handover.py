@@ -1,6 +1,9 @@
 """Transfers a leaver's work to a successor. Calls and audits keep their author and stay in the territory."""
 
-from sqlalchemy import select, update
+from collections.abc import Collection
+from operator import itemgetter
+
+from sqlalchemy import select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
 from callora.call_plans.models import CallPlan, PlanStatus
@@ -12,6 +15,7 @@ from callora.doctors.sync import DOCTORS
 from callora.errors import ApiError
 from callora.extensions import db
 from callora.sync.departures import record_departure
+from callora.sync.merge import Row
 from callora.sync.storage import build_server_change, load_rows, store_changes
 from callora.users.models import User
 from callora.users.rules import list_reporting_line
@@ -35,6 +39,20 @@ def transfer_customers(leaver: User, successor: User) -> None:
     db.session.execute(update(Chemist).where(Chemist.owner_id == leaver.id).values(owner_id=successor.id))
 
 
+def restore_deleted_plans(successor: User, transferred_plans: Collection[Row]) -> None:
+    """Restore the tombstones of `successor` that occupy the ID of a transferred plan."""
+    get_key = itemgetter("doctor_id", "date")
+    statement = select(CallPlan.id).where(
+        CallPlan.rep_id == successor.id,
+        tuple_(CallPlan.doctor_id, CallPlan.date).in_([get_key(row) for row in transferred_plans]),
+    )
+    rows = load_rows(CALL_PLANS, db.session.scalars(statement).all()).values()
+    existing_keys = {get_key(row) for row in rows if row["deleted_at"] is None}
+    tombstones = [row for row in rows if get_key(row) not in existing_keys]
+    values = {"deleted_at": None, "status": PlanStatus.PLANNED}
+    store_changes(CALL_PLANS, [build_server_change(CALL_PLANS, row, values) for row in tombstones])
+
+
 def transfer_upcoming_plans(leaver: User, successor: User) -> None:
     """Replace each plan with a new one, because a plan's ID is derived from its representative."""
     now = get_current_time()
@@ -48,6 +66,7 @@ def transfer_upcoming_plans(leaver: User, successor: User) -> None:
     if not plans:
         return
     store_changes(CALL_PLANS, [build_server_change(CALL_PLANS, row, {"deleted_at": now}) for row in plans])
+    restore_deleted_plans(successor, plans)
     copied_fields = ("territory_id", "doctor_id", "date", "sort_order")
     new_plans = [{"rep_id": successor.id} | {field: row[field] for field in copied_fields} for row in plans]
     db.session.execute(insert(CallPlan).on_conflict_do_nothing(), new_plans)

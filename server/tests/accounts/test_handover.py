@@ -87,6 +87,16 @@ def test_plan_that_the_successor_already_has_is_not_duplicated(send_handover, le
     assert list_plan_rep_ids() == [successor.id]
 
 
+def test_plan_moves_although_the_successor_once_deleted_it(send_handover, leaver, successor):
+    doctor = create_doctor(leaver)
+    create_plan(successor, doctor, 1).deleted_at = get_current_time()
+    create_plan(leaver, doctor, 1)
+
+    send_handover(leaver, successor)
+
+    assert list_plan_rep_ids() == [successor.id]
+
+
 @pytest.mark.parametrize("disables_leaver", [True, False])
 def test_leaver_is_disabled_on_request(send_handover, leaver, successor, disables_leaver):
     send_handover(leaver, successor, disables_leaver)
