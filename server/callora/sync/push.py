@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import DataError, DBAPIError, IntegrityError
 
 from callora.database import get_current_time
 from callora.extensions import db
@@ -90,16 +90,20 @@ class Batch:
         try:
             with db.session.begin_nested():
                 return store_changes(self.record_type, self.build_changes(indexes))
-        except IntegrityError as error:
-            if not isinstance(error.orig, UniqueViolation):
-                raise
-            constraint = str(error.orig.diag.constraint_name)
+        except (DataError, IntegrityError) as error:
+            rejection = self.convert_database_error(error)
         if len(indexes) > 1:
             return self.store_separately(indexes)
-        code = self.record_type.rules.constraint_codes.get(constraint, RejectionCode.ID_CONFLICT)
-        rejection = RecordRejectedError(code, f"The record violates the unique constraint {constraint}")
         self.outcomes[indexes[0]] = Outcome(rejection=rejection)
         return []
+
+    def convert_database_error(self, error: DBAPIError) -> RecordRejectedError:
+        if not isinstance(error.orig, UniqueViolation):
+            message = f"The database refused the record with {type(error.orig).__name__}"
+            return RecordRejectedError(RejectionCode.INVALID_RECORD, message)
+        constraint = str(error.orig.diag.constraint_name)
+        code = self.record_type.rules.constraint_codes.get(constraint, RejectionCode.ID_CONFLICT)
+        return RecordRejectedError(code, f"The record violates the unique constraint {constraint}")
 
     def build_changes(self, indexes: Sequence[int]) -> list[Change]:
         pushed_rows = [self.records[index].row for index in indexes]

@@ -1,7 +1,9 @@
 import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
+from sqlalchemy import text
 
+from callora.extensions import db
 from callora.sync.registry import PUSHED_TYPES
 from tests.sync.records import (
     EARLY,
@@ -143,6 +145,22 @@ def test_colliding_child_id_fails_only_its_record(rep, other_team_rep):
 
     assert results[0]["code"] == "id_conflict"
     assert rep.pull_ids("calls") == {valid_call["id"]}
+
+
+@pytest.fixture
+def unstorable_doctor():
+    """Return a doctor that passes validation and violates a check constraint."""
+    db.session.execute(text("ALTER TABLE doctors ADD CONSTRAINT ck_test CHECK (name <> 'Unstorable')"))
+    db.session.commit()
+    yield build_doctor(name="Unstorable")
+    db.session.execute(text("ALTER TABLE doctors DROP CONSTRAINT ck_test"))
+    db.session.commit()
+
+
+def test_record_that_the_database_refuses_is_rejected_alone(rep, unstorable_doctor):
+    results = rep.push_records(doctors=[unstorable_doctor, build_doctor()])
+
+    assert [result["status"] for result in results] == ["rejected", "accepted"]
 
 
 texts = st.text(st.characters() | st.sampled_from("\x00\ud800"), max_size=5)
