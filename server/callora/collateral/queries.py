@@ -16,6 +16,7 @@ from callora.database import get_current_time
 from callora.errors import ApiError
 from callora.extensions import db
 from callora.sync.lock import acquire_sync_lock
+from callora.sync.visibility import Visibility
 
 IS_LATEST_VERSION = and_(
     CollateralVersion.collateral_id == Collateral.id, CollateralVersion.version == Collateral.version
@@ -43,8 +44,12 @@ def lock_collateral(collateral_id: UUID) -> Collateral:
     return load_collateral(collateral_id)
 
 
-def load_downloadable_collateral(collateral_id: UUID, expected_version: int | None) -> Collateral:
-    collateral = load_collateral(collateral_id, build_availability_condition())
+def load_downloadable_collateral(
+    visibility: Visibility, collateral_id: UUID, expected_version: int | None
+) -> Collateral:
+    collateral = load_collateral(
+        collateral_id, visibility.build_collateral_filter(), build_availability_condition()
+    )
     if expected_version not in (None, collateral.version):
         message = f"version is {expected_version}; the published version is {collateral.version}"
         raise ApiError(409, "version_outdated", message)

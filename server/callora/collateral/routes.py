@@ -21,6 +21,7 @@ from callora.collateral.schemas import (
 )
 from callora.collateral.tasks import enqueue_processing
 from callora.errors import ApiError, render_api_error
+from callora.sync.visibility import load_visibility
 from callora.users.models import Role
 
 blueprint = APIBlueprint("collateral", __name__, url_prefix="/collateral")
@@ -59,6 +60,11 @@ def load_response(collateral_id: UUID) -> CollateralResponse:
     return build_response(queries.load_collateral(collateral_id))
 
 
+def load_published_file_key(collateral_id: UUID, expected_version: int | None) -> str:
+    visibility = load_visibility(get_current_user().id)
+    return queries.load_downloadable_collateral(visibility, collateral_id, expected_version).file_key
+
+
 def load_draft_file_key(collateral_id: UUID) -> str:
     working_copy = queries.get_working_copy(queries.load_collateral(collateral_id))
     return queries.require_ready_content(working_copy).file_key
@@ -72,8 +78,7 @@ def download_file(collateral_id: UUID, query: VersionQuery) -> Response:
 
     Supports Range. Answers 404 for an archived or expired item, and 409 if `version` is outdated.
     """
-    collateral = queries.load_downloadable_collateral(collateral_id, query.version)
-    return stream_file(storage.get_file_path(collateral.file_key))
+    return stream_file(storage.get_file_path(load_published_file_key(collateral_id, query.version)))
 
 
 @blueprint.get("/<uuid:collateral_id>/thumbnails")
@@ -81,8 +86,7 @@ def download_file(collateral_id: UUID, query: VersionQuery) -> Response:
 @binary_output
 def download_thumbnails(collateral_id: UUID, query: VersionQuery) -> Response:
     """Download a zip with `<index>.jpg` for each published slide."""
-    collateral = queries.load_downloadable_collateral(collateral_id, query.version)
-    return stream_file(storage.get_thumbnails_path(collateral.file_key))
+    return stream_file(storage.get_thumbnails_path(load_published_file_key(collateral_id, query.version)))
 
 
 @blueprint.get("")

@@ -1,4 +1,4 @@
-"""Defines who reads and writes each record, for pull, push and socket events."""
+"""Defines who reads and writes each record, for pull, push, file downloads and socket events."""
 
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
