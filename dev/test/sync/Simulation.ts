@@ -45,6 +45,7 @@ export class Simulation {
   readonly savedIds = { adverseEvents: [] as string[], calls: [] as string[], rcpaEntries: [] as string[] }
   private readonly server: TestServer
   private readonly random: Random
+  private admin!: TestUser
 
   constructor(server: TestServer, seed: string) {
     this.server = server
@@ -52,6 +53,7 @@ export class Simulation {
   }
 
   async createTeams() {
+    this.admin = await this.server.createUser({ role: 'admin' })
     for (const sharesTerritory of [true, false]) {
       const manager = await this.server.createUser({ role: 'manager' })
       const rep = await this.server.createUser({ managerId: manager.id })
@@ -76,6 +78,7 @@ export class Simulation {
       [20, device => (device.clockSkewMs = this.random.drawItem(CLOCK_SKEWS_MS))],
       [20, device => (device.pageSize = this.random.drawItem([20, 100, 500]))],
       [6, () => this.reassignRep()],
+      [4, () => this.handOverTerritory()],
       [3, () => createBackup(this.server)],
       [1, () => restoreBackup(this.server)],
     ])
@@ -211,13 +214,19 @@ export class Simulation {
   }
 
   private async reassignRep() {
-    const rep = this.random.drawItem(this.users.filter(user => user.role === 'rep'))
+    const { id, name, email, role } = this.random.drawItem(this.users.filter(user => user.role === 'rep'))
     const manager = this.random.drawItem(this.users.filter(user => user.role === 'manager'))
-    await this.server.runCommand(
-      'reassign_user',
-      rep.id,
-      this.random.drawItem(this.users).territoryId,
-      manager.id,
+    const { territoryId } = this.random.drawItem(this.users)
+    const api = await this.server.createApiClient(this.admin)
+    await api.put(`/users/${id}`, { name, email, role, territoryId, managerId: manager.id })
+  }
+
+  private async handOverTerritory() {
+    const leaver = this.random.drawItem(this.users)
+    const successor = this.random.drawItem(
+      this.users.filter(user => user !== leaver && user.role === leaver.role),
     )
+    const api = await this.server.createApiClient(this.admin)
+    await api.post(`/users/${leaver.id}/handover`, { successorId: successor.id, disablesLeaver: false })
   }
 }

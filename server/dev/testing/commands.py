@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 from typing import Any
-from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from redis import Redis
@@ -12,10 +11,7 @@ from callora.config import get_settings
 from callora.database import Base
 from callora.extensions import db, socketio
 from callora.sync.database_id import rotate_database_id
-from callora.sync.departures import record_departure
 from callora.sync.events import disconnect_user
-from callora.sync.lock import acquire_sync_lock
-from callora.users.models import User
 from dev.databases import delete_all_rows
 from dev.testing.demo_cache import load_demo_company
 
@@ -49,22 +45,11 @@ def broadcast_sync_event(scope: str) -> None:
     socketio.emit("sync", {"scope": scope})
 
 
-def reassign_user(user_id: str, territory_id: str, manager_id: str) -> None:
-    acquire_sync_lock()
-    user = db.session.get_one(User, user_id)
-    if user.territory_id and user.territory_id != UUID(territory_id):
-        record_departure([user.territory_id], user.id)
-    user.territory_id = UUID(territory_id)
-    user.manager_id = UUID(manager_id)
-    db.session.commit()
-
-
 COMMANDS: dict[str, Callable[..., object]] = {
     "broadcast_sync_event": broadcast_sync_event,
     "disconnect_user": disconnect_user,
     "insert_rows": insert_rows,
     "load_demo_company": load_demo_company,
-    "reassign_user": reassign_user,
     "reset_data": reset_data,
     "rotate_database_id": rotate_database_id,
 }
