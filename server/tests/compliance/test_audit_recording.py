@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select, text
 from sqlalchemy.exc import ProgrammingError
 
+from callora.audit.actor import set_audit_actor
 from callora.audit.models import AuditEvent
 from callora.catalog.models import CatalogEntry
 from callora.collateral import drafts
@@ -14,6 +15,7 @@ from callora.extensions import db
 from tests.accounts.support import invite_user, set_password, update_user
 from tests.factories import create_territory, create_user, save_row
 from tests.sync.records import LATE, MIDDLE, build_doctor, build_edit, build_stock_movement
+from tests.sync.statements import capture_statements
 
 
 def list_events(record_type):
@@ -76,6 +78,23 @@ def test_repeated_push_adds_no_event(rep, doctor):
     rep.store_record("doctors", doctor)
 
     assert len(list_events("doctor")) == 1
+
+
+def test_statement_count_is_independent_of_the_event_count(rep):
+    def count_statements(doctor_count):
+        doctors = [build_doctor() for _ in range(doctor_count)]
+        return len(capture_statements(lambda: rep.push_records(doctors=doctors)))
+
+    assert count_statements(30) == count_statements(1)
+
+
+def test_actor_applies_to_every_transaction_of_a_session(admin):
+    set_audit_actor(admin.user.id)
+
+    create_territory()
+    create_territory()
+
+    assert [event.actor_id for event in list_events("territory")] == [admin.user.id] * 2
 
 
 def test_every_editable_doctor_field_is_audited(doctor):

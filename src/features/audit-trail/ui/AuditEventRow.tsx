@@ -4,7 +4,7 @@ import { joinDetails } from '@/shared/lib'
 import { IconTile, ListRow, Text } from '@/shared/ui'
 import type { AuditEvent } from '../api/auditEvents'
 import { describeEvent } from '../model/describeEvent'
-import { listFieldChanges } from '../model/fieldChanges'
+import { summarizeEvent } from '../model/summarizeEvent'
 
 const MAX_SUMMARY_LINE_COUNT = 2
 
@@ -13,9 +13,7 @@ export function AuditEventRow({ event, onPress }: { event: AuditEvent; onPress: 
   const { icon, tone, kindLabel, typeLabel, actorLabel, distanceLabel } = describeEvent(event)
   // A doctor's events are listed under the doctor's name.
   const isDoctor = event.recordType === 'doctor'
-  const changeLines = listFieldChanges(event)
-    .filter(({ field, oldText, newText }) => field !== 'position' && oldText && newText)
-    .map(change => t('changeSummary', { ...change }))
+  const changeLines = summarizeEvent(event)
   const lines = distanceLabel ? [distanceLabel, ...changeLines] : changeLines
   const hiddenLineCount = lines.length - MAX_SUMMARY_LINE_COUNT
   return (

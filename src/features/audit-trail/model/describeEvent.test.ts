@@ -1,0 +1,73 @@
+import { buildAuditEvent } from '@test/auditFactories'
+import { buildAuditCsv } from './buildAuditCsv'
+import { describeEvent } from './describeEvent'
+import { listFieldChanges } from './fieldChanges'
+import { summarizeEvent } from './summarizeEvent'
+
+const buildEdit = (field, oldValue, newValue, fields = {}) =>
+  buildAuditEvent({ oldValues: { [field]: oldValue }, newValues: { [field]: newValue }, ...fields })
+
+test.each([
+  ['class', 'B', 'A', 'Class changed'],
+  ['active', true, false, 'Deactivated'],
+  ['active', false, true, 'Reactivated'],
+  ['position', null, { lat: 12, lng: 77 }, 'Location tagged'],
+  ['deletedAt', null, '2026-01-01T00:00:00Z', 'Deleted'],
+  ['isRetired', true, false, 'Restored'],
+  ['version', 1, 2, 'Published'],
+  ['clinic', '', 'Lakeview', 'Details changed'],
+])('a change of %s from %j to %j is labeled "%s"', (field, oldValue, newValue, expectedLabel) => {
+  expect(describeEvent(buildEdit(field, oldValue, newValue)).kindLabel).toBe(expectedLabel)
+})
+
+test('a re-tag states the distance moved', () => {
+  const event = buildEdit('position', { lat: 12, lng: 77 }, { lat: 12.01, lng: 77 })
+
+  expect(describeEvent(event).distanceLabel).toBe('Moved 1.1 km')
+})
+
+test('a list change is summarized by its differences', () => {
+  const event = buildEdit('interests', ['Tensora', 'Asthma'], ['Tensora', 'Hypertension'])
+
+  expect(summarizeEvent(event)).toEqual(['Interests: added Hypertension · removed Asthma'])
+})
+
+test('a stock movement is summarized by its quantity, lot and representative', () => {
+  const event = buildAuditEvent({
+    action: 'insert',
+    recordType: 'stockMovement',
+    newValues: { qty: 40, lotNumber: 'T2611', repId: 'user-2' },
+    names: { 'user-2': 'Rahul Das' },
+  })
+
+  expect(summarizeEvent(event)).toEqual(['40 units of lot T2611 · Rahul Das'])
+})
+
+test('a reference is displayed as a name', () => {
+  const event = buildEdit('ownerId', 'user-1', 'user-2', { names: { 'user-2': 'Rahul Das' } })
+
+  expect(listFieldChanges(event)).toMatchObject([{ oldText: 'Unknown', newText: 'Rahul Das' }])
+})
+
+test('a masked field is listed without values', () => {
+  expect(listFieldChanges(buildEdit('password', null, null))).toMatchObject([
+    { oldText: null, newText: 'Changed' },
+  ])
+})
+
+test('an insertion omits its empty fields', () => {
+  expect(listFieldChanges(buildEdit('tags', null, [], { action: 'insert' }))).toEqual([])
+})
+
+test('the export has one row for each changed field', () => {
+  const event = buildAuditEvent({
+    oldValues: { name: 'Asha', active: true },
+    newValues: { name: 'Usha', active: false },
+  })
+
+  expect(buildAuditCsv([event]).map(row => row.slice(6, 9))).toEqual([
+    ['Field', 'Old value', 'New value'],
+    ['Name', 'Asha', 'Usha'],
+    ['Active', 'Yes', 'No'],
+  ])
+})
