@@ -81,6 +81,11 @@ export function HandoverForm({ leaver, users }: { leaver: User; users: User[] })
             </FormField>
           )}
         </RowGroup>
+        {leaver.active && (
+          <Text variant='caption' color='textSecondary'>
+            {t('handover.syncHint')}
+          </Text>
+        )}
         <SectionHeader title={t('handover.to')}>
           <TextButton
             icon='user-plus'
