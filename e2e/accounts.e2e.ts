@@ -9,6 +9,7 @@ import {
   openPerson,
   selectOption,
   submitPasswordPage,
+  triggerRenderError,
 } from './support/accounts'
 import { fillCallReport, openDoctorCalls, startCall, submitCallReport } from './support/calls'
 import { clickInSheet } from './support/contentAdmin'
@@ -139,6 +140,23 @@ test("accounts: a successor receives the leaver's doctors and history", async ({
   await openDoctorCalls(successorPage, 'Dr. Mira Test')
   await clickRow(successorPage, 'Tensora')
   await expect(successorPage.getByText('Asked for the renal study').filter({ visible: true })).toBeVisible()
+})
+
+test('accounts: a restart after a render error keeps unsent work', async ({ page, device, team }) => {
+  await signIn(page, team.rep)
+  await device.setConnectionType('none')
+  await openDoctorForm(page)
+  await fillRequiredFields(page, 'Dr. Mira Test')
+  await getButton(page, 'Save doctor').click()
+  await expect(page.getByRole('heading', { name: 'Dr. Mira Test' })).toBeVisible()
+  await getButton(page, 'Back').click()
+  await expect(page.getByRole('button', { name: 'Dr. Mira Test' })).toBeVisible()
+  await triggerRenderError(page)
+
+  await getButton(page, 'Restart Callora').click()
+
+  await openTab(page, 'Doctors')
+  await expect(page.getByRole('button', { name: 'Dr. Mira Test' })).toBeVisible()
 })
 
 test.describe('in a desktop window', () => {

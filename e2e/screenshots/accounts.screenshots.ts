@@ -8,6 +8,7 @@ import {
   openPerson,
   selectOption,
   submitPasswordPage,
+  triggerRenderError,
 } from '../support/accounts'
 import { clickInSheet } from '../support/contentAdmin'
 import { getButton, getTextField } from '../support/doctors'
@@ -125,10 +126,7 @@ test('a render error', async ({ page, team }) => {
   await signIn(page, team.admin)
   await openTab(page, 'People')
   await expect(page.getByRole('button', { name: team.rep.name })).toBeVisible()
-  // The search calls `normalize` while it renders.
-  await page.evaluate(() => Reflect.deleteProperty(String.prototype, 'normalize'))
-  await page.getByRole('searchbox', { name: 'Search people' }).fill('a')
-  await expect(getButton(page, 'Restart Callora')).toBeVisible()
+  await triggerRenderError(page)
   await captureState(page, 'accounts/crash')
 })
 

@@ -13,10 +13,16 @@ export const NEW_PASSWORD = 'three green lanterns'
 /** Runs `flask users create-admin` against the database of `server`. */
 export async function createFirstAdmin(server: TestServer) {
   const admin = { name: 'Leela Thomas', email: 'leela@example.com', password: 'first admin password' }
-  const command = 'run flask --app dev.app:create_dev_app users create-admin'.split(' ')
+  const command = 'run flask --app callora.app users create-admin'.split(' ')
   await promisify(execFile)('poetry', [...command, '--name', admin.name, '--email', admin.email], {
     cwd: path.join(__dirname, '../../server'),
-    env: { ...process.env, ...server.environment, ADMIN_PASSWORD: admin.password },
+    env: {
+      ...process.env,
+      ...server.environment,
+      MAIL_SERVER: 'unused',
+      MAIL_SENDER: 'unused@example.com',
+      ADMIN_PASSWORD: admin.password,
+    },
   })
   return admin
 }
@@ -58,4 +64,13 @@ export async function submitPasswordPage(page: Page) {
   await page.getByLabel('Repeat the password').fill(NEW_PASSWORD)
   await getButton(page, 'Set password').click()
   await expect(page.getByRole('heading', { name: 'Your password is set' })).toBeVisible()
+}
+
+/** Makes the visible search throw while it renders, by removing a method that it calls. */
+export async function triggerRenderError(page: Page) {
+  const normalize = await page.evaluateHandle(() => String.prototype.normalize)
+  await page.evaluate(() => Reflect.set(String.prototype, 'normalize', undefined))
+  await page.getByRole('searchbox').fill('a')
+  await expect(getButton(page, 'Restart Callora')).toBeVisible()
+  await normalize.evaluate(method => Reflect.set(String.prototype, 'normalize', method))
 }

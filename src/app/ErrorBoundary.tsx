@@ -7,7 +7,9 @@ function CrashScreen({ onRestart }: { onRestart: () => void }) {
   const { t } = useTranslation('accounts')
   const { display } = useDeviceServices()
   // The splash screen would cover an error in the first render.
-  useEffect(() => void display.hideSplashScreen(), [display])
+  useEffect(() => {
+    void display.hideSplashScreen()
+  }, [display])
   return (
     <Screen>
       <EmptyState icon='alert-triangle' tone='error' title={t('crash.title')} message={t('crash.message')}>

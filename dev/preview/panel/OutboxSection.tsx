@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { formatTime } from '@/shared/i18n'
+import { spacing } from '@/shared/theme'
 import { API_PATH } from '../device/airplaneMode'
 import { Glyph } from '../shell/Glyph'
 import { ActionButton, Section } from './controls'
@@ -18,7 +19,7 @@ function MessageItem({ message: { subject, recipient, sentAt, html, urls } }: { 
       <span>
         <strong>{subject}</strong>
         <small>{`${recipient} · ${formatTime(sentAt)}`}</small>
-        <span className='panel-row' style={{ marginTop: 6 }}>
+        <span className='panel-row' style={{ marginTop: spacing.sm }}>
           <ActionButton icon='eye' label='Read' onClick={openMessage} />
           {urls.map(url => (
             <ActionButton key={url} icon='external-link' label='Follow link' onClick={() => openUrl(url)} />

@@ -1,3 +1,5 @@
+import logging
+
 import pytest
 
 from callora.database import get_current_time
@@ -44,6 +46,17 @@ def test_reset_revokes_every_session(client, create_client, transport, user):
     set_password(client, transport.receive_token())
 
     assert pull_scope(signed_in_client).json["code"] == "session_expired"
+
+
+def test_reset_logs_no_token_password_or_email(client, transport, user, caplog, capsys):
+    with caplog.at_level(logging.INFO):
+        request_reset(client, user.email)
+        token = transport.receive_token()
+        set_password(client, token)
+
+    log = caplog.text + capsys.readouterr().out
+    assert "/password" in log
+    assert [secret for secret in (token, NEW_PASSWORD, user.email) if secret in log] == []
 
 
 def test_change_replaces_the_password(client, create_client, user):

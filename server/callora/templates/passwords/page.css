@@ -32,7 +32,7 @@ body {
   padding: 7vh 16px 24px;
   background: var(--background);
   color: var(--text);
-  font: 16px/1.5 Roboto, system-ui, sans-serif;
+  font: 16px/1.5 Roboto, -apple-system, Helvetica, Arial, sans-serif;
   overflow-wrap: anywhere;
 }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
@@ -19,7 +20,6 @@ import {
   showToast,
 } from '@/shared/ui'
 import { requiredNameSchema } from '@/shared/validation'
-import { useEffect, useState } from 'react'
 
 const territorySchema = z.object({ name: requiredNameSchema, parentId: z.string().nullable() })
 
