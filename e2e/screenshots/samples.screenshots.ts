@@ -27,6 +27,8 @@ test('a representative gives a signed sample', async ({ page, demo }) => {
   await captureState(page, 'samples/report-lots')
   await page.getByRole('dialog', { name: 'Choose a lot' }).getByRole('radio').click()
   await getTextField(page, 'Tensora quantity').fill('70')
+  await getButton(page, 'Add a sample').click()
+  await page.getByRole('radio', { name: 'Osteva' }).click()
   await getButton(page, 'Submit report').click()
   await captureState(page, 'samples/report-errors')
   await captureNarrow(page, 'samples/report-errors')

@@ -29,7 +29,7 @@ PRODUCTS = {
 }
 
 YEARLY_SAMPLE_LIMITS = {"Tensora": 60}
-SIGNATURE_PRODUCT = "Tensora"
+SIGNATURE_PRODUCT = "Osteva"
 
 SPECIALTIES = {
     "Cardiology": Specialty(22, ["Tensora", "Glycora"], ["Heart Clinic", "Cardiac Centre"]),
