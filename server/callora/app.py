@@ -7,7 +7,7 @@ from callora import models  # noqa: F401
 from callora.auth.guard import authenticate_request
 from callora.blueprints import BLUEPRINTS
 from callora.config import Settings, build_flask_config, load_settings
-from callora.engine import register_database
+from callora.engine import register_database, release_connection
 from callora.errors import register_error_handlers
 from callora.extensions import compress, db, jwt, limiter, mail, migrate
 from callora.jobs import register_celery
@@ -57,4 +57,6 @@ def create_app(
     app.before_request(authenticate_request)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    # Follows the application-wide hooks of the blueprints, which also query the database.
+    app.before_request(release_connection)
     return app

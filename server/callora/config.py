@@ -1,4 +1,3 @@
-import sys
 from datetime import timedelta
 from pathlib import Path
 from typing import Annotated, Any, Literal, cast
@@ -62,13 +61,17 @@ class Settings(BaseSettings):
     statement_timeout_seconds: PositiveInt = 15
 
 
+class SettingsError(Exception):
+    """Names the missing and invalid environment variables, and none of their values."""
+
+
 def load_settings() -> Settings:
-    """Read the environment. Exit with the names of the invalid variables, and none of their values."""
     try:
         return Settings()
     except ValidationError as error:
         lines = [f"  {str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
-    sys.exit("\n".join(["Callora cannot start. Set these environment variables (see .env.example):", *lines]))
+        heading = "Callora cannot start. Set these environment variables (see .env.example):"
+        raise SettingsError("\n".join([heading, *lines])) from None
 
 
 def build_flask_config(settings: Settings) -> dict[str, Any]:

@@ -3,7 +3,7 @@
 from typing import Any, TypeVar
 
 import psycopg
-from flask import Flask
+from flask import Flask, request
 from psycopg.abc import PQGen
 from psycopg.pq import TransactionStatus
 from sqlalchemy import event
@@ -36,6 +36,19 @@ class TimedConnection(psycopg.Connection[Any]):
             self.close()
             message = f"PostgreSQL sent no response; the timeout is {self.response_timeout_seconds} s"
             raise psycopg.OperationalError(message) from error
+
+
+def release_connection() -> None:
+    """Return the connection to the pool, so that a slow client does not hold it while sending the body."""
+    if request.method == "GET":
+        return
+    session = db.session()
+    # Reading an expired row, such as the signed-in user, would check out a connection again.
+    session.expire_on_commit = False
+    try:
+        session.commit()
+    finally:
+        session.expire_on_commit = True
 
 
 def build_engine_options(settings: Settings) -> dict[str, Any]:

@@ -31,6 +31,8 @@ def register_celery(app: Flask, settings: Settings) -> None:
         task_default_queue=settings.redis_namespace,
         task_ignore_result=True,
         task_acks_late=True,
+        # By default, a worker exits after 100 failed attempts to reconnect.
+        broker_connection_max_retries=None,
         beat_schedule={
             name: {"task": name, "schedule": interval} for name, interval in PERIODIC_TASK_INTERVALS.items()
         },

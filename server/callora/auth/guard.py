@@ -12,7 +12,6 @@ from structlog.contextvars import bind_contextvars
 from callora.auth.models import AuthSession
 from callora.auth.service import load_valid_session
 from callora.errors import ApiError
-from callora.extensions import db
 from callora.users.models import Role, User
 
 PUBLIC_ENDPOINTS = {
@@ -35,9 +34,6 @@ def authenticate_request() -> None:
         raise ApiError(401, "invalid_token", "The bearer token is missing, invalid or expired") from error
     g.auth_session = load_valid_session(UUID(get_jwt()["sid"]))
     bind_contextvars(user_id=str(g.auth_session.user_id))
-    if request.method != "GET":
-        # Returns the connection to the pool, so that a slow client does not hold it while sending the body.
-        db.session.rollback()
 
 
 def get_current_session() -> AuthSession:
