@@ -11,7 +11,7 @@ const MAX_EXPORT_EVENT_COUNT = 20_000
 
 type AuditPage = ApiSchemas['AuditPage']
 export type AuditEvent = AuditPage['events'][number] & Pick<AuditPage, 'names'>
-export type AuditedType = AuditEvent['recordType']
+type AuditedType = AuditEvent['recordType']
 export type AuditEventsQuery = ReturnType<typeof useAuditEvents>
 
 export interface AuditLogFilter {
