@@ -79,7 +79,6 @@ test('audit trail', async ({ page, demo, device }) => {
 
 test('change history of a doctor', async ({ page, demo }) => {
   await signIn(page, demo.manager)
-  await waitForSyncStatus(page)
   await openTab(page, 'Doctors')
   await page.getByRole('searchbox').fill('Anita Rao')
   await getDoctorRow(page, 'Dr. Anita Rao').first().click()
