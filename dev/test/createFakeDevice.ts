@@ -87,7 +87,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}) {
       getConnectionType: async () => getState().connectionType,
       addConnectionListener: createSubscriber('connectionType'),
     },
-    notifications: { displayNotification: createAsyncMock() },
+    notifications: { displayNotification: createAsyncMock(), dismissNotifications: createAsyncMock() },
     links: {
       getInitialUrl: async () => getState().url,
       addUrlListener: createSubscriber('url'),

@@ -42,4 +42,6 @@ export const notifications: Notifications = {
       ios: { sound: 'default' },
     })
   },
+
+  dismissNotifications: () => notifee.cancelDisplayedNotifications(),
 }

@@ -20,6 +20,10 @@ export const notifications: Notifications = {
       processStore.setState({ lastNotification: notification })
     }
   },
+  async dismissNotifications() {
+    deviceStore.setState({ notifications: [] })
+    processStore.setState({ lastNotification: null })
+  },
 }
 
 export const backgroundScheduler: BackgroundScheduler = {

@@ -11,6 +11,7 @@ jest.mock('react-native-permissions', () => require('react-native-permissions/mo
 jest.mock('@notifee/react-native', () => ({
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  cancelDisplayedNotifications: jest.fn(),
   createChannel: jest.fn(),
   displayNotification: jest.fn(),
   getInitialNotification: jest.fn(async () => null),

@@ -56,6 +56,7 @@ export interface LocalNotification {
 
 export interface Notifications {
   displayNotification(notification: LocalNotification): Promise<void>
+  dismissNotifications(): Promise<void>
 }
 
 /** Incoming links include those of tapped notifications. */

@@ -258,3 +258,12 @@ test('permission requests stop at the first refusal', async () => {
 
   expect(services.permissions.requestPermission.mock.calls.flat()).toEqual(['location', 'backgroundLocation'])
 })
+
+test('closing the session dismisses its reminders', async () => {
+  await startMonitor()
+
+  abortController.abort()
+  await waitUntilIdle()
+
+  expect(services.notifications.dismissNotifications).toHaveBeenCalled()
+})

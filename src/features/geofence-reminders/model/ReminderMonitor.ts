@@ -69,6 +69,8 @@ export class ReminderMonitor {
     signal.addEventListener('abort', () => {
       subscriptions.forEach(unsubscribe => unsubscribe())
       this.setWatching(false)
+      // A reminder names the user's doctors, which the next user must not see.
+      void this.runTask(() => this.services.notifications.dismissNotifications())
     })
     return this.refreshState()
   }
