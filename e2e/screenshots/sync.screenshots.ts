@@ -53,6 +53,31 @@ test('sync states', async ({ page, device, team }) => {
   await captureState(page, 'sync/indicator-syncing')
 })
 
+test('offline refresh', async ({ page, device, team }) => {
+  await signIn(page, team.rep)
+  await waitForSyncStatus(page)
+  await device.setConnectionType('none')
+  await openSyncScreen(page)
+  await getButton(page, 'Sync now').click()
+  await expect(page.getByText('Callora will sync when')).toBeVisible()
+  await captureState(page, 'sync/offline-refresh')
+})
+
+test('session recovery', async ({ page, team }) => {
+  await page.goto('/')
+  // The restore fails because no database holds this user.
+  const credentials = JSON.stringify({ userId: team.rep.id })
+  await page.evaluate(json => localStorage.setItem('secureStorage:credentials', json), credentials)
+  await page.reload()
+  await expect(page.getByText('Callora could not open your data')).toBeVisible()
+  await captureScreen(page, 'sync/recovery')
+
+  await getButton(page, 'Erase and start again').click()
+  await captureState(page, 'sync/recovery-erase')
+  await getButton(page, 'Erase').click()
+  await expect(getButton(page, 'Sign in')).toBeVisible()
+})
+
 test('unsent work', async ({ page, device, server, team }) => {
   await server.createPlan(team.rep, await server.createDoctor(team.rep, { name: 'Dr. Anita Rao' }))
   const editedDoctor = await server.createDoctor(team.rep, { name: 'Dr. Isha Nair' })

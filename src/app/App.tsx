@@ -2,11 +2,13 @@ import { useEffect } from 'react'
 import { useSessionManager, useSessionState } from '@/entities/session'
 import { restoreAppearance } from '@/features/settings'
 import { useHasMasterData } from '@/features/sync'
+import { SessionRecoveryScreen } from '@/screens/SessionRecovery'
 import { useDeviceServices } from '@/shared/services'
-import { ErrorState, QueryView, Screen } from '@/shared/ui'
+import { QueryView, Screen } from '@/shared/ui'
 import type { AppRuntime } from './createAppRuntime'
 import { ErrorBoundary } from './ErrorBoundary'
 import { FirstSyncNavigator } from './navigation/FirstSyncNavigator'
+import { NavigationRoot } from './navigation/NavigationRoot'
 import { PendingLinkProvider } from './navigation/PendingLinkProvider'
 import { SignedInNavigator } from './navigation/SignedInNavigator'
 import { SignedOutNavigator } from './navigation/SignedOutNavigator'
@@ -42,9 +44,9 @@ function SessionSwitch({ runtime }: { runtime: AppRuntime }) {
       return <Screen />
     case 'restoreFailed':
       return (
-        <Screen>
-          <ErrorState error={state.error} onRetry={() => sessionManager.restoreSession()} />
-        </Screen>
+        <NavigationRoot>
+          <SessionRecoveryScreen canErase={state.userId !== undefined} />
+        </NavigationRoot>
       )
     case 'signedOut':
       return (

@@ -37,6 +37,43 @@ test('a keychain error during the restore does not sign the user out', async () 
   expect(getState().status).toBe('signedIn')
 })
 
+describe('a database that cannot be opened', () => {
+  const failNextOpen = () =>
+    jest.spyOn(services.databaseDriver, 'openDatabase').mockRejectedValueOnce(new Error('SQLITE_NOTADB'))
+
+  beforeEach(async () => {
+    await saveCall(device, doctor.id)
+    failNextOpen()
+    await device.restartApp()
+  })
+
+  test('keeps its unsent work when the user returns to sign-in', async () => {
+    await device.sessionManager.abandonRestore({ deletesUserData: false })
+
+    await device.signIn(context.rep)
+
+    expect(await device.listRows(calls)).toHaveLength(1)
+  })
+
+  test('is deleted on request', async () => {
+    await device.sessionManager.abandonRestore({ deletesUserData: true })
+
+    await device.signIn(context.rep)
+
+    expect(await device.listRows(calls)).toEqual([])
+  })
+
+  test('at sign-in leads back to the recovery', async () => {
+    const { email, password, id: userId } = context.rep
+    await device.sessionManager.abandonRestore({ deletesUserData: false })
+    failNextOpen()
+
+    await device.sessionManager.signIn({ email, password })
+
+    expect(getState()).toMatchObject({ status: 'restoreFailed', userId })
+  })
+})
+
 test('the database opens with the key from the keychain', async () => {
   const openSpy = jest.spyOn(services.databaseDriver, 'openDatabase')
 

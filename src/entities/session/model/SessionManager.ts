@@ -3,13 +3,14 @@ import { createStore } from 'zustand'
 import type { ApiSchemas, SessionEndReason } from '@/shared/api'
 import type { DeviceServices } from '@/shared/services'
 import { requestLogin, requestLogout } from '../api/authRequests'
-import { deleteCredentials, loadCredentials, saveCredentials } from '../api/credentials'
+import { deleteCredentials, loadCredentials, saveCredentials, type Credentials } from '../api/credentials'
 import { deleteUserData, hasUnsentWork } from '../api/userData'
 import { openSession, type ClosableSession } from './openSession'
 
 export type SessionState =
   | { status: 'restoring' }
-  | { status: 'restoreFailed'; error: unknown }
+  /** `userId` is absent if the credentials could not be read. */
+  | { status: 'restoreFailed'; error: unknown; userId?: string }
   | { status: 'signedOut'; endReason?: SessionEndReason }
   | { status: 'signedIn'; session: ClosableSession }
 
@@ -30,13 +31,14 @@ export class SessionManager {
       if (status === 'signedIn' || status === 'signedOut') {
         return
       }
+      let credentials: Credentials | null = null
       try {
-        const credentials = await loadCredentials(this.services.secureStorage)
+        credentials = await loadCredentials(this.services.secureStorage)
         const session =
           credentials && (await openSession(this.services, { credentials, onSessionEnd: this.endSession }))
         this.store.setState(session ? { status: 'signedIn', session } : { status: 'signedOut' }, true)
       } catch (error) {
-        this.store.setState({ status: 'restoreFailed', error }, true)
+        this.store.setState({ status: 'restoreFailed', error, userId: credentials?.userId }, true)
       }
     })
   }
@@ -48,18 +50,34 @@ export class SessionManager {
       }
       const { user, accessToken, refreshToken } = await requestLogin(this.services, request)
       const credentials = { userId: user.id, accessToken, refreshToken }
-      const session = await openSession(this.services, {
-        credentials,
-        profile: user,
-        onSessionEnd: this.endSession,
-      })
+      let session: ClosableSession | undefined
       try {
+        session = await openSession(this.services, {
+          credentials,
+          profile: user,
+          onSessionEnd: this.endSession,
+        })
         await saveCredentials(this.services.secureStorage, credentials)
+        this.store.setState({ status: 'signedIn', session }, true)
       } catch (error) {
-        await session.close()
-        throw error
+        await session?.close()
+        this.store.setState({ status: 'restoreFailed', error, userId: user.id }, true)
       }
-      this.store.setState({ status: 'signedIn', session }, true)
+    })
+  }
+
+  /** Signs out after a failed restore. With `deletesUserData`, unsent work is deleted too. */
+  abandonRestore({ deletesUserData }: { deletesUserData: boolean }): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const state = this.store.getState()
+      if (state.status !== 'restoreFailed') {
+        return
+      }
+      await deleteCredentials(this.services.secureStorage)
+      if (deletesUserData && state.userId) {
+        await deleteUserData(this.services, state.userId)
+      }
+      this.store.setState({ status: 'signedOut' }, true)
     })
   }
 
