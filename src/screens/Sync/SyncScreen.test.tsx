@@ -1,6 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 import { createTestApp } from '@test/createTestApp'
-import { createCall, createDoctor, createPlan, createUser } from '@test/database'
+import { createCall, createDoctor, createPlan, createUser, TERRITORY_ID } from '@test/database'
+import { createGeofence, createTerritory } from '@test/geofenceFactories'
+import { getRelativeDate } from '@test/planFactories'
+import { createChemist, createRcpaEntry } from '@test/rcpaFactories'
 import { supersededEdits, syncMeta, syncRejections } from '@/shared/database'
 
 let database
@@ -36,6 +40,61 @@ test('an unknown error code is not displayed', async () => {
   await renderScreen('Sync')
 
   expect(await screen.findByText(/^The server has a problem\. Your work is safe/)).toBeVisible()
+})
+
+describe('without a connection', () => {
+  const OFFLINE_MESSAGE = 'You are offline. Callora will sync when you have a signal.'
+
+  beforeEach(() => renderScreen('Sync'))
+
+  test('"Sync now" says so', async () => {
+    await pressButton('Sync now')
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
+  })
+
+  test('pull-to-refresh says so', async () => {
+    await screen.findByText('Master data')
+
+    await fireEventAsync(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh')
+
+    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen()
+  })
+})
+
+test.each([
+  { recordType: 'chemists', createRecord: createChemist, fieldLabel: 'Name' },
+  { recordType: 'geofences', createRecord: createGeofence, fieldLabel: 'Label' },
+  { recordType: 'rcpaEntries', createRecord: createRcpaEntry, fieldLabel: 'Tensora units' },
+])(
+  'a rejected row of $recordType is pending after its correction',
+  async ({ recordType, createRecord, fieldLabel }) => {
+    await createTerritory(database, { id: TERRITORY_ID })
+    const record = await createRecord(database, { syncState: 'failed' })
+    await insertRow(syncRejections, { recordType, recordId: record.id, code: 'invalid_record' })
+    await openReviewSheet()
+
+    await pressButton('Open and correct')
+    await fireEventAsync.changeText(await screen.findByLabelText(fieldLabel), '24')
+    await pressButton(/^Save/)
+
+    expect(await screen.findByText('Waiting to be sent · 1')).toBeVisible()
+  },
+)
+
+test("a rejected plan opens the planner on the plan's day", async () => {
+  const doctor = await createDoctor(database, { name: 'Dr. Anita Rao' })
+  const plan = await createPlan(database, {
+    doctorId: doctor.id,
+    date: getRelativeDate(3),
+    syncState: 'failed',
+  })
+  await insertRow(syncRejections, { recordType: 'callPlans', recordId: plan.id, code: 'duplicate_plan' })
+  await openReviewSheet()
+
+  await pressButton('Open and correct')
+
+  expect(await screen.findByText('1 call')).toBeOnTheScreen()
 })
 
 describe('a rejected call', () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Tone } from '@/shared/theme'
-import { IconTile, ListRow, RowGroup, SectionHeader, Text, useSheet } from '@/shared/ui'
+import { IconTile, ListRow, RowGroup, SectionHeader, Text, useItemSheet } from '@/shared/ui'
 import type { RejectedItem, SupersededItem } from '../api/syncItems'
 import { RejectedItemSheet } from './RejectedItemSheet'
 import { SupersededItemSheet } from './SupersededItemSheet'
@@ -16,9 +16,7 @@ const isRejected = (item: AttentionItem): item is RejectedItem => 'code' in item
 /** The rejected records and superseded edits. A row opens the sheet that resolves it. */
 export function AttentionList({ items }: { items: AttentionItem[] }) {
   const { t } = useTranslation('sync')
-  const sheet = useSheet()
-  // The selection outlives its row, so that the sheet keeps its content while it closes.
-  const [selectedItem, setSelectedItem] = useState<AttentionItem>()
+  const sheet = useItemSheet<AttentionItem>()
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE)
 
   function renderRow(item: AttentionItem) {
@@ -34,10 +32,7 @@ export function AttentionList({ items }: { items: AttentionItem[] }) {
             {t('attention.review')}
           </Text>
         }
-        onPress={() => {
-          setSelectedItem(item)
-          sheet.open()
-        }}
+        onPress={() => sheet.open(item)}
       />
     )
   }
@@ -59,10 +54,8 @@ export function AttentionList({ items }: { items: AttentionItem[] }) {
           </RowGroup>
         </>
       )}
-      {selectedItem && isRejected(selectedItem) && <RejectedItemSheet item={selectedItem} {...sheet.props} />}
-      {selectedItem && !isRejected(selectedItem) && (
-        <SupersededItemSheet item={selectedItem} {...sheet.props} />
-      )}
+      {sheet.item && isRejected(sheet.item) && <RejectedItemSheet item={sheet.item} {...sheet.props} />}
+      {sheet.item && !isRejected(sheet.item) && <SupersededItemSheet item={sheet.item} {...sheet.props} />}
     </>
   )
 }

@@ -3,6 +3,7 @@ import type { PushedTypeName } from '@/entities/sync-record'
 import type { Database } from '@/shared/database'
 import type { useAppNavigation } from '@/shared/navigation'
 import type { IconName } from '@/shared/ui'
+import { findPlanDay } from '../api/findPlanDay'
 
 interface ItemAppearance {
   icon: IconName
@@ -20,7 +21,12 @@ export const ITEM_APPEARANCES: Record<PushedTypeName, ItemAppearance> = {
     icon: 'shopping-bag',
     openForm: (chemistId, navigation) => navigation.navigate('ChemistForm', { chemistId }),
   },
-  callPlans: { icon: 'calendar' },
+  callPlans: {
+    icon: 'calendar',
+    async openForm(planId, navigation, database) {
+      navigation.navigate('Planner', await findPlanDay(database.reader, planId))
+    },
+  },
   geofences: {
     icon: 'map-pin',
     openForm: (geofenceId, navigation) => navigation.navigate('GeofenceForm', { geofenceId }),
