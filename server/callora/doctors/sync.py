@@ -7,6 +7,7 @@ from callora.calls.models import Call
 from callora.doctors.models import Doctor
 from callora.doctors.schemas import DoctorRecord
 from callora.extensions import db
+from callora.geofences.sync import move_geofences_with_doctors
 from callora.sync.departures import record_departure
 from callora.sync.merge import Edits, FieldEdit, Row
 from callora.sync.record_type import Change, PushedType, collect_replaced_values
@@ -57,7 +58,7 @@ def record_reassignments(changes: Sequence[Change]) -> list[Change]:
     if owner_ids := collect_replaced_values(changes, "owner_id"):
         territory_ids.update(db.session.scalars(select(User.territory_id).where(User.id.in_(owner_ids))))
     record_departure(territory_ids)
-    return []
+    return move_geofences_with_doctors(changes)
 
 
 def restore_deleted_doctors(doctor_ids: Collection[UUID]) -> list[Change]:

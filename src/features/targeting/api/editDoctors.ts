@@ -2,15 +2,7 @@ import { and, eq, gte, inArray, isNull } from 'drizzle-orm'
 import { addPlans, isActiveDoctor } from '@/entities/call-plan'
 import { canReadDoctor } from '@/entities/doctor'
 import { listTeamMembers } from '@/entities/user'
-import {
-  callPlans,
-  deleteRecord,
-  doctors,
-  geofences,
-  updateRecords,
-  type Executor,
-  type User,
-} from '@/shared/database'
+import { callPlans, deleteRecord, doctors, updateRecords, type Executor, type User } from '@/shared/database'
 import { AppError, getToday, groupBy } from '@/shared/lib'
 
 const MAX_EDITED_DOCTOR_COUNT = 2000
@@ -64,16 +56,6 @@ export async function listAffectedPlans(executor: Executor, manager: User, assig
   })
 }
 
-/** A geofence syncs to the users of its territory, so it follows its doctor. */
-async function moveGeofences(executor: Executor, { doctorIds, territoryId }: Assignment): Promise<void> {
-  const rows = await executor
-    .select({ id: geofences.id })
-    .from(geofences)
-    .where(and(inArray(geofences.doctorId, doctorIds), isNull(geofences.deletedAt)))
-  const geofenceIds = rows.map(row => row.id)
-  await updateRecords(executor, geofences, geofenceIds, { territoryId })
-}
-
 export async function reassignDoctors(
   executor: Executor,
   manager: User,
@@ -82,7 +64,6 @@ export async function reassignDoctors(
   const { doctorIds, ownerId, territoryId } = assignment
   const plans = await listAffectedPlans(executor, manager, assignment)
   await updateRecords(executor, doctors, doctorIds, { ownerId, territoryId })
-  await moveGeofences(executor, assignment)
   for (const plan of plans) {
     await deleteRecord(executor, callPlans, plan.id)
   }
