@@ -53,6 +53,12 @@ test('stops rasterizing a marker after it has rendered', () => {
   expect(screen.getByTestId('Marker')).toHaveProp('tracksViewChanges', false)
 })
 
+test('passes the zIndex of a marker to the native map', () => {
+  fireEvent(renderMap({ markers: [{ ...marker, zIndex: 2 }] }), 'mapReady')
+
+  expect(screen.getByTestId('Marker')).toHaveProp('zIndex', 2)
+})
+
 test('draws a circle with its radius in meters', () => {
   renderMap({ circles: [{ id: '1', lat: 12, lng: 77, radiusM: 300 }] })
 

@@ -32,6 +32,7 @@ function RasterizedMarker({ marker }: { marker: MapMarker }) {
     <Marker
       coordinate={toLatLng(marker)}
       anchor={MARKER_ANCHORS[marker.anchor]}
+      zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
       tracksViewChanges={!isRendered}
       onPress={() => marker.onPress?.()}

@@ -13,6 +13,8 @@ export interface MapMarker extends Coordinates {
   accessibilityLabel: string
   anchor: 'center' | 'bottom'
   content: ReactElement
+  /** The native map ignores the order of `markers`. Among overlapping markers, the highest value is on top. */
+  zIndex?: number
   onPress?: () => void
 }
 

@@ -26,9 +26,9 @@ interface DoctorMapProps extends Pick<MapViewProps, 'initialRegion' | 'circles' 
   mapRef: RefObject<MapHandle | null>
   /** Must keep its identity between renders, because each new array is clustered again. */
   doctors: TaggedDoctor[]
-  /** Unclustered markers that precede the doctors in drawing order. */
+  /** Unclustered markers below the doctors. */
   backgroundMarkers?: MapMarker[]
-  /** Unclustered markers that follow the doctors in drawing order. */
+  /** Unclustered markers above the doctors. */
   foregroundMarkers?: MapMarker[]
   onSelectDoctor: (doctor: TaggedDoctor) => void
   /** Displayed in a build without a Google Maps key. */
@@ -78,10 +78,9 @@ export function DoctorMap(props: DoctorMapProps) {
         {...viewProps}
         ref={mapRef}
         colorScheme={colorScheme}
-        markers={[...backgroundMarkers, ...doctorMarkers, ...foregroundMarkers].map(marker => ({
-          ...marker,
-          id: `${marker.id}-${colorScheme}`,
-        }))}
+        markers={[backgroundMarkers, doctorMarkers, foregroundMarkers].flatMap((layer, zIndex) =>
+          layer.map(marker => ({ ...marker, id: `${marker.id}-${colorScheme}`, zIndex })),
+        )}
         onRegionChange={setRegion}
       />
       <TopOverlay padding='lg' gap='md' pointerEvents='box-none'>
