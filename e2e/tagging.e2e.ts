@@ -47,6 +47,7 @@ test('a position accurate to 3,000 m does not tag', async ({ page, device }) => 
   await page.clock.fastForward(POSITION_TIMEOUT_MS)
 
   await expect(page.getByText('Your position is not accurate enough')).toBeVisible()
+  await expect(getButton(page, 'Open settings')).toBeVisible()
   await expect(page.getByText('Not tagged yet')).toBeVisible()
 })
 

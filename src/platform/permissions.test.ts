@@ -49,11 +49,32 @@ test('reports a permission that was never requested as requestable', async () =>
   expect(await createPermissions().checkPermission('location')).toBe('requestable')
 })
 
-test('reports approximate location as granted', async () => {
+test('requests precise location again after Android granted approximate location', async () => {
   setPlatform('android')
   answerPrompts(name => (name === ANDROID.ACCESS_COARSE_LOCATION ? 'granted' : 'denied'))
+  const permissions = createPermissions()
+  await permissions.requestPermission('location')
 
-  expect(await createPermissions().requestPermission('location')).toBe('granted')
+  await permissions.requestPermission('location')
+
+  expect(listRequests()).toEqual([FOREGROUND_PERMISSIONS, FOREGROUND_PERMISSIONS])
+})
+
+test('reports location as denied after Android blocks precise location', async () => {
+  setPlatform('android')
+  answerPrompts(name => (name === ANDROID.ACCESS_COARSE_LOCATION ? 'granted' : 'blocked'))
+
+  expect(await createPermissions().requestPermission('location')).toBe('denied')
+})
+
+test('reports background location with reduced accuracy on iOS as denied', async () => {
+  answerPrompts(() => 'granted')
+  const permissions = createPermissions()
+  await permissions.requestPermission('backgroundLocation')
+
+  NativePermissions.checkLocationAccuracy.mockResolvedValueOnce('reduced')
+
+  expect(await permissions.checkPermission('backgroundLocation')).toBe('denied')
 })
 
 test('retains a permanent denial that an Android check does not report', async () => {

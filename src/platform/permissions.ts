@@ -19,9 +19,12 @@ function listNativePermissions(name: 'location' | 'backgroundLocation'): NativeP
     : [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]
 }
 
-/** Approximate location counts as granted. The callers evaluate the accuracy of each position. */
+/**
+ * Android's approximate location is not a grant. It is accurate to kilometers and updated every ten minutes,
+ * so no feature could use it. A further request offers the upgrade to precise location.
+ */
 function toPermissionStatus(statuses: NativeStatus[]): PermissionStatus {
-  if (statuses.includes('granted') || statuses.includes('limited')) {
+  if (statuses.every(status => status === 'granted' || status === 'limited')) {
     return 'granted'
   }
   return statuses.includes('denied') ? 'requestable' : 'denied'
@@ -53,9 +56,14 @@ async function requestNativeStatus(name: PermissionName): Promise<PermissionStat
   )
 }
 
+/** Rejects without the location permission. */
+async function hasReducedAccuracy(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await NativePermissions.checkLocationAccuracy()) === 'reduced'
+}
+
 /** On iOS, asks a user who granted approximate location for temporary full accuracy. */
 export async function requestPreciseLocation(): Promise<void> {
-  if (Platform.OS === 'ios' && (await NativePermissions.checkLocationAccuracy()) === 'reduced') {
+  if (await hasReducedAccuracy()) {
     await NativePermissions.requestLocationAccuracy({ purposeKey: PRECISE_LOCATION_PURPOSE_KEY })
   }
 }
@@ -69,6 +77,10 @@ export function createPermissions(): Permissions {
   return {
     async checkPermission(name) {
       const status = await checkNativeStatus(name)
+      // iOS grants full accuracy temporarily to the visible app, but only the settings grant it for reminders.
+      if (name === 'backgroundLocation' && status === 'granted' && (await hasReducedAccuracy())) {
+        return 'denied'
+      }
       const isBlocked = Platform.OS === 'android' && lastRequestResults.get(name) === 'denied'
       return status === 'requestable' && isBlocked ? 'denied' : status
     },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useDeviceServices } from '@/shared/services'
-import { Button, EmptyState } from '@/shared/ui'
+import { Button, EmptyState, Text } from '@/shared/ui'
 import type { LocationFailure } from './requestFreshPosition'
 
 interface LocationUnavailableStateProps {
@@ -35,7 +35,11 @@ export function LocationUnavailableState({
           onPress={() => permissions.openSettings(reason === 'denied' ? 'app' : 'location')}
         />
       )}
-      {reason !== 'denied' && (
+      {reason === 'denied' ? (
+        <Text variant='caption' color='textSecondary' align='center'>
+          {t('unavailable.deniedHint')}
+        </Text>
+      ) : (
         <Button
           label={t('common:actions.retry')}
           icon='refresh-cw'

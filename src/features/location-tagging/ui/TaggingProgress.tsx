@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native'
 import { useTheme } from 'styled-components/native'
 import { formatNumber, getErrorMessage } from '@/shared/i18n'
 import { LocationUnavailableState, usePermission, type LocationFailure } from '@/shared/location'
+import { useDeviceServices } from '@/shared/services'
 import { Button, EmptyState } from '@/shared/ui'
 import { REQUIRED_ACCURACY_M, type TaggingState } from '../model/useLocationTagging'
 
@@ -42,6 +43,7 @@ function UnavailableState({ reason, onRetry }: { reason: LocationFailure; onRetr
 export function TaggingProgress({ state, onRetry, onClose }: TaggingProgressProps) {
   const { t } = useTranslation(['location', 'common'])
   const { colors } = useTheme()
+  const { permissions } = useDeviceServices()
   const retryButton = <Button label={t('common:actions.retry')} icon='refresh-cw' onPress={onRetry} />
   switch (state.status) {
     case 'locating':
@@ -81,6 +83,12 @@ export function TaggingProgress({ state, onRetry, onClose }: TaggingProgressProp
           isCompact
         >
           {retryButton}
+          <Button
+            label={t('common:actions.openSettings')}
+            icon='settings'
+            variant='secondary'
+            onPress={() => permissions.openSettings('app')}
+          />
         </EmptyState>
       )
     case 'unavailable':
