@@ -2,6 +2,7 @@ import { renderAsync } from '@testing-library/react-native'
 import { createAppRuntime } from '@/app'
 import { MainStack } from '@/app/navigation/MainStack'
 import { NavigationRoot } from '@/app/navigation/NavigationRoot'
+import { PendingLinkProvider } from '@/app/navigation/PendingLinkProvider'
 import { AppProviders } from '@/app/providers/AppProviders'
 import { SessionProviders } from '@/app/providers/SessionProviders'
 import { openSession } from '@/entities/session/model/openSession'
@@ -32,7 +33,9 @@ export async function createTestApp({ user = {}, device = {} } = {}) {
       <AppProviders runtime={runtime}>
         <SessionProviders session={session} syncRunner={syncRunner} reminderMonitor={reminderMonitor}>
           <NavigationRoot initialState={{ routes }}>
-            <MainStack />
+            <PendingLinkProvider>
+              <MainStack />
+            </PendingLinkProvider>
           </NavigationRoot>
         </SessionProviders>
       </AppProviders>,

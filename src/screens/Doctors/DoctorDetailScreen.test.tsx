@@ -39,6 +39,28 @@ test('Share link shares the deep link', async () => {
   expect(services.sharing.shareText).toHaveBeenCalledWith(`callora://doctors/${doctorId}`)
 })
 
+test('opening a shared link displays the doctor', async () => {
+  const { services, deviceStore } = await renderDetail({ name: 'Dr. Shared' })
+  await pressButton('More actions')
+  await pressButton(/Share link/)
+  await pressButton('Back')
+  expect(screen.queryByRole('heading', { name: 'Dr. Shared' })).toBeNull()
+
+  await act(async () => deviceStore.setState({ url: services.sharing.shareText.mock.lastCall[0] }))
+
+  expect(await screen.findByRole('heading', { name: 'Dr. Shared' })).toBeVisible()
+})
+
+test('a linked doctor appears when a later sync stores them', async () => {
+  const { database, renderScreen } = await createTestApp({ device: { url: 'callora://doctors/new' } })
+  await renderScreen('Tabs')
+  await screen.findByText('Doctor not found')
+
+  await act(() => createDoctor(database, { id: 'new', name: 'Dr. New' }))
+
+  expect(await screen.findByRole('heading', { name: 'Dr. New' })).toBeVisible()
+})
+
 test('reactivating a doctor restores Start call', async () => {
   await renderDetail({ active: false })
   expect(screen.queryByRole('button', { name: 'Start call' })).toBeNull()
