@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useHasCallHistory } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { CallSubmittedSheet } from '@/features/call-report'
 import { OpenCallBanner, useStartCall } from '@/features/call-session'
@@ -7,7 +8,7 @@ import { DayOverview } from '@/features/day-overview'
 import { DueDoctorsBanner } from '@/features/planner'
 import { RemindersOffBanner } from '@/features/geofence-reminders'
 import { SampleFlagsBanner } from '@/features/sample-flags'
-import { SyncIndicator, useSyncStatus } from '@/features/sync'
+import { SyncIndicator } from '@/features/sync'
 import { TeamOverview, useHasOwnActivity } from '@/features/team-overview'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
@@ -23,8 +24,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const [firstName] = user.name.split(' ')
   const today = useToday()
   const startCall = useStartCall()
-  // Until the first transaction sync completes, every doctor would count as due.
-  const hasCallHistory = !!useSyncStatus()?.lastTxSync
+  const { data: hasCallHistory } = useHasCallHistory()
   const [segment, setSegment] = useState<(typeof MANAGER_SEGMENTS)[number]>('team')
   const hasSegments = useHasOwnActivity() && user.role === 'manager'
   const showsTeam = hasSegments ? segment === 'team' : user.role === 'manager'

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan } from '@test/database'
+import { markCallHistoryLoaded } from '@test/planFactories'
 import { getCoordinatesAt, getPositionAt } from '@test/positions'
 
 let app
@@ -67,6 +68,24 @@ test.each([
   await renderMap()
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+test('a doctor without calls is due', async () => {
+  await markCallHistoryLoaded(app.database)
+  await createDoctorAt(0)
+
+  await renderMap()
+
+  expect(await screen.findByText('Due')).toBeOnTheScreen()
+})
+
+test('no doctor is due before the call history has loaded', async () => {
+  await createDoctorAt(0)
+
+  await renderMap()
+
+  await screen.findByText('1 doctor within 2 km')
+  expect(screen.queryByText('Due')).toBeNull()
 })
 
 test('an empty radius offers the smallest radius that contains a doctor', async () => {

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createUser, USER_ID } from '@test/database'
-import { getCoordinates, getRelativeDate, planDoctor } from '@test/planFactories'
+import { getCoordinates, getRelativeDate, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
 import { listDayPlans } from '@/entities/call-plan'
 
 describe('for a representative', () => {
@@ -9,6 +9,7 @@ describe('for a representative', () => {
 
   beforeEach(async () => {
     ;({ database, renderScreen } = await createTestApp())
+    await markCallHistoryLoaded(database)
   })
 
   test('a suggestion states class, days overdue and distance', async () => {
@@ -64,6 +65,27 @@ describe('for a representative', () => {
     await userEvent.press(screen.getByText('Add 1 call'))
 
     expect(await screen.findByLabelText(/^Move or remove/)).toHaveAccessibleName('Move or remove Dr. Checked')
+  })
+})
+
+describe('before the call history has loaded', () => {
+  let app
+
+  beforeEach(async () => {
+    app = await createTestApp()
+    await createDoctor(app.database)
+    await app.renderScreen('Planner')
+    await screen.findByText(/^Suggestions appear once/)
+  })
+
+  test('Fill my day is not offered', () => {
+    expect(screen.queryByText('Fill my day')).toBeNull()
+  })
+
+  test('Fill my day appears when the history completes', async () => {
+    await act(() => markCallHistoryLoaded(app.database))
+
+    expect(await screen.findByText('Fill my day')).toBeVisible()
   })
 })
 

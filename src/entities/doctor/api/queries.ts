@@ -1,5 +1,5 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm'
-import { doctors, isCountedCall, type Doctor, type Executor } from '@/shared/database'
+import { and, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm'
+import { doctors, isCountedCall, syncMeta, type Doctor, type Executor } from '@/shared/database'
 import { sortByName } from '@/shared/lib'
 
 export type DoctorSummary = Pick<
@@ -42,6 +42,11 @@ export async function listDoctors(executor: Executor, { active = true } = {}): P
     .from(doctors)
     .where(and(isNull(doctors.deletedAt), eq(doctors.active, active)))
   return sortByName(rows)
+}
+
+/** False until the first transaction sync completes. Before that, a called doctor can appear to be due. */
+export async function hasCallHistory(executor: Executor): Promise<boolean> {
+  return (await executor.$count(syncMeta, isNotNull(syncMeta.lastTxSync))) > 0
 }
 
 export function findDoctor(executor: Executor, doctorId: string): Promise<Doctor | undefined> {

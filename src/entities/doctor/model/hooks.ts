@@ -1,8 +1,12 @@
 import { useDatabaseQuery } from '@/shared/database'
-import { findDoctor, listDoctors } from '../api/queries'
+import { findDoctor, hasCallHistory, listDoctors } from '../api/queries'
 
 export function useDoctors({ active = true } = {}) {
   return useDatabaseQuery(['doctors', active], executor => listDoctors(executor, { active }))
+}
+
+export function useHasCallHistory() {
+  return useDatabaseQuery(['hasCallHistory'], hasCallHistory)
 }
 
 export function useDoctor(doctorId: string) {

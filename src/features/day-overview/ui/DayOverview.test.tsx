@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
-import { createCall, createDoctor, UPDATED_AT } from '@test/database'
-import { getCoordinates, planDoctor } from '@test/planFactories'
-import { syncMeta } from '@/shared/database'
+import { createCall, createDoctor } from '@test/database'
+import { getCoordinates, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
 
 let app
 
@@ -56,7 +55,7 @@ test('a user without doctors is asked to add one', async () => {
 })
 
 test('the due alert counts class A apart from the other classes', async () => {
-  await app.database.runTransaction(executor => executor.update(syncMeta).set({ lastTxSync: UPDATED_AT }))
+  await markCallHistoryLoaded(app.database)
   await createDoctor(app.database, { class: 'A' })
   await createDoctor(app.database, { class: 'C' })
 

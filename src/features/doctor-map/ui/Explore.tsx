@@ -7,6 +7,7 @@ import {
   EMPTY_DOCTOR_FILTERS,
   filterDoctors,
   isDoctorDue,
+  useHasCallHistory,
   useTaggedDoctors,
   type TaggedDoctor,
 } from '@/entities/doctor'
@@ -32,6 +33,7 @@ function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
   const insets = useSafeAreaInsets()
   const today = useToday()
   const territories = useTerritories().data ?? []
+  const { data: hasCallHistory } = useHasCallHistory()
   const mapRef = useRef<MapHandle>(null)
   const myLocation = useMyLocation(mapRef)
   const [initialRegion] = useState(() => getBoundingRegion(doctors))
@@ -67,12 +69,14 @@ function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
           />
         ) : (
           <ChipScroller>
-            <Chip
-              role='checkbox'
-              label={t('badges.due')}
-              isSelected={showsDueOnly}
-              onPress={() => setShowsDueOnly(!showsDueOnly)}
-            />
+            {hasCallHistory && (
+              <Chip
+                role='checkbox'
+                label={t('badges.due')}
+                isSelected={showsDueOnly}
+                onPress={() => setShowsDueOnly(!showsDueOnly)}
+              />
+            )}
             <DoctorFilterChips
               doctors={doctors}
               territories={territories}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { listDayPlans } from '@/entities/call-plan'
-import { isDoctorDue, useTaggedDoctors, type TaggedDoctor } from '@/entities/doctor'
+import { isDoctorDue, useHasCallHistory, useTaggedDoctors, type TaggedDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery } from '@/shared/database'
 import { formatDistance, formatNumber } from '@/shared/i18n'
@@ -68,6 +68,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const { t } = useTranslation('map')
   const { id: userId } = useCurrentUser()
   const today = useToday()
+  const { data: hasCallHistory } = useHasCallHistory()
   const plans = useDatabaseQuery(['nearMePlans', userId, today], executor =>
     listDayPlans(executor, userId, today),
   ).data
@@ -84,7 +85,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
     if (doctor.lastCallDate === today) {
       return 'visited'
     }
-    return isDoctorDue(doctor, today) ? 'due' : null
+    return hasCallHistory && isDoctorDue(doctor, today) ? 'due' : null
   }
 
   return (

@@ -13,6 +13,7 @@ export interface DayRecords {
   date: string
   plans: DayPlan[]
   doctors: PlannableDoctor[]
+  hasCallHistory: boolean
 }
 
 export interface PlannerDay extends DayRecords {
@@ -26,7 +27,7 @@ export interface PlannerDay extends DayRecords {
 }
 
 export function usePlannerDay(records: DayRecords): PlannerDay {
-  const { repId, date, plans, doctors } = records
+  const { repId, date, plans, doctors, hasCallHistory } = records
   const today = useToday()
   const isPast = date < today
   const isOwnPlan = useCurrentUser().id === repId
@@ -34,8 +35,8 @@ export function usePlannerDay(records: DayRecords): PlannerDay {
   const { position } = useCurrentPosition({ canPrompt: false, isEnabled: hasOrigin })
   const pendingPlans = useMemo(() => plans.filter(plan => plan.status === 'planned'), [plans])
   const dueDoctors = useMemo(
-    () => (isPast ? [] : selectDueDoctors(doctors, repId, date)),
-    [isPast, doctors, repId, date],
+    () => (isPast || !hasCallHistory ? [] : selectDueDoctors(doctors, repId, date)),
+    [isPast, hasCallHistory, doctors, repId, date],
   )
   const suggestions = useMemo(() => rankSuggestions(dueDoctors, plans), [dueDoctors, plans])
   const origin = hasOrigin ? position : null

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import type { ScrollViewInstance } from 'react-native'
 import { useAnimatedRef } from 'react-native-reanimated'
 import { listDayPlans } from '@/entities/call-plan'
+import { hasCallHistory } from '@/entities/doctor'
 import { useDatabaseQuery, type User } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import {
@@ -25,14 +26,17 @@ import { FillDaySheet } from './FillDaySheet'
 import { PendingPlans } from './PendingPlans'
 import { SuggestedDoctors } from './SuggestedDoctors'
 
-function getEmptyReason({ isPast, doctors, suggestions }: PlannerDay) {
-  if (isPast) {
+function getEmptyReason(day: PlannerDay) {
+  if (day.isPast) {
     return 'past'
   }
-  if (doctors.length === 0) {
+  if (day.doctors.length === 0) {
     return 'noDoctors'
   }
-  return suggestions.length > 0 ? 'withSuggestions' : 'withoutSuggestions'
+  if (!day.hasCallHistory) {
+    return 'noCallHistory'
+  }
+  return day.suggestions.length > 0 ? 'withSuggestions' : 'withoutSuggestions'
 }
 
 function DayContent(records: DayRecords) {
@@ -91,7 +95,11 @@ export function DayPlanner({ rep, date }: { rep: User; date: string }) {
   const doctorsQuery = usePlannableDoctors(rep)
   const plansQuery = useDatabaseQuery(
     ['dayPlans', rep.id, date, today],
-    async executor => ({ date, plans: await listDayPlans(executor, rep.id, date) }),
+    async executor => ({
+      date,
+      plans: await listDayPlans(executor, rep.id, date),
+      hasCallHistory: await hasCallHistory(executor),
+    }),
     { keepsPreviousData: true },
   )
   return (
