@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
 import { expect } from './support'
 import { dragTouch, getMessagesAfterReady, setContext, test } from './support/slidePage'
@@ -8,6 +9,7 @@ const CALL_CONTEXT = {
   interests: ['Type 2 diabetes'],
 }
 const LIBRARY_CONTEXT = { doctor: null, rep: null, interests: [] }
+const SVG_IMAGE = '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>'
 const FULL_STAGE_STYLE = 'position: absolute; top: 0; left: 0; width: 1024px; height: 768px;'
 
 test.use({ isMobile: true, viewport: { width: 400, height: 300 } })
@@ -81,6 +83,30 @@ test('bridge: the policy blocks network requests', async ({ page, server, openSl
   await expect
     .poll(() => page.evaluate('[...new Set(violations)].sort()'))
     .toEqual(['connect-src', 'frame-src', 'img-src', 'script-src-elem'])
+})
+
+test('bridge: the policy blocks a file outside the package', async ({ page, openSlide }, testInfo) => {
+  await writeFile(testInfo.outputPath('outside.svg'), SVG_IMAGE)
+  await writeFile(testInfo.outputPath('outside.js'), 'document.title = "Executed"')
+
+  await openSlide('<script src="../outside.js"></script><img src="../outside.svg">')
+
+  await expect
+    .poll(() => page.evaluate('[...new Set(violations)].sort()'))
+    .toEqual(['img-src', 'script-src-elem'])
+  await expect(page).toHaveTitle('')
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 0)
+})
+
+test('bridge: a page in a subdirectory loads a file from the package root', async ({ page, openSlide }) => {
+  await openSlide('<a href="pages/study/index.html">Study</a>', {
+    'pages/study/index.html': '<img src="../../chart.svg">',
+    'chart.svg': SVG_IMAGE,
+  })
+
+  await page.getByRole('link').click()
+
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 8)
 })
 
 test('bridge: reports a tap', async ({ page, openSlide }) => {

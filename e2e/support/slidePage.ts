@@ -1,4 +1,5 @@
-import { writeFile } from 'node:fs/promises'
+import { mkdir, writeFile } from 'node:fs/promises'
+import path from 'node:path'
 import { pathToFileURL } from 'node:url'
 import type { Page } from '@playwright/test'
 import { unzipSync } from 'fflate'
@@ -12,12 +13,14 @@ export const test = baseTest.extend<{
 }>({
   openSlide: ({ page, server, team }, provide, testInfo) =>
     provide(async (html, files = {}) => {
+      const packageDirectory = testInfo.outputPath('package')
       const file = createPackage({ 'slide.html': html, ...files })
       const { id } = await publishCollateral(server, team.admin, { file })
       const api = await server.createApiClient(team.rep)
       const response = await api.get(`/collateral/${id}/file`, { responseType: 'arraybuffer' })
       for (const [name, bytes] of Object.entries(unzipSync(new Uint8Array(response.data)))) {
-        await writeFile(testInfo.outputPath(name), bytes)
+        await mkdir(path.join(packageDirectory, path.dirname(name)), { recursive: true })
+        await writeFile(path.join(packageDirectory, name), bytes)
       }
       await page.addInitScript(`
         window.messages = []
@@ -25,7 +28,7 @@ export const test = baseTest.extend<{
         window.violations = []
         addEventListener('securitypolicyviolation', event => violations.push(event.effectiveDirective))
       `)
-      await page.goto(pathToFileURL(testInfo.outputPath('slide.html')).href)
+      await page.goto(pathToFileURL(path.join(packageDirectory, 'slide.html')).href)
     }),
 })
 

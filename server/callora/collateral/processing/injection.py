@@ -7,12 +7,13 @@ from callora.collateral.content import PackageLayout
 from callora.collateral.processing.package import HTML_SUFFIXES, Deck, Package
 
 # 'self' does not match file: URLs in every web view, so the scheme is listed too.
+# bridge/fileAccess.js narrows it to the package.
 CONTENT_SECURITY_POLICY = (
     "default-src 'self' file: data: blob: 'unsafe-inline' 'unsafe-eval'; connect-src 'none'; "
     "frame-src 'none'; worker-src 'none'; object-src 'none'; form-action 'none'"
 )
 BRIDGE_DIRECTORY = Path(__file__).parent.parent / "bridge"
-BRIDGE_SCRIPT_NAMES = ["api.js", "stage.js", "gestures.js"]
+BRIDGE_SCRIPT_NAMES = ["fileAccess.js", "api.js", "stage.js", "gestures.js"]
 VEEVA_SCRIPT_NAMES = ["veevaCommands.js", "veevaTransports.js"]
 OCE_SCRIPT_NAMES = ["oce.js"]
 DOCTYPE_PATTERN = re.compile(r"<!doctype[^<>]*>", re.IGNORECASE)
@@ -29,14 +30,19 @@ def list_vendor_script_names(layout: PackageLayout | None) -> list[str]:
             return VEEVA_SCRIPT_NAMES + OCE_SCRIPT_NAMES
 
 
-def build_page_prefix(deck: Deck) -> str:
-    width, height = deck.stage_size
-    script_names = BRIDGE_SCRIPT_NAMES + list_vendor_script_names(deck.layout)
-    script = "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in script_names)
+def read_bridge_script(layout: PackageLayout | None) -> str:
+    script_names = BRIDGE_SCRIPT_NAMES + list_vendor_script_names(layout)
+    return "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in script_names)
+
+
+def build_page_prefix(page_name: str, stage_size: tuple[int, int], script: str) -> str:
+    width, height = stage_size
+    package_root = "./" + "../" * page_name.count("/")
     return (
         f'<meta http-equiv="Content-Security-Policy" content="{CONTENT_SECURITY_POLICY}">'
         '<meta charset="utf-8">'
-        f'<script data-stage-width="{width}" data-stage-height="{height}">{script}</script>'
+        f'<script data-stage-width="{width}" data-stage-height="{height}" data-package-root="{package_root}">'
+        f"{script}</script>"
     )
 
 
@@ -46,9 +52,10 @@ def inject_bridge(package: Package, deck: Deck) -> None:
     The parser creates the head element for the prefix, and merges the page's own html and head
     tags into the document. Only the doctype has to be repeated in front, to keep the rendering mode.
     """
-    prefix = build_page_prefix(deck)
+    script = read_bridge_script(deck.layout)
     for name in package.list_names(HTML_SUFFIXES):
         html = package.read_text(name)
         doctype_match = DOCTYPE_PATTERN.search(html)
         doctype = doctype_match.group() if doctype_match else ""
+        prefix = build_page_prefix(name, deck.stage_size, script)
         package.files[name].write_bytes(f"{doctype}{prefix}{html}".encode())
