@@ -9,3 +9,5 @@ MAX_NESTING_DEPTH = 1
 # These bound the files that are decoded in memory.
 MAX_TEXT_FILE_BYTES = 20 * MEGABYTE
 MAX_PIXEL_COUNT = 64_000_000
+# Unlike MAX_ENTRY_COUNT, this includes directories and ignored files.
+MAX_DIRECTORY_RECORD_COUNT = 10 * MAX_ENTRY_COUNT

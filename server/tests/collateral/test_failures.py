@@ -220,3 +220,16 @@ def test_image_over_64_megapixels_is_refused(admin):
     item = admin.create_draft(build_image(size=(8001, 8000), mode="1", color=0))
 
     assert get_code_and_limit(item) == ("image_too_large", 64_000_000)
+
+
+def test_oversized_central_directory_is_refused_before_it_is_loaded(admin):
+    data = build_zip({"__MACOSX/a": ""})
+    start, end = data.index(b"PK\x01\x02"), data.index(b"PK\x05\x06")
+    directory = data[start:end] * 110_000
+    # The end record declares one entry, and the actual size of the directory.
+    end_record = struct.pack("<4s4H2IH", b"PK\x05\x06", 0, 0, 1, 1, len(directory), start, 0)
+
+    item, peak_bytes = measure_peak_memory(lambda: admin.create_draft(data[:start] + directory + end_record))
+
+    assert get_code_and_limit(item) == ("too_many_entries", 10_000)
+    assert peak_bytes < 20 * MEGABYTE

@@ -15,6 +15,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
 from callora.collateral import limits
 from callora.collateral.failures import FailureCode, ProcessingError, check_limit
 
+DIRECTORY_RECORD_SIGNATURE = b"PK\x01\x02"
 ENCRYPTED_FLAG = 0x1
 UTF8_NAME_FLAG = 0x800
 IGNORED_NAMES = {"__macosx", ".ds_store", "thumbs.db", "desktop.ini"}
@@ -31,6 +32,16 @@ class UnpackedTotals:
 
     entry_count: int = 0
     size_bytes: int = 0
+    directory_record_count: int = 0
+
+    def add_directory_records(self, file: IO[bytes]) -> None:
+        """Count by signature, because ZipFile loads every record, whatever count `file` declares."""
+        file.seek(0)
+        while chunk := file.read(limits.MEGABYTE):
+            self.directory_record_count += chunk.count(DIRECTORY_RECORD_SIGNATURE)
+        if self.directory_record_count > limits.MAX_DIRECTORY_RECORD_COUNT:
+            message = f"The central directory has {self.directory_record_count} records"
+            raise ProcessingError(FailureCode.TOO_MANY_ENTRIES, message, limit=limits.MAX_ENTRY_COUNT)
 
     def add_entry(self, entry: ZipInfo) -> None:
         self.entry_count += 1
@@ -100,6 +111,7 @@ def strip_parent_directories(entries: dict[PurePosixPath, ZipInfo]) -> dict[Pure
 
 def extract_entries(file: IO[bytes], output_directory: Path, totals: UnpackedTotals, depth: int) -> None:
     check_limit(FailureCode.NESTING_TOO_DEEP, "zip nesting depth", depth, limits.MAX_NESTING_DEPTH)
+    totals.add_directory_records(file)
     with ZipFile(file) as archive:
         entries = strip_parent_directories(list_file_entries(archive, totals))
         for path, entry in entries.items():
