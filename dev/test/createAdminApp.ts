@@ -41,6 +41,7 @@ export function buildWorkingCopy(fields = {}) {
     sha256: 'digest',
     sizeBytes: 1000,
     slideCount: 2,
+    durationSeconds: null,
     thumbnail: null,
     updatedAt: '2027-01-04T09:00:00Z',
     slides: [buildWorkingCopySlide(), buildWorkingCopySlide({ index: 2 })],

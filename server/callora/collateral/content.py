@@ -101,6 +101,10 @@ class Content(ApiSchema):
     slides: list[ContentSlide]
     finding_groups: list[FindingGroup] = Field(default_factory=list)
 
+    @property
+    def duration_seconds(self) -> int | None:
+        return self.slides[0].duration_seconds if self.format == FileFormat.VIDEO else None
+
 
 def serialize_schema(value: ApiSchema) -> dict[str, Any]:
     return value.model_dump(mode="json", by_alias=True)

@@ -1,6 +1,6 @@
 """Creates, edits and discards drafts. The first edit of a published item copies its latest version."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from werkzeug.datastructures import FileStorage
 
@@ -25,12 +25,19 @@ from callora.collateral.records import FormField
 from callora.errors import ApiError
 from callora.extensions import db
 from callora.schemas import UNSTORABLE_CHARACTERS
+from callora.sync.lock import acquire_sync_lock
 
 MAX_FILE_NAME_LENGTH = 200
 
 
-def add_collateral(title: str, collateral_type: CollateralType) -> CollateralDraft:
-    collateral = Collateral(title=title, type=collateral_type)
+def has_collateral(collateral_id: UUID) -> bool:
+    """The sync lock keeps the result valid until the transaction ends."""
+    acquire_sync_lock()
+    return db.session.get(Collateral, collateral_id) is not None
+
+
+def add_collateral(collateral_id: UUID, title: str, collateral_type: CollateralType) -> CollateralDraft:
+    collateral = Collateral(id=collateral_id, title=title, type=collateral_type)
     db.session.add(collateral)
     # Applies the column defaults, which are also the initial details.
     db.session.flush()
@@ -79,12 +86,16 @@ def attach_content(draft: CollateralDraft, content: Content) -> None:
     draft.processing_state = ProcessingState.READY
 
 
-def create_upload_draft(title: str, collateral_type: CollateralType, upload: FileStorage) -> UUID:
+def create_upload_draft(
+    title: str, collateral_type: CollateralType, upload: FileStorage, collateral_id: UUID | None = None
+) -> UUID:
+    """If `collateral_id` exists, the request is a retry, and the cleanup job removes its file."""
+    collateral_id = collateral_id or uuid4()
     upload_key = storage.store_upload(upload)
-    draft = add_collateral(title, collateral_type)
-    attach_upload(draft, upload, upload_key)
+    if not has_collateral(collateral_id):
+        attach_upload(add_collateral(collateral_id, title, collateral_type), upload, upload_key)
     db.session.commit()
-    return draft.collateral_id
+    return collateral_id
 
 
 def replace_file(collateral_id: UUID, upload: FileStorage) -> None:
@@ -96,20 +107,30 @@ def replace_file(collateral_id: UUID, upload: FileStorage) -> None:
     db.session.commit()
 
 
-def create_form_draft(title: str, fields: list[FormField]) -> UUID:
+def open_form_draft(collateral_id: UUID) -> CollateralDraft:
+    draft = open_draft(collateral_id)
+    if not is_form(draft):
+        raise ApiError(409, "format_mismatch", "format is not form; fields cannot replace its file")
+    return draft
+
+
+def create_form_draft(title: str, fields: list[FormField], collateral_id: UUID | None = None) -> UUID:
+    """If `collateral_id` exists, the request is a retry, whose `title` and `fields` may have been edited."""
+    collateral_id = collateral_id or uuid4()
     content = process_form(fields)
-    draft = add_collateral(title, CollateralType.FORM)
+    if has_collateral(collateral_id):
+        draft = open_form_draft(collateral_id)
+        draft.details = draft.details | {"title": title}
+    else:
+        draft = add_collateral(collateral_id, title, CollateralType.FORM)
     attach_content(draft, content)
     db.session.commit()
-    return draft.collateral_id
+    return collateral_id
 
 
 def replace_form_fields(collateral_id: UUID, fields: list[FormField]) -> None:
     content = process_form(fields)
-    draft = open_draft(collateral_id)
-    if not is_form(draft):
-        raise ApiError(409, "format_mismatch", "format is not form; fields cannot replace its file")
-    attach_content(draft, content)
+    attach_content(open_form_draft(collateral_id), content)
     db.session.commit()
 
 

@@ -26,6 +26,7 @@ def build_summary(collateral: Collateral, working_copy: CollateralDraft) -> Coll
         sha256=content.sha256 if content else None,
         size_bytes=content.size_bytes if content else 0,
         slide_count=len(content.slides) if content else 0,
+        duration_seconds=content.duration_seconds if content else None,
         thumbnail=content.thumbnail if content else None,
         updated_at=(collateral.draft or collateral).updated_at,
     )

@@ -103,7 +103,7 @@ def create_collateral(body: CreateCollateralRequest) -> CollateralResponse:
 
     Poll the item until `processingState` is `ready` or `failed`.
     """
-    collateral_id = drafts.create_upload_draft(body.title, body.type, body.file)
+    collateral_id = drafts.create_upload_draft(body.title, body.type, body.file, body.id)
     enqueue_processing(collateral_id)
     return load_response(collateral_id)
 
@@ -112,7 +112,7 @@ def create_collateral(body: CreateCollateralRequest) -> CollateralResponse:
 @blueprint.input(CreateFormRequest, arg_name="body")
 @blueprint.output(CollateralResponse, status_code=201)
 def create_form(body: CreateFormRequest) -> CollateralResponse:
-    return load_response(drafts.create_form_draft(body.title, body.fields))
+    return load_response(drafts.create_form_draft(body.title, body.fields, body.id))
 
 
 @blueprint.get("/<uuid:collateral_id>")

@@ -34,8 +34,12 @@ class FileRequest(ApiSchema):
     file: UploadFile
 
 
-class CreateCollateralRequest(FileRequest):
+class NewItemRequest(ApiSchema):
+    id: UUID | None = Field(default=None, description="A retry with the same `id` creates no second item")
     title: Name
+
+
+class CreateCollateralRequest(NewItemRequest, FileRequest):
     type: CollateralType
 
 
@@ -47,8 +51,8 @@ class FormRequest(ApiSchema):
     ]
 
 
-class CreateFormRequest(FormRequest):
-    title: Name
+class CreateFormRequest(NewItemRequest, FormRequest):
+    pass
 
 
 class VersionQuery(ApiSchema):
@@ -71,6 +75,7 @@ class CollateralSummary(CollateralDetails):
     sha256: str | None
     size_bytes: int
     slide_count: int
+    duration_seconds: int | None = Field(description="Null unless `format` is `video`")
     thumbnail: str | None = Field(description="Data URI of the cover image")
     updated_at: AwareDatetime
 

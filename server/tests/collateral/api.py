@@ -37,12 +37,12 @@ class AdminApi:
     def get_item(self, item):
         return self.client.get(get_url(item)).json
 
-    def post_file(self, data, name="upload"):
+    def post_file(self, data, name="upload", **body_fields):
         body = {"file": (BytesIO(data), name), "title": "Core story", "type": "presentation"}
-        return self.client.post("/collateral", data=body)
+        return self.client.post("/collateral", data=body | body_fields)
 
-    def post_form(self, fields):
-        return self.client.post("/collateral/forms", json={"title": "Survey", "fields": fields})
+    def post_form(self, fields, **body_fields):
+        return self.client.post("/collateral/forms", json={"title": "Survey", "fields": fields} | body_fields)
 
     def put_file(self, item, data, name="upload"):
         return self.client.put(get_url(item, "/draft/file"), data={"file": (BytesIO(data), name)})

@@ -19,12 +19,16 @@ def build_pdf(page_count=1, color="red"):
     return build_image("PDF", color=color, save_all=True, append_images=other_pages)
 
 
-def build_video(container_format="mp4", codec="libx264", duration_seconds=2):
+def build_video(container_format="mp4", codec="libx264", duration_seconds=2, rotation_degrees=0):
+    """The left half of each frame is white. `rotation_degrees` is counterclockwise."""
+    frame_image = Image.new("RGB", (64, 48))
+    frame_image.paste("white", (0, 0, 32, 48))
     output = BytesIO()
     with av.open(output, "w", format=container_format) as container:
         stream = container.add_stream(codec, rate=5, width=64, height=48, pix_fmt="yuv420p")
+        stream.set_display_rotation(rotation_degrees)
         for _ in range(duration_seconds * 5):
-            container.mux(stream.encode(av.VideoFrame.from_image(Image.new("RGB", (64, 48), "red"))))
+            container.mux(stream.encode(av.VideoFrame.from_image(frame_image)))
         container.mux(stream.encode())
     return output.getvalue()
 

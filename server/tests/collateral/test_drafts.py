@@ -13,6 +13,26 @@ def test_upload_creates_a_processing_draft(admin, queued_jobs):
     assert (item["status"], item["version"], item["processingState"]) == ("draft", 0, "processing")
 
 
+def test_retried_upload_creates_one_item(admin):
+    item_id = str(uuid4())
+    admin.post_file(build_pdf(), id=item_id)
+
+    response = admin.post_file(build_pdf(), id=item_id)
+
+    assert response.status_code == 201
+    assert [item["id"] for item in admin.client.get("/collateral").json["items"]] == [item_id]
+
+
+def test_retried_form_updates_the_first_item(admin):
+    item_id = str(uuid4())
+    edited_fields = [RATING_FIELD | {"question": "Edited question"}]
+    admin.post_form([RATING_FIELD], id=item_id)
+
+    item = admin.post_form(edited_fields, id=item_id, title="Edited").json
+
+    assert (item["id"], item["title"], item["slides"][0]["formFields"]) == (item_id, "Edited", edited_fields)
+
+
 @pytest.mark.parametrize(
     ("name", "expected_name"),
     [("../../My deck.pdf", "My_deck.pdf"), ("資料", "upload"), ("a" * 300, "a" * 100)],

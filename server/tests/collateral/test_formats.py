@@ -43,6 +43,25 @@ def test_video_has_one_slide_with_its_duration(admin, container_format):
     )
 
 
+def test_list_has_the_duration_of_a_video(admin):
+    admin.create_draft(build_video(duration_seconds=3))
+
+    assert admin.client.get("/collateral").json["items"][0]["durationSeconds"] == 3
+
+
+def test_rotated_video_has_its_displayed_size(admin):
+    [slide] = admin.create_draft(build_video(rotation_degrees=-90))["slides"]
+
+    assert (slide["width"], slide["height"]) == (48, 64)
+
+
+@pytest.mark.parametrize(("rotation_degrees", "expected_brightness"), [(-90, 255), (90, 0), (180, 0)])
+def test_cover_of_a_rotated_video_is_upright(admin, rotation_degrees, expected_brightness):
+    cover = open_cover(admin.create_draft(build_video(rotation_degrees=rotation_degrees)))
+
+    assert cover.convert("L").getpixel((4, 4)) == pytest.approx(expected_brightness, abs=8)
+
+
 def test_format_is_detected_from_the_content(admin):
     assert admin.create_draft(build_pdf(), name="photo.png")["format"] == "pdf"
 

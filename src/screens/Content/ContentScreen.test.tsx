@@ -29,6 +29,12 @@ async function startPendingUpload() {
   return app.sendRequest.mock.calls[0][0]
 }
 
+async function failUpload(app) {
+  app.sendRequest.mockRejectedValueOnce(new ApiError({ code: 'timeout', message: '' }))
+  await pickDocument(app, 1000)
+  await pressButton('Upload')
+}
+
 test('the list loads when the connection returns', async () => {
   const { deviceStore } = await renderList([buildWorkingCopy()], { connectionType: 'none' })
   await screen.findByText('You are offline')
@@ -102,11 +108,25 @@ test('the end of the session aborts an upload', async () => {
 
 test('a failed upload is retried without picking the file again', async () => {
   const app = await renderList([])
-  app.sendRequest.mockRejectedValueOnce(new ApiError({ code: 'timeout', message: '' }))
-  await pickDocument(app, 1000)
-  await pressButton('Upload')
+  await failUpload(app)
 
   await pressButton('Try again')
 
   expect(await screen.findByText('“Dosing guide” was uploaded')).toBeOnTheScreen()
+})
+
+test('a retried upload sends the same item ID', async () => {
+  const app = await renderList([])
+  await failUpload(app)
+
+  await pressButton('Try again')
+
+  const [firstId, secondId] = app.sendRequest.mock.calls.map(([request]) => request.data.get('id'))
+  expect([firstId, secondId]).toEqual([expect.any(String), firstId])
+})
+
+test('a video row displays its duration', async () => {
+  await renderList([buildWorkingCopy({ type: 'video', format: 'video', durationSeconds: 130 })])
+
+  expect(await screen.findByText('Video · 2:10')).toBeOnTheScreen()
 })

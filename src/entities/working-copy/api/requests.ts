@@ -20,8 +20,8 @@ export function buildSlideRequest(
   return { method: 'put', url: `/collateral/${collateralId}/draft/slides/${slideIndex}`, data: annotations }
 }
 
-export function buildNewFormRequest(title: string, fields: FormFields): AxiosRequestConfig {
-  return { method: 'post', url: '/collateral/forms', data: { title, fields } }
+export function buildNewFormRequest(id: string, title: string, fields: FormFields): AxiosRequestConfig {
+  return { method: 'post', url: '/collateral/forms', data: { id, title, fields } }
 }
 
 export function buildFormFieldsRequest(collateralId: string, fields: FormFields): AxiosRequestConfig {

@@ -15,6 +15,7 @@ interface UploadInput extends Pick<WorkingCopy, 'title' | 'type'> {
 }
 
 export interface Upload extends UploadInput {
+  /** Also the ID of the item that the upload creates. A retry keeps it, so that it creates no duplicate. */
   id: string
   controller: AbortController
   sentBytes: number
@@ -41,12 +42,13 @@ export function removeUpload({ id, controller }: Upload): void {
   useUploadStore.setState(({ uploads }) => ({ uploads: uploads.filter(upload => upload.id !== id) }))
 }
 
-function buildUploadRequest({ file, title, type, collateralId }: UploadInput): AxiosRequestConfig {
+function buildUploadRequest({ id, file, title, type, collateralId }: Upload): AxiosRequestConfig {
   const data = new FormData()
   file.appendToFormData(data, 'file')
   if (collateralId) {
     return { method: 'put', url: `/collateral/${collateralId}/draft/file`, data }
   }
+  data.append('id', id)
   data.append('title', title)
   data.append('type', type)
   return { method: 'post', url: '/collateral', data }
@@ -55,13 +57,13 @@ function buildUploadRequest({ file, title, type, collateralId }: UploadInput): A
 const UPLOAD_TIMEOUT_MS = 60 * 60_000
 
 /** The returned function never rejects: a failure is stored in the upload's `error`. */
-export function useStartUpload(): (input: UploadInput) => Promise<void> {
+export function useStartUpload(): (input: UploadInput, id?: string) => Promise<void> {
   const sendRequest = useWorkingCopyRequest()
   const { display } = useDeviceServices()
-  return async input => {
+  return async (input, id = createId()) => {
     const upload = {
       ...input,
-      id: createId(),
+      id,
       controller: new AbortController(),
       sentBytes: 0,
       error: undefined,
@@ -71,7 +73,7 @@ export function useStartUpload(): (input: UploadInput) => Promise<void> {
     const releaseWakeLock = display.acquireWakeLock()
     try {
       await sendRequest({
-        ...buildUploadRequest(input),
+        ...buildUploadRequest(upload),
         timeout: UPLOAD_TIMEOUT_MS,
         signal: upload.controller.signal,
         // `loaded` includes the multipart headers.

@@ -54,7 +54,7 @@ export function UploadRow({ upload, leading }: { upload: Upload; leading: ReactN
 
   function retryUpload() {
     removeUpload(upload)
-    void startUpload(upload)
+    void startUpload(upload, upload.id)
   }
 
   return (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
 import { useFieldArray, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import {
@@ -7,6 +8,7 @@ import {
   SaveDraftFooter,
   type WorkingCopy,
 } from '@/entities/working-copy'
+import { createId } from '@/shared/lib'
 import { ActionSheet, Button, FormContent, FormTextField, useSheet } from '@/shared/ui'
 import { formSchema, MAX_QUESTION_COUNT, toFormField, toFormValues, toQuestion } from '../model/formSchema'
 import { getKindOptions } from './kindOptions'
@@ -21,6 +23,7 @@ interface FormBuilderProps {
 export function FormBuilder({ item, onSaved }: FormBuilderProps) {
   const { t } = useTranslation('contentAdmin')
   const kindSheet = useSheet()
+  const [newItemId] = useState(createId)
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: toFormValues(item) })
   const { control } = form
   const { fields, append, move, remove } = useFieldArray({ control, name: 'questions' })
@@ -50,7 +53,7 @@ export function FormBuilder({ item, onSaved }: FormBuilderProps) {
         buildRequest={({ title, questions }) =>
           item
             ? buildFormFieldsRequest(item.id, questions.map(toFormField))
-            : buildNewFormRequest(title, questions.map(toFormField))
+            : buildNewFormRequest(newItemId, title, questions.map(toFormField))
         }
         onSaved={onSaved}
       />

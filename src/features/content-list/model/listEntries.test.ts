@@ -38,6 +38,13 @@ test('an item whose file is being replaced is listed once, as a draft', () => {
   ])
 })
 
+test('an upload that has created its item is listed once', () => {
+  expect(listIds({ segment: 'drafts', uploads: [{ id: 'draft', title: 'Guide' }] })).toEqual([
+    'draft',
+    'edited',
+  ])
+})
+
 test('search matches the approval code', () => {
   expect(listIds({ searchText: 'ten-0142' })).toEqual(['draft'])
 })

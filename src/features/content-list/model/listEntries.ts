@@ -30,8 +30,12 @@ export function listEntries(
     ...items.filter(item => item.status !== 'archived'),
     ...items.filter(item => item.status === 'archived'),
   ]
+  // An upload whose response was lost may have created its item.
+  const newUploads = uploads.filter(
+    upload => !upload.collateralId && !items.some(item => item.id === upload.id),
+  )
   const entries: ListEntry[] = [
-    ...uploads.filter(upload => !upload.collateralId).map(upload => ({ upload })),
+    ...newUploads.map(upload => ({ upload })),
     ...sortedItems.map(item => ({ item, upload: uploads.find(upload => upload.collateralId === item.id) })),
   ]
   return filterBySearchText(

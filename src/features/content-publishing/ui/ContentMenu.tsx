@@ -29,8 +29,8 @@ export function ContentMenu({ item, onDeleted }: { item: WorkingCopy; onDeleted:
     if (!isConfirmed) {
       return
     }
-    // A replacement that finished later would create a new draft.
-    uploads.filter(upload => upload.collateralId === id).forEach(removeUpload)
+    // An upload that finished later would create a new draft.
+    uploads.filter(upload => (upload.collateralId ?? upload.id) === id).forEach(removeUpload)
     await discardDraft()
     showToast(t('discard.done'))
     if (version === 0) {
