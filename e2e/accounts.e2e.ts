@@ -12,7 +12,6 @@ import {
   triggerRenderError,
 } from './support/accounts'
 import { fillCallReport, openDoctorCalls, startCall, submitCallReport } from './support/calls'
-import { clickInSheet } from './support/contentAdmin'
 import { fillRequiredFields, getButton, getTextField, openDoctorForm } from './support/doctors'
 
 test("accounts: an empty database leads to a representative's first synced call", async ({
@@ -108,7 +107,7 @@ test('accounts: a disabled user is signed out until the admin enables them', asy
   await openPerson(page, team.rep.name)
 
   await getButton(page, 'Disable account').click()
-  await clickInSheet(getButton(page, 'Disable'))
+  await getButton(page, 'Disable').click()
   await expect(repPage.getByText('This account has been disabled')).toBeVisible()
 
   await getButton(page, 'Enable account').click()

@@ -11,7 +11,6 @@ import {
   test,
 } from './support'
 import {
-  clickInSheet,
   confirmPublication,
   DEFAULT_TITLE,
   deferUploads,
@@ -25,8 +24,8 @@ import { getButton } from './support/doctors'
 
 async function confirmMenuAction(page: Page, actionName: string, confirmLabel: string) {
   await getButton(page, 'More actions').click()
-  await clickInSheet(getRow(page, actionName))
-  await clickInSheet(getButton(page, confirmLabel))
+  await getRow(page, actionName).click()
+  await getButton(page, confirmLabel).click()
 }
 
 async function saveTitle(page: Page, title: string) {

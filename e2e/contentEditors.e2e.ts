@@ -1,7 +1,6 @@
 import moment from 'moment'
 import { expect, publishCollateral, signIn, test } from './support'
 import {
-  clickInSheet,
   confirmPublication,
   DEFAULT_TITLE,
   dragOnSlide,
@@ -18,14 +17,14 @@ test('content: the edited details are published', async ({ page, team, server, d
   await openItem(page, team.admin)
   await getButton(page, 'Edit details').click()
   await getRow(page, 'Type').click()
-  await clickInSheet(page.getByRole('radio', { name: 'Brochure' }))
+  await page.getByRole('radio', { name: 'Brochure' }).click()
   for (const [label, name] of Object.entries({
     Products: 'Tensora',
     Specialties: 'Cardiology',
     Tags: 'Hypertension',
   })) {
     await getRow(page, label).click()
-    await clickInSheet(page.getByRole('checkbox', { name }))
+    await page.getByRole('checkbox', { name }).click()
     await page.getByRole('dialog', { name: label }).getByRole('button', { name: 'Done' }).click()
   }
   await page.getByRole('textbox', { name: 'Priority' }).fill('7')
@@ -60,7 +59,7 @@ test('content: a drawn hotspot opens its slide in the presenter', async ({
   await openItem(page, team.admin)
   await openSlideEditor(page, 'Slide 1')
   await dragOnSlide(page, [0.6, 0.1], [0.9, 0.3])
-  await clickInSheet(page.getByRole('radio', { name: 'Slide 3' }))
+  await page.getByRole('radio', { name: 'Slide 3' }).click()
   await getButton(page, 'Save slide').click()
   await expect(getRow(page, '1 hotspot')).toBeVisible()
   await getButton(page, 'Back').click()
@@ -100,7 +99,7 @@ test("content: a draft's hotspot opens a published form in the preview", async (
   await openItem(page, team.admin)
   await openSlideEditor(page, 'Slide 1')
   await getButton(page, 'Add hotspot').click()
-  await clickInSheet(page.getByRole('radio', { name: 'Form · Feedback' }))
+  await page.getByRole('radio', { name: 'Form · Feedback' }).click()
   await getButton(page, 'Save slide').click()
   await expect(getRow(page, '1 hotspot')).toBeVisible()
   await getButton(page, 'Back').click()
@@ -118,7 +117,7 @@ test('content: a built form reaches a representative in the chosen order', async
 }) => {
   await signIn(page, team.admin)
   await getButton(page, 'Add content').click()
-  await clickInSheet(getRow(page, 'Questions to ask'))
+  await getRow(page, 'Questions to ask').click()
   for (const [name, text] of Object.entries({
     Title: 'Dose survey',
     Question: 'Which dose?',
@@ -128,7 +127,7 @@ test('content: a built form reaches a representative in the chosen order', async
     await page.getByRole('textbox', { name }).fill(text)
   }
   await getButton(page, 'Add question').click()
-  await clickInSheet(getRow(page, 'Rating'))
+  await getRow(page, 'Rating').click()
   await page.getByRole('group', { name: 'Question 2' }).getByRole('textbox').fill('How useful?')
   await getButton(page, 'Move question 2 up').click()
   await getButton(page, 'Save form').click()

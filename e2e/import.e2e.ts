@@ -1,5 +1,4 @@
 import { expect, openTab, signIn, test } from './support'
-import { clickInSheet } from './support/contentAdmin'
 import { getButton, getDoctorRow } from './support/doctors'
 import {
   openChemistImport,
@@ -45,7 +44,7 @@ test('import: an unrecognized column can be mapped', async ({ page, team }) => {
   await pickCsvFile(page, ['Arzt,Specialty,Class', 'Dr. Mira Test,Cardiology,A'])
 
   await page.getByRole('button', { name: 'Arzt' }).click()
-  await clickInSheet(page.getByRole('radio', { name: /^Name/ }))
+  await page.getByRole('radio', { name: /^Name/ }).click()
   await getButton(page, 'Check the rows').click()
   await getButton(page, 'Import 1 doctor').click()
   await getButton(page, 'Done').click()

@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test'
 import Papa from 'papaparse'
 import type { TestServer, TestUser } from '@test/server'
 import { expect, openTab, signIn, test, waitForSyncStatus } from './support'
-import { clickInSheet } from './support/contentAdmin'
 import { getButton } from './support/doctors'
 import type { Team } from './support/team'
 
@@ -19,7 +18,7 @@ async function openReports(page: Page, user: TestUser) {
 
 async function selectPerson(page: Page, name: string) {
   await getButton(page, 'Person: Whole team').click()
-  await clickInSheet(page.getByRole('radio', { name }))
+  await page.getByRole('radio', { name }).click()
 }
 
 /** Creates 1 call by Asha Verma and 2 by Ravi Kumar, who shares her territory. */
@@ -133,7 +132,7 @@ test('a doctor who was not yet called can be planned from coverage', async ({ pa
 
   await getButton(page, '1 not called').click()
   await getButton(page, 'Plan Dr. Mira Test').click()
-  await clickInSheet(page.getByRole('button', { name: /^Plan for/ }))
+  await page.getByRole('button', { name: /^Plan for/ }).click()
 
   await expect
     .poll(() => server.queryRows('select id from call_plans where doctor_id = $1', [doctor.id]))
@@ -172,8 +171,8 @@ test.describe('in Asia/Kolkata', () => {
     await openReports(page, team.manager)
 
     await page.getByRole('button', { name: 'Period:' }).click()
-    await clickInSheet(page.getByRole('radio', { name: 'Choose dates' }))
-    await clickInSheet(page.getByRole('button', { name: /^From/ }))
+    await page.getByRole('radio', { name: 'Choose dates' }).click()
+    await page.getByRole('button', { name: /^From/ }).click()
     await device.pickDate('2026-11-01')
     await page.getByRole('button', { name: /^To\b/ }).click()
     await device.pickDate('2026-11-30')

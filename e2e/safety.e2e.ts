@@ -1,7 +1,6 @@
 import { expect, signIn, test } from './support'
 import { createUnforwardedEvent, SAFETY_EMAIL, sendAdverseEvent } from './support/adverseEvents'
 import { startCall } from './support/calls'
-import { clickInSheet } from './support/contentAdmin'
 import { getButton, openDoctor } from './support/doctors'
 import { waitForMail } from './support/mail'
 import { openMenuRow } from './support/planner'
@@ -16,7 +15,7 @@ test('compliance: an adverse event saved offline reaches the mail outbox', async
   await signIn(page, team.rep)
   await device.setConnectionType('none')
   await getButton(page, 'Add a record').click()
-  await clickInSheet(page.getByRole('button', { name: /^Report a side effect/ }))
+  await page.getByRole('button', { name: /^Report a side effect/ }).click()
   await sendAdverseEvent(page, 'Dry cough')
   await openMenuRow(page, 'Side effects')
   await expect(page.getByText('Waiting', { exact: true })).toBeVisible()
@@ -37,10 +36,11 @@ test('compliance: discarding a call keeps its adverse event', async ({ page, ser
   await sendAdverseEvent(page, 'Dry cough')
 
   await getButton(page, 'More actions').click()
-  await clickInSheet(page.getByRole('button', { name: /^Discard call/ }))
-  await clickInSheet(
-    page.getByRole('dialog', { name: 'Discard this call?' }).getByRole('button', { name: /^Discard/ }),
-  )
+  await page.getByRole('button', { name: /^Discard call/ }).click()
+  await page
+    .getByRole('dialog', { name: 'Discard this call?' })
+    .getByRole('button', { name: /^Discard/ })
+    .click()
   await expect(page.getByText('Call discarded')).toBeVisible()
   await device.setConnectionType('wifi')
 

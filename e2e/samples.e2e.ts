@@ -3,7 +3,6 @@ import { addDays, getToday } from '@/shared/lib/dates'
 import type { TestServer, TestUser } from '@test/server'
 import { Device, expect, openTab, signIn, test, waitForSyncStatus } from './support'
 import { addSample, fillCallReport, startCall, submitCallReport } from './support/calls'
-import { clickInSheet } from './support/contentAdmin'
 import { getButton, getDoctorRow, getTextField } from './support/doctors'
 import { openSampleStock, openSignatureScreen, signForSamples } from './support/samples'
 
@@ -45,10 +44,10 @@ test('compliance: a signed sample given offline is found by its lot', async ({
   await openSampleStock(managerPage)
   await getButton(managerPage, 'Issue samples').click()
   await getButton(managerPage, 'Issue to').click()
-  await clickInSheet(managerPage.getByRole('checkbox', { name: team.rep.name }))
+  await managerPage.getByRole('checkbox', { name: team.rep.name }).click()
   await getButton(managerPage, 'Done').click()
   await getButton(managerPage, 'Product').click()
-  await clickInSheet(managerPage.getByRole('radio', { name: 'Tensora' }))
+  await managerPage.getByRole('radio', { name: 'Tensora' }).click()
   await getTextField(managerPage, 'Lot number').fill('T2611')
   await getButton(managerPage, 'Expiry date').click()
   await managerDevice.pickDate(addDays(getToday(), 40))
@@ -113,12 +112,12 @@ test('compliance: changing the doctor of a late call clears its signature', asyn
   await page.getByRole('button', { name: 'Call reports' }).click()
   await getButton(page, 'Enter a late call').first().click()
   await getButton(page, 'Doctor').click()
-  await clickInSheet(page.getByRole('radio', { name: 'Dr. Mira Test' }))
+  await page.getByRole('radio', { name: 'Dr. Mira Test' }).click()
   await addSample(page, '2')
   await signForSamples(page)
 
   await getButton(page, 'Doctor: Dr. Mira Test').click()
-  await clickInSheet(page.getByRole('radio', { name: 'Dr. Omar Other' }))
+  await page.getByRole('radio', { name: 'Dr. Omar Other' }).click()
 
   await expect(page.getByText('Tap to sign')).toBeVisible()
 })

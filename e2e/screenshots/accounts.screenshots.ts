@@ -10,7 +10,6 @@ import {
   submitPasswordPage,
   triggerRenderError,
 } from '../support/accounts'
-import { clickInSheet } from '../support/contentAdmin'
 import { getButton, getTextField } from '../support/doctors'
 import { waitForMail } from '../support/mail'
 
@@ -55,7 +54,7 @@ test('people', async ({ page, demo, device }) => {
   await getButton(page, 'Hand over territory').click()
   await getButton(page, 'Successor').click()
   await captureState(page, 'accounts/handover-successors')
-  await clickInSheet(page.getByRole('radio', { name: 'Imran Vora' }))
+  await page.getByRole('radio', { name: 'Imran Vora' }).click()
   await captureScreen(page, 'accounts/handover')
   await getButton(page, 'Hand over').click()
   await expect(getButton(page, 'Enable account')).toBeVisible()

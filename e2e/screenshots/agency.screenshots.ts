@@ -1,13 +1,13 @@
 import { captureScreen, captureState, expect, publishCollateral, signIn, test } from '../support'
 import { DECK_WITH_FINDINGS, DECKS_BY_LAYOUT } from '../support/agencyDecks'
-import { clickInSheet, getRow, openItem, uploadFile } from '../support/contentAdmin'
+import { getRow, openItem, uploadFile } from '../support/contentAdmin'
 import { getButton, getHtmlSlide, presentFromLibrary } from '../support/presenter'
 
 test('package check with findings', async ({ page, team }) => {
   async function captureSheet(rowText: string, capture: () => Promise<void>) {
     await getRow(page, rowText).click()
     await capture()
-    await clickInSheet(getButton(page, 'Close'))
+    await getButton(page, 'Close').click()
     await expect(page.getByRole('dialog')).toHaveCount(0)
   }
 

@@ -1,6 +1,5 @@
 import { captureScreen, captureState, createPackage, expect, readDemoFile, signIn, test } from '../support'
 import {
-  clickInSheet,
   deferUploads,
   dragOnSlide,
   getRow,
@@ -21,12 +20,12 @@ test('content list and item', async ({ page, demo }) => {
   await captureScreen(page, 'content/item')
   await getButton(page, 'Publish').click()
   await captureState(page, 'content/publish')
-  await clickInSheet(getButton(page, 'Cancel'))
+  await getButton(page, 'Cancel').click()
   await getButton(page, 'More actions').click()
   await captureState(page, 'content/menu')
-  await clickInSheet(getRow(page, 'Withdraw it'))
+  await getRow(page, 'Withdraw it').click()
   await captureState(page, 'content/archive')
-  await clickInSheet(getButton(page, 'Cancel'))
+  await getButton(page, 'Cancel').click()
   await getRow(page, 'Version history').click()
   await captureScreen(page, 'content/versions')
   await getButton(page, 'Back').click()
@@ -61,7 +60,7 @@ test('content slides', async ({ page, demo, device }) => {
   await openSlideEditor(page, '1. ')
   await dragOnSlide(page, [0.55, 0.3], [0.92, 0.7])
   await captureState(page, 'content/hotspot-target')
-  await clickInSheet(page.getByRole('radio', { name: 'Slide 3' }))
+  await page.getByRole('radio', { name: 'Slide 3' }).click()
   await captureScreen(page, 'content/slide-editor')
   await page.setViewportSize(NARROW_VIEWPORT)
   await getButton(page, 'Delete hotspot').scrollIntoViewIfNeeded()
@@ -77,7 +76,7 @@ test('content upload', async ({ page, team, device }) => {
   await captureState(page, 'content/add')
   await pickDocument(page, readDemoFile('glycora-dosing-guide.pdf'))
   await captureState(page, 'content/upload-form')
-  await clickInSheet(getButton(page, 'Upload'))
+  await getButton(page, 'Upload').click()
   await captureState(page, 'content/uploading')
   await device.setConnectionType('none')
   await captureState(page, 'content/upload-failed')
@@ -95,7 +94,7 @@ test('content upload', async ({ page, team, device }) => {
 test('content form builder', async ({ page, demo }) => {
   await signIn(page, demo.admin)
   await getButton(page, 'Add content').click()
-  await clickInSheet(getRow(page, 'Questions to ask'))
+  await getRow(page, 'Questions to ask').click()
   await getButton(page, 'Save form').click()
   await captureState(page, 'content/form-errors')
   await getButton(page, 'Back').click()

@@ -1,5 +1,4 @@
 import { captureScreen, captureState, expect, openTab, signIn, test } from '../support'
-import { clickInSheet } from '../support/contentAdmin'
 import { getButton } from '../support/doctors'
 import { openChemistImport, pickCsvFile, reviewCsvFile, selectOwner } from '../support/imports'
 
@@ -27,7 +26,7 @@ test('doctor import', async ({ page, team }) => {
   await captureState(page, 'import/columns-missing')
   await page.getByRole('button', { name: 'Potential' }).click()
   await captureState(page, 'import/field-sheet')
-  await clickInSheet(page.getByRole('radio', { name: 'Class' }))
+  await page.getByRole('radio', { name: 'Class' }).click()
   await captureScreen(page, 'import/columns')
   await getButton(page, 'Check the rows').click()
   await expect(getButton(page, 'Import 4 doctors')).toBeVisible()

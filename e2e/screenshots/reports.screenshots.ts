@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, captureState, expect, openTab, signIn, test, waitForSyncStatus } from '../support'
-import { clickInSheet } from '../support/contentAdmin'
 import { getButton } from '../support/doctors'
 
 const FULL_HEIGHT = 1900
@@ -84,9 +83,9 @@ test('reports on a narrow phone', async ({ page, server, team }) => {
   await openTab(page, 'MIS')
   await pressButton(page, /^Period/)
   await captureState(page, 'reports/sheet-period')
-  await clickInSheet(page.getByRole('radio', { name: 'This week' }))
+  await page.getByRole('radio', { name: 'This week' }).click()
   await captureState(page, 'reports/week')
   await pressButton(page, /^Period/)
-  await clickInSheet(page.getByRole('radio', { name: 'Choose dates' }))
+  await page.getByRole('radio', { name: 'Choose dates' }).click()
   await captureState(page, 'reports/sheet-dates')
 })

@@ -3,7 +3,6 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import { expect, type Page } from '@playwright/test'
 import type { TestServer } from '@test/server'
-import { clickInSheet } from './contentAdmin'
 import { getButton, getTextField } from './doctors'
 import { waitForMail } from './mail'
 import { openTab } from './session'
@@ -37,7 +36,7 @@ export async function openPerson(page: Page, name: string) {
 
 export async function selectOption(page: Page, fieldLabel: string, optionName: string) {
   await page.getByRole('button', { name: new RegExp(`^${fieldLabel}(:|$)`) }).click()
-  await clickInSheet(page.getByRole('radio', { name: optionName }))
+  await page.getByRole('radio', { name: optionName }).click()
   await expect(page.getByRole('dialog')).toBeHidden()
 }
 

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test'
+import { expect, type Page } from '@playwright/test'
 import type { TestUser } from '@test/server'
 import type { CollateralFile } from './collateralFiles'
 import { Device } from './device'
@@ -13,24 +13,16 @@ type SlidePoint = [x: number, y: number]
 /** Returns the row or card whose text contains `text`. */
 export const getRow = (page: Page, text: string) => page.getByRole('button').filter({ hasText: text })
 
-/** A sheet is mounted below the screen before it opens, where Playwright would scroll to `control` and click it. */
-export async function clickInSheet(control: Locator) {
-  await expect(control).toBeInViewport()
-  await control.click()
-}
-
 /** Selects `file` through the open add or replace sheet. */
 export async function pickDocument(page: Page, { name, bytes }: CollateralFile) {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) }
-  const row = getRow(page, 'Document or package')
-  await expect(row).toBeInViewport()
-  await new Device(page).pickFile(row, file)
+  await new Device(page).pickFile(getRow(page, 'Document or package'), file)
 }
 
 export async function uploadFile(page: Page, file: CollateralFile) {
   await getButton(page, 'Add content').click()
   await pickDocument(page, file)
-  await clickInSheet(getButton(page, 'Upload'))
+  await getButton(page, 'Upload').click()
   await expect(page.getByRole('dialog')).toHaveCount(0)
 }
 
@@ -49,7 +41,7 @@ export async function deferUploads(page: Page) {
 
 export async function confirmPublication(page: Page, buttonName: string, expectedVersion: number) {
   await getButton(page, buttonName).click()
-  await clickInSheet(getButton(page, 'Publish now'))
+  await getButton(page, 'Publish now').click()
   await expect(page.getByText(`Version ${expectedVersion} is published`)).toBeVisible()
 }
 

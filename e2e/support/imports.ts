@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test'
-import { clickInSheet } from './contentAdmin'
 import { Device } from './device'
 import { getButton } from './doctors'
 import { openTab } from './session'
@@ -7,7 +6,7 @@ import { openTab } from './session'
 export async function openDoctorImport(page: Page) {
   await openTab(page, 'Doctors')
   await getButton(page, 'List options').click()
-  await clickInSheet(page.getByRole('button', { name: 'From an Excel or CSV file' }))
+  await page.getByRole('button', { name: 'From an Excel or CSV file' }).click()
 }
 
 export async function openChemistImport(page: Page) {
@@ -28,5 +27,5 @@ export async function reviewCsvFile(page: Page, lines: string[]) {
 
 export async function selectOwner(page: Page, name: string) {
   await page.getByRole('button', { name: /^Representative/ }).click()
-  await clickInSheet(page.getByRole('radio', { name }))
+  await page.getByRole('radio', { name }).click()
 }

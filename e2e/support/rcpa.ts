@@ -1,12 +1,11 @@
 import { expect, type Page } from '@playwright/test'
-import { clickInSheet } from './contentAdmin'
 import { getButton, getTextField } from './doctors'
 
 /** Opens the sheet of the field or button `buttonName` and selects one of its options. */
 export async function selectOption(page: Page, buttonName: string, optionName: string) {
   await getButton(page, buttonName).click()
   const sheet = page.getByRole('dialog', { name: buttonName, exact: true })
-  await clickInSheet(sheet.getByRole('radio', { name: optionName }))
+  await sheet.getByRole('radio', { name: optionName }).click()
   await expect(sheet).toBeHidden()
 }
 
@@ -18,5 +17,5 @@ export async function fillUnits(page: Page, unitsByBrand: Record<string, number>
 
 export async function openAddRecordForm(page: Page, recordName: string) {
   await getButton(page, 'Add a record').click()
-  await clickInSheet(page.getByRole('dialog').getByRole('button', { name: recordName }))
+  await page.getByRole('dialog').getByRole('button', { name: recordName }).click()
 }

@@ -75,7 +75,8 @@ interface SheetProps extends SheetVisibility {
   children: ReactNode
 }
 
-function SheetModal({ isOpen, onClose, title, hidesTitle, layout = 'padded', children }: SheetProps) {
+function SheetModal(props: SheetProps & { onOpened: () => void }) {
+  const { isOpen, onClose, onOpened, title, hidesTitle, layout = 'padded', children } = props
   const { t } = useTranslation()
   const modalRef = useRef<BottomSheetModal>(null)
   const isPresented = useRef(false)
@@ -85,12 +86,18 @@ function SheetModal({ isOpen, onClose, title, hidesTitle, layout = 'padded', chi
 
   useEffect(() => {
     if (isOpen) {
+      const modal = modalRef.current
       Keyboard.dismiss()
-      modalRef.current?.present()
-    } else if (isPresented.current) {
-      modalRef.current?.dismiss()
+      modal?.present()
+      isPresented.current = true
+      // Also runs on unmount, where a modal that has not started to open would leave its portal mounted.
+      return () => {
+        if (isPresented.current) {
+          isPresented.current = false
+          modal?.dismiss()
+        }
+      }
     }
-    isPresented.current = isOpen
   }, [isOpen])
 
   const handleBackPress = useEffectEvent(() => {
@@ -156,6 +163,7 @@ function SheetModal({ isOpen, onClose, title, hidesTitle, layout = 'padded', chi
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal }}
+      onChange={index => index >= 0 && onOpened()}
       onDismiss={handleDismiss}
     >
       {isTall ? (
@@ -167,11 +175,17 @@ function SheetModal({ isOpen, onClose, title, hidesTitle, layout = 'padded', chi
   )
 }
 
+/** Unmounts a modal that is closed while it opens, because `BottomSheetModal` ignores `dismiss` until it moves. */
+function CancelableSheetModal(props: SheetProps) {
+  const [hasOpened, setHasOpened] = useState(false)
+  return (props.isOpen || hasOpened) && <SheetModal {...props} onOpened={() => setHasOpened(true)} />
+}
+
 /** Mounts a new modal for each opening, because `BottomSheetModal` ignores `present` while it closes. */
 export function Sheet(props: SheetProps) {
   const [{ wasOpen, openCount }, setHistory] = useState({ wasOpen: false, openCount: 0 })
   if (props.isOpen !== wasOpen) {
     setHistory({ wasOpen: props.isOpen, openCount: props.isOpen ? openCount + 1 : openCount })
   }
-  return openCount > 0 && <SheetModal key={openCount} {...props} />
+  return openCount > 0 && <CancelableSheetModal key={openCount} {...props} />
 }
