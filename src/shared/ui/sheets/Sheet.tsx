@@ -112,6 +112,8 @@ function SheetModal(props: SheetProps & { onOpened: () => void }) {
   }, [isOpen])
 
   function handleDismiss() {
+    // The modal has just reset its status, so a pending render would mount its portal again, permanently.
+    modalRef.current?.dismiss()
     if (isPresented.current) {
       isPresented.current = false
       onClose()
