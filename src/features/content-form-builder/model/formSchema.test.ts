@@ -28,3 +28,9 @@ test('a rating requires no options', () => {
 test('the options of a former choice question are not sent', () => {
   expect(toFormField({ kind: 'text', question: 'Why?', options: [{ text: 'Yes' }] }).options).toEqual([])
 })
+
+test('an option over 200 characters is invalid', () => {
+  expect(getErrorPaths({ kind: 'singleChoice', options: ['Yes', 'x'.repeat(201)] })).toEqual([
+    'questions.0.options.1.text',
+  ])
+})

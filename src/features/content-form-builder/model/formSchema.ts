@@ -21,6 +21,8 @@ function findDuplicateIndexes(texts: string[]): number[] {
   return texts.flatMap((text, index) => (text !== '' && texts.indexOf(text) < index ? [index] : []))
 }
 
+const optionSchema = shortTextSchema.min(1, { error: () => i18n.t('contentAdmin:form.optionRequired') })
+
 const questionSchema = z
   .object({
     kind: z.enum(QUESTION_KINDS),
@@ -32,10 +34,10 @@ const questionSchema = z
     const texts = hasOptions(kind) ? options.map(option => option.text) : []
     const duplicateIndexes = findDuplicateIndexes(texts)
     texts.forEach((text, index) => {
-      if (text === '' || duplicateIndexes.includes(index)) {
-        const message = i18n.t(
-          text === '' ? 'contentAdmin:form.optionRequired' : 'contentAdmin:form.optionRepeated',
-        )
+      const message = duplicateIndexes.includes(index)
+        ? i18n.t('contentAdmin:form.optionRepeated')
+        : optionSchema.safeParse(text).error?.issues[0]?.message
+      if (message) {
         context.addIssue({ code: 'custom', path: ['options', index, 'text'], message })
       }
     })
