@@ -13,6 +13,8 @@ import {
 
 const ANSWERS_QUERY = 'select question, answers from form_answers order by question'
 
+const VIDEO_ITEM = { type: 'video', file: readDemoFile('inhaler-technique.mp4') } as const
+
 test('presenter: an image deck moves by swipe and by the strip', async ({ page, server, team }) => {
   await presentFromLibrary({ page, server, team })
 
@@ -47,15 +49,25 @@ test('presenter: a PDF shows one page per slide', async ({ page, server, team })
 })
 
 test('presenter: a video plays at once and can be paused', async ({ page, server, team }) => {
-  await presentFromLibrary(
-    { page, server, team },
-    { type: 'video', file: readDemoFile('inhaler-technique.mp4') },
-  )
+  await presentFromLibrary({ page, server, team }, VIDEO_ITEM)
   await expect(page.locator('video')).not.toHaveJSProperty('currentTime', 0)
 
   await getButton(page, 'Pause').click()
 
   await expect(page.locator('video')).toHaveJSProperty('paused', true)
+})
+
+test('presenter: the slider seeks in a paused video', async ({ page, server, team }) => {
+  await presentFromLibrary({ page, server, team }, VIDEO_ITEM)
+  await getButton(page, 'Pause').click()
+
+  await page.getByRole('slider').click()
+
+  await expect
+    .poll(() =>
+      page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime / video.duration),
+    )
+    .toBeCloseTo(0.5, 1)
 })
 
 test('presenter: a form stores each kind of answer with the call', async ({ page, server, team }) => {
