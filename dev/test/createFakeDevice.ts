@@ -62,7 +62,7 @@ export function createFakeDevice(initialState: Partial<FakeDeviceState> = {}) {
       downloadFile: createAsyncMock({ statusCode: 404 }),
       getFileSize: createAsyncMock(0),
       computeSha256: createAsyncMock(''),
-      extractZip: createAsyncMock(),
+      extractZip: createAsyncMock(0),
       movePath: createAsyncMock(),
       deletePath: createAsyncMock(),
       listDirectory: createAsyncMock([]),

@@ -27,7 +27,10 @@ export function installFakeContentServer({ fileSystem }: DeviceServices) {
     }),
     getFileSize: async path => files.get(path).length,
     computeSha256: async path => sha256(files.get(path)),
-    extractZip: async (zipPath, directory) => files.set(`${directory}/extracted`, files.get(zipPath)),
+    extractZip: jest.fn(async (zipPath, directory) => {
+      files.set(`${directory}/extracted`, files.get(zipPath))
+      return files.get(zipPath).length
+    }),
     async movePath(sourcePath, destinationPath) {
       for (const filePath of listPaths(sourcePath)) {
         files.set(destinationPath + filePath.slice(sourcePath.length), files.get(filePath))

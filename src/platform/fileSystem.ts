@@ -16,13 +16,14 @@ async function prepareDestination(path: string): Promise<string> {
   return absolutePath
 }
 
-async function extractZip(zipPath: string, destinationDirectory: string): Promise<void> {
+async function extractZip(zipPath: string, destinationDirectory: string): Promise<number> {
   const requiredBytes = sumBy(await listContents(resolvePath(zipPath)), entry => entry.size)
   if (requiredBytes > (await getFreeBytes())) {
     throw new AppError('storage_full', `Extracting ${zipPath} requires ${requiredBytes} free bytes`)
   }
   await createDataDirectory(resolvePath(destinationDirectory))
   await unzip(resolvePath(zipPath), resolvePath(destinationDirectory))
+  return requiredBytes
 }
 
 export const fileSystem: FileSystem = {

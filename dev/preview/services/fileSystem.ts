@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate'
+import { sumBy } from '@/shared/lib'
 import type { DownloadRequest, FileSystem } from '@/shared/services'
 import { getConnectionSignal } from '../device/airplaneMode'
 import { deviceStore } from '../device/deviceStore'
@@ -60,6 +61,7 @@ export const fileSystem: FileSystem = {
     for (const [name, bytes] of Object.entries(entries)) {
       await writeFile(`${destinationDirectory}/${name}`, new Uint8Array(bytes))
     }
+    return sumBy(Object.values(entries), bytes => bytes.length)
   },
   async listDirectory(directory) {
     const relativePaths = await listRelativePaths(directory)

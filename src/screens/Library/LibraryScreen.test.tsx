@@ -56,12 +56,20 @@ test.each([
   expect(screen.queryByText('Guide')).toBeNull()
 })
 
+test('a video card displays its duration', async () => {
+  await renderLibrary([
+    { type: 'video', format: 'video', slideFields: [{ kind: 'video', durationSeconds: 130 }] },
+  ])
+
+  expect(await screen.findByText(/^Video · 2:10/)).toBeOnTheScreen()
+})
+
 test('download all stores every item and reports the storage used', async () => {
   await renderLibrary([{}, {}])
 
   await pressControl('Download all')
 
-  expect(await screen.findByText('2 downloads use 4 kB on this device')).toBeOnTheScreen()
+  expect(await screen.findByText('2 downloads use 5 kB on this device')).toBeOnTheScreen()
 })
 
 test('download all asks first on a cellular connection', async () => {

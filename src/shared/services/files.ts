@@ -16,7 +16,8 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number>
   /** Returns the digest as lower-case hexadecimal. */
   computeSha256(path: string): Promise<string>
-  extractZip(zipPath: string, destinationDirectory: string): Promise<void>
+  /** Returns the total size of the extracted files, in bytes. */
+  extractZip(zipPath: string, destinationDirectory: string): Promise<number>
   /** Moves a file or directory. `destinationPath` must not exist. */
   movePath(sourcePath: string, destinationPath: string): Promise<void>
   /** Deletes a file or directory tree. Does nothing if it does not exist. */

@@ -61,7 +61,7 @@ async function downloadAuthorizedFile(
 }
 
 /**
- * Downloads, verifies and extracts `source` into the unused `directory`.
+ * Downloads, verifies and extracts `source` into the unused `directory`, and returns its size in bytes.
  * After a rejection, `directory` may hold partial files, which the caller must delete.
  */
 export async function downloadContent(
@@ -69,7 +69,7 @@ export async function downloadContent(
   source: ContentSource,
   directory: string,
   { signal, onProgress }: TransferOptions = {},
-): Promise<void> {
+): Promise<number> {
   const { fileSystem, network } = dependencies.services
   const isPackage = source.format === 'package'
   const filePath = `${directory}/file.download`
@@ -101,12 +101,14 @@ export async function downloadContent(
     signal,
   })
 
+  let filesBytes = source.sizeBytes
   if (isPackage) {
-    await fileSystem.extractZip(filePath, getFilesDirectory(directory))
+    filesBytes = await fileSystem.extractZip(filePath, getFilesDirectory(directory))
     await fileSystem.deletePath(filePath)
   } else {
     await fileSystem.movePath(filePath, `${getFilesDirectory(directory)}/${source.fileName}`)
   }
-  await fileSystem.extractZip(thumbnailsPath, getThumbnailsDirectory(directory))
+  const thumbnailsBytes = await fileSystem.extractZip(thumbnailsPath, getThumbnailsDirectory(directory))
   await fileSystem.deletePath(thumbnailsPath)
+  return filesBytes + thumbnailsBytes
 }

@@ -15,11 +15,6 @@ import { getMatchReasons } from '../model/suggestions'
 import type { ContentSource } from './downloadContent'
 import { listAvailableCollateral, listSlides } from './queries'
 
-const isLocalVersion = and(
-  eq(collateralVersions.collateralId, localCopies.collateralId),
-  eq(collateralVersions.version, localCopies.version),
-)
-
 export async function getContentSource(
   executor: Executor,
   collateralId: string,
@@ -42,6 +37,23 @@ export async function getContentSource(
     fileUrl: `/collateral/${collateralId}/file?version=${version}`,
     thumbnailsUrl: `/collateral/${collateralId}/thumbnails?version=${version}`,
   }
+}
+
+/** Returns the item's local copy if its files are those of `source`. */
+export async function findReusableCopy(
+  executor: Executor,
+  collateralId: string,
+  source: ContentSource,
+): Promise<LocalCopy | undefined> {
+  const localCopy = await executor
+    .select()
+    .from(localCopies)
+    .where(eq(localCopies.collateralId, collateralId))
+    .get()
+  const localSource = localCopy && (await getContentSource(executor, collateralId, localCopy.version))
+  return localSource?.sha256 === source.sha256 && localSource.fileName === source.fileName
+    ? localCopy
+    : undefined
 }
 
 export async function saveDownloadRequests(executor: Executor, collateralIds: string[]): Promise<void> {
@@ -114,11 +126,7 @@ export async function listAutomaticDownloadIds(executor: Executor, repId: string
     .map(item => item.id)
 }
 
-/** `sizeBytes` is the downloaded size. The extracted files of a package can be larger. */
 export async function getStorageUsage(executor: Executor): Promise<{ itemCount: number; sizeBytes: number }> {
-  const rows = await executor
-    .select({ sizeBytes: collateralVersions.sizeBytes })
-    .from(localCopies)
-    .innerJoin(collateralVersions, isLocalVersion)
+  const rows = await executor.select({ sizeBytes: localCopies.sizeBytes }).from(localCopies)
   return { itemCount: rows.length, sizeBytes: sumBy(rows, row => row.sizeBytes) }
 }

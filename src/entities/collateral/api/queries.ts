@@ -19,6 +19,8 @@ export interface CollateralSummary extends Collateral {
   /** The directory of the local copy. A form needs none, because its fields arrive with sync. */
   localPath: string | null
   slideCount: number
+  /** Null unless the item is a video. */
+  durationSeconds: number | null
   slideTitles: string[]
   slideTopics: string[]
 }
@@ -48,7 +50,12 @@ export async function listAvailableCollateral(
     .where(condition)
     .orderBy(desc(collateral.priority), collateral.title)
   const slideRows = await executor
-    .select({ collateralId: slides.collateralId, title: slides.title, topics: slides.topics })
+    .select({
+      collateralId: slides.collateralId,
+      title: slides.title,
+      topics: slides.topics,
+      durationSeconds: slides.durationSeconds,
+    })
     .from(collateral)
     .innerJoin(slides, isPublishedVersion(slides))
     .where(condition)
@@ -60,6 +67,7 @@ export async function listAvailableCollateral(
       ...row,
       localVersion: format === 'form' ? row.version : row.localVersion,
       slideCount: itemSlides.length,
+      durationSeconds: format === 'video' ? (itemSlides[0]?.durationSeconds ?? null) : null,
       slideTitles: itemSlides.map(slide => slide.title),
       slideTopics: [...new Set(itemSlides.flatMap(slide => slide.topics))],
     }

@@ -1,5 +1,6 @@
 import { addPublishedVersion, updateCollateral } from '@test/collateralFactories'
 import { createTestDownloads } from '@test/createTestDownloads'
+import { getStorageUsage } from '../api/localCopies'
 
 test('a verified package becomes the local copy', async () => {
   const { manager, id, readLocalCopy } = await createTestDownloads()
@@ -18,6 +19,15 @@ test("a single file is stored under its slide's file name, without temporary fil
     expect.stringMatching(/\/files\/slide\.png$/),
     expect.stringContaining('/thumbnails/'),
   ])
+})
+
+test('the storage usage counts the extracted files and thumbnails', async () => {
+  const { manager, id, database, fileSystem } = await createTestDownloads()
+  fileSystem.extractZip.mockResolvedValueOnce(5000).mockResolvedValueOnce(200)
+
+  await manager.downloadItem(id)
+
+  expect(await getStorageUsage(database.reader)).toEqual({ itemCount: 1, sizeBytes: 5200 })
 })
 
 test('version 1 stays intact when version 2 is cut off at 50%', async () => {

@@ -1,16 +1,17 @@
 import { Mutex } from 'async-mutex'
-import type { Database } from '@/shared/database'
+import type { Database, LocalCopy } from '@/shared/database'
 import { AppError } from '@/shared/lib'
 import { downloadContent, type ContentSource, type DownloadDependencies } from '../api/downloadContent'
 import {
   deleteDownloadRequest,
   deleteLocalCopy,
+  findReusableCopy,
   getContentSource,
   listAutomaticDownloadIds,
   saveDownloadRequests,
   saveLocalCopy,
 } from '../api/localCopies'
-import { findAvailableCollateral, type CollateralSummary } from '../api/queries'
+import { findAvailableCollateral } from '../api/queries'
 import { ContentStorage } from './ContentStorage'
 import { setTransfer, useTransferStore } from './transferStore'
 
@@ -166,10 +167,10 @@ export class DownloadManager {
       throw new AppError('not_found', `Collateral ${collateralId} is not available`)
     }
     const source = await getContentSource(database.reader, collateralId, item.version)
-    const switchLocalCopy = async (path: string) => {
+    const switchLocalCopy = async ({ path, sizeBytes }: Pick<LocalCopy, 'path' | 'sizeBytes'>) => {
       if (!signal.aborted) {
         await database.runTransaction(executor =>
-          saveLocalCopy(executor, { collateralId, version: item.version, path }),
+          saveLocalCopy(executor, { collateralId, version: item.version, path, sizeBytes }),
         )
       }
     }
@@ -179,18 +180,17 @@ export class DownloadManager {
       }
     }
 
-    if (item.localPath && (await this.hasSameLocalFile(item, source))) {
-      await switchLocalCopy(item.localPath)
+    const reusableCopy = await findReusableCopy(database.reader, collateralId, source)
+    if (reusableCopy) {
+      await switchLocalCopy(reusableCopy)
       return
     }
     await this.storage.writeDirectory(async directory => {
-      await downloadContent(this.options, source, directory, { signal, onProgress: reportProgress })
-      await switchLocalCopy(directory)
+      const sizeBytes = await downloadContent(this.options, source, directory, {
+        signal,
+        onProgress: reportProgress,
+      })
+      await switchLocalCopy({ path: directory, sizeBytes })
     })
-  }
-
-  private async hasSameLocalFile(item: CollateralSummary, source: ContentSource): Promise<boolean> {
-    const localSource = await getContentSource(this.options.database.reader, item.id, item.localVersion!)
-    return localSource.sha256 === source.sha256 && localSource.fileName === source.fileName
   }
 }

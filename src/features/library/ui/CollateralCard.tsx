@@ -7,7 +7,7 @@ import {
   useDownloadState,
   type CollateralSummary,
 } from '@/entities/collateral'
-import { formatFileSize } from '@/shared/i18n'
+import { formatFileSize, formatTimer } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import { radius, shadows, sizes } from '@/shared/theme'
 import { Card, Column, Icon, ProgressBar, Row, Text, Touchable } from '@/shared/ui'
@@ -68,6 +68,7 @@ export function CollateralCard({ item, onOpen, onShowDetails }: CollateralCardPr
             <Text variant='caption' color='textSecondary'>
               {joinDetails(
                 formatCollateralType(item.type),
+                item.durationSeconds !== null && formatTimer(item.durationSeconds),
                 t('version', { version: item.version }),
                 item.localVersion === null && formatFileSize(item.sizeBytes),
               )}

@@ -8,7 +8,7 @@ import {
   useOpenCollateral,
   type CollateralSummary,
 } from '@/entities/collateral'
-import { formatDate, formatFileSize, getErrorMessage } from '@/shared/i18n'
+import { formatDate, formatFileSize, formatTimer, getErrorMessage } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import {
   Banner,
@@ -82,6 +82,7 @@ export function CollateralSheet({ item, isOpen, onClose }: SheetVisibility & { i
             {joinDetails(
               t('version', { version: item.version }),
               item.slideCount > 1 && t('details.slideCount', { count: item.slideCount }),
+              item.durationSeconds !== null && formatTimer(item.durationSeconds),
               formatFileSize(item.sizeBytes),
             )}
           </Text>

@@ -90,6 +90,8 @@ export const localCopies = sqliteTable('local_copies', {
   collateralId: text().primaryKey(),
   version: integer().notNull(),
   path: text().notNull(),
+  /** The total size of the files in `path`. */
+  sizeBytes: integer().notNull().default(0),
 })
 export type LocalCopy = typeof localCopies.$inferSelect
 

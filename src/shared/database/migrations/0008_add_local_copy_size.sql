@@ -1,0 +1,1 @@
+ALTER TABLE `local_copies` ADD `size_bytes` integer DEFAULT 0 NOT NULL;
