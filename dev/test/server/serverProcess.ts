@@ -8,6 +8,8 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../../server')
 export interface TestServerOptions {
   /** Also runs a Celery worker. */
   hasWorker?: boolean
+  /** The number of gunicorn processes. The default is 1. */
+  apiProcessCount?: number
   /** Additional server settings. */
   environment?: Record<string, string>
 }
@@ -20,10 +22,10 @@ interface ServerAddresses {
   >
 }
 
-export async function startServerProcess({ hasWorker, environment }: TestServerOptions) {
+export async function startServerProcess({ hasWorker, apiProcessCount = 1, environment }: TestServerOptions) {
   const child = spawn('poetry', ['run', 'python', '-m', 'dev.testing', ...(hasWorker ? ['--worker'] : [])], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, ...environment },
+    env: { ...process.env, WEB_CONCURRENCY: String(apiProcessCount), ...environment },
     // The server cleans up when its standard input closes, so it must outlive a killed test process.
     detached: true,
   })

@@ -12,7 +12,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
 /** Returns a client whose errors name the request and contain the response body. */
 function createHttpClient(baseURL: string, headers: Record<string, string> = {}): AxiosInstance {
-  const http = axios.create({ baseURL, headers, adapter: 'fetch' })
+  const http = axios.create({ baseURL, headers, adapter: 'fetch', env: { FormData } })
   http.interceptors.response.use(undefined, (error: AxiosError) => {
     error.message += ` (${error.config?.method} ${error.config?.url}): ${JSON.stringify(error.response?.data)}`
     throw error

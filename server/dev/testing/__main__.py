@@ -19,7 +19,7 @@ from redis import Redis
 
 from dev.databases import REDIS_URL, build_database_url, create_database, drop_database, require_services
 
-API_COMMAND = "gunicorn dev.testing.app:create_test_app() --workers 1 --timeout 0 --log-level warning"
+API_COMMAND = "gunicorn dev.testing.app:create_test_app() --timeout 0 --log-level warning"
 WORKER_COMMAND = (
     "celery --quiet --app dev.worker worker --pool solo --without-gossip --without-mingle --without-heartbeat"
 )

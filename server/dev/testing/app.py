@@ -5,10 +5,15 @@ from typing import Any
 import orjson
 from flask import Flask, Response, request
 from flask_migrate import upgrade
+from sqlalchemy import func, select
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
+from callora.extensions import db
 from dev.app import create_dev_app
 from dev.testing.commands import COMMANDS
+
+# The sync lock has key 1.
+MIGRATION_LOCK_KEY = 2
 
 
 def create_control_app(app: Flask) -> Flask:
@@ -31,5 +36,7 @@ def create_control_app(app: Flask) -> Flask:
 def create_test_app() -> DispatcherMiddleware:
     app = create_dev_app()
     with app.app_context():
+        # Lets one gunicorn process migrate at a time. The end of the context releases the lock.
+        db.session.execute(select(func.pg_advisory_xact_lock(MIGRATION_LOCK_KEY)))
         upgrade()
     return DispatcherMiddleware(app, {"/__test__": create_control_app(app)})

@@ -1,12 +1,17 @@
 """The functions that tests call through `POST /__test__/<name>`, with a JSON array of arguments."""
 
+import sys
+import tracemalloc
 from collections.abc import Callable
 from typing import Any
 
+from flask import current_app
 from pydantic.alias_generators import to_camel
 from redis import Redis
-from sqlalchemy import insert
+from sqlalchemy import insert, select
 
+from callora.auth.models import AuthSession
+from callora.auth.service import issue_access_token
 from callora.config import get_settings
 from callora.database import Base
 from callora.extensions import db, socketio
@@ -45,11 +50,38 @@ def broadcast_sync_event(scope: str) -> None:
     socketio.emit("sync", {"scope": scope})
 
 
+def issue_access_tokens() -> dict[str, str]:
+    """Create a session for every user, and return the access tokens by user ID."""
+    sessions = [AuthSession(user=user) for user in db.session.scalars(select(User))]
+    db.session.add_all(sessions)
+    db.session.flush()
+    tokens = {str(session.user_id): issue_access_token(session) for session in sessions}
+    db.session.commit()
+    return tokens
+
+
+def stop_memory_trace() -> int:
+    """Return the peak of the bytes that Python has allocated since `start_memory_trace`."""
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    return peak_bytes
+
+
+def read_worker_peak_memory() -> int:
+    """Return the peak resident size of the Celery worker in bytes."""
+    (stats,) = current_app.extensions["celery"].control.inspect(limit=1, timeout=10).stats().values()
+    return int(stats["rusage"]["maxrss"]) * (1 if sys.platform == "darwin" else 1024)
+
+
 COMMANDS: dict[str, Callable[..., object]] = {
     "broadcast_sync_event": broadcast_sync_event,
     "disconnect_user": disconnect_user,
     "insert_rows": insert_rows,
+    "issue_access_tokens": issue_access_tokens,
     "load_demo_company": load_demo_company,
+    "read_worker_peak_memory": read_worker_peak_memory,
     "reset_data": reset_data,
     "rotate_database_id": rotate_database_id,
+    "start_memory_trace": tracemalloc.start,
+    "stop_memory_trace": stop_memory_trace,
 }
