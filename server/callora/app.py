@@ -15,6 +15,7 @@ from callora.json_provider import JsonProvider
 from callora.logs.requests import register_request_logging
 from callora.mail.transport import MailTransport, SmtpTransport
 from callora.registry.service import DatabaseRegistry, Registry
+from callora.sync.pull_queue import register_pull_queue
 from callora.sync.sockets import register_sockets
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -54,6 +55,7 @@ def create_app(
     )
 
     register_error_handlers(app)
+    register_pull_queue(app)
     app.before_request(authenticate_request)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

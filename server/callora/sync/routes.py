@@ -13,7 +13,7 @@ from callora.schemas import ApiSchema
 from callora.sync.cursor import format_cursor
 from callora.sync.database_id import read_database_id, rotate_database_id
 from callora.sync.merge import format_instant
-from callora.sync.pull import begin_snapshot, read_page
+from callora.sync.pull import read_page
 from callora.sync.push import push_records
 from callora.sync.registry import PUSHED_TYPES
 from callora.sync.schemas import DatabaseChangedResponse, PullQuery, PullResponse, PushRequest, PushResponse
@@ -89,23 +89,24 @@ def push_changes(body: ApiSchema) -> Response:
 def pull_changes(query: PullQuery) -> Response:
     """Read one page of the visible records that changed after the cursor `since`."""
     user_id = get_current_user().id
-    begin_snapshot()
     database_id = verify_database_id()
     visibility = load_visibility(user_id)
     page = read_page(visibility, query.scope, query.since, query.limit)
-    # Ends the snapshot, in which two devices of one user could not both write the sync time.
+    # Ends the snapshot of `start_pull`, in which two devices of one user could not both write the sync time.
     db.session.commit()
 
-    is_sync_complete = query.scope == Scope.TX and not page.has_more
-    if is_sync_complete:
+    user_sync_times = []
+    if query.scope == Scope.TX and not page.has_more:
         record_sync_time(user_id)
+        user_sync_times = list_team_sync_times(visibility)
+        db.session.commit()
     body = {
         "records": page.records,
         "cursor": format_cursor(page.cursor),
         "hasMore": page.has_more,
         "isReset": page.is_reset,
         "remainingCount": page.cursor.remaining_count,
-        "userSyncTimes": list_team_sync_times(visibility) if is_sync_complete else [],
+        "userSyncTimes": user_sync_times,
     }
     return render_response(body, database_id)
 

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from orjson import Fragment
-from sqlalchemy import ColumnElement, DateTime, Text, cast, func, select
+from sqlalchemy import ARRAY, ColumnElement, DateTime, Select, Subquery, Text, any_, bindparam, cast, func, select
 
 from callora.extensions import db
 from callora.sync.record_type import ChildList, RecordType, TableMapping
@@ -19,13 +19,13 @@ INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 def build_child_array(parent: TableMapping, child_list: ChildList) -> ColumnElement[Any]:
     columns = child_list.table.c
     children = (
-        select(build_json_object(child_list))
-        .select_from(child_list.table)
+        select_fields(child_list)
         .where(columns[child_list.parent_key] == parent.table.c.id)
         .order_by(*(columns[field] for field in child_list.order_by))
         .correlate(parent.table)
     )
-    return func.array_to_json(func.array(children.scalar_subquery()))
+    rows = select(children.subquery().table_valued())
+    return func.array_to_json(func.array(rows.scalar_subquery()))
 
 
 def build_field_value(mapping: TableMapping, field: str) -> ColumnElement[Any]:
@@ -37,20 +37,32 @@ def build_field_value(mapping: TableMapping, field: str) -> ColumnElement[Any]:
 
 
 @cache
-def build_json_object(mapping: TableMapping) -> ColumnElement[Any]:
-    values = [build_field_value(mapping, field).label(alias) for field, alias in mapping.aliases.items()]
-    record = select(*values).correlate(mapping.table).subquery()
-    return select(func.row_to_json(record.table_valued())).scalar_subquery()
+def select_fields(mapping: TableMapping) -> Select[*tuple[Any, ...]]:
+    return select(*(build_field_value(mapping, field).label(alias) for field, alias in mapping.aliases.items()))
+
+
+def build_json_text(records: Subquery) -> ColumnElement[str]:
+    return cast(func.row_to_json(records.table_valued()), Text)
 
 
 def render_records(
     record_type: RecordType, ids: Collection[UUID], visibility: Visibility
 ) -> dict[UUID, Fragment]:
-    """Render the visible records among `ids`, in version order."""
-    columns = record_type.table.c
-    rows = db.session.execute(
-        select(columns.id, cast(build_json_object(record_type), Text))
-        .where(columns.id.in_(ids), record_type.build_read_filter(visibility))
-        .order_by(columns.sync_version)
-    )
+    """Render the visible records among `ids`."""
+    conditions = record_type.table.c.id.in_(ids), record_type.build_read_filter(visibility)
+    records = select_fields(record_type).where(*conditions).subquery()
+    rows = db.session.execute(select(records.c.id, build_json_text(records)))
     return {record_id: Fragment(json_text) for record_id, json_text in rows}
+
+
+@cache
+def select_json_by_version(record_type: RecordType) -> Select[str]:
+    version = record_type.table.c.sync_version
+    has_listed_version = version == any_(bindparam("versions", type_=ARRAY(version.type)))
+    return select(build_json_text(select_fields(record_type).where(has_listed_version).order_by(version).subquery()))
+
+
+def render_records_by_version(record_type: RecordType, visible_versions: list[int]) -> list[Fragment]:
+    """Render the records whose `sync_version` is in `visible_versions`, in version order."""
+    json_texts = db.session.scalars(select_json_by_version(record_type), {"versions": visible_versions})
+    return [Fragment(json_text) for json_text in json_texts.all()]

@@ -11,13 +11,13 @@ from callora.sync.visibility import Visibility
 
 
 def record_sync_time(user_id: UUID) -> None:
+    """The caller commits."""
     values = {"last_sync_at": get_current_time()}
     db.session.execute(
         insert(UserSyncTime)
         .values(user_id=user_id, **values)
         .on_conflict_do_update(index_elements=[UserSyncTime.user_id], set_=values)
     )
-    db.session.commit()
 
 
 def list_team_sync_times(visibility: Visibility) -> list[dict[str, str]]:

@@ -2,11 +2,11 @@
 
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
-from functools import cached_property
+from functools import cache, cached_property
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, false, or_, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, false, or_, select, true
 
 from callora.collateral.models import Collateral
 from callora.extensions import db
@@ -79,13 +79,16 @@ class Visibility:
         return self.is_manager and self.can_read(owner_id, territory_id)
 
 
-def load_visibility(user_id: UUID) -> Visibility:
+@cache
+def select_team() -> Select[*tuple[Any, ...]]:
     columns = select(User.id, User.role, User.manager_id, User.territory_id)
-    tree = columns.where(User.id == user_id).cte(recursive=True)
+    tree = columns.where(User.id == bindparam("user_id")).cte(recursive=True)
     tree = tree.union(columns.join(tree, User.manager_id == tree.c.id).where(tree.c.role == Role.MANAGER))
-    rows = db.session.execute(
-        select(tree, Territory.departure_count).outerjoin(Territory, Territory.id == tree.c.territory_id)
-    ).all()
+    return select(tree, Territory.departure_count).outerjoin(Territory, Territory.id == tree.c.territory_id)
+
+
+def load_visibility(user_id: UUID) -> Visibility:
+    rows = db.session.execute(select_team(), {"user_id": user_id}).all()
     user = next(row for row in rows if row.id == user_id)
     members = [] if user.role == Role.ADMIN else rows
     return Visibility(
@@ -99,11 +102,16 @@ def load_visibility(user_id: UUID) -> Visibility:
     )
 
 
+@cache
+def select_reader_ids() -> Select[UUID]:
+    is_reader = or_(User.id.in_(bindparam("owner_ids")), User.territory_id.in_(bindparam("territory_ids")))
+    columns = select(User.id, User.manager_id, User.active)
+    tree = columns.where(User.role != Role.ADMIN, is_reader).cte(recursive=True)
+    tree = tree.union(columns.join(tree, User.id == tree.c.manager_id).where(User.role == Role.MANAGER))
+    return select(tree.c.id).where(tree.c.active)
+
+
 def list_reader_ids(owner_ids: Collection[UUID], territory_ids: Collection[UUID]) -> list[UUID]:
     """List the active users who can read a record of one of `owner_ids` or `territory_ids`."""
-    columns = select(User.id, User.manager_id, User.active)
-    tree = columns.where(
-        User.role != Role.ADMIN, or_(User.id.in_(owner_ids), User.territory_id.in_(territory_ids))
-    ).cte(recursive=True)
-    tree = tree.union(columns.join(tree, User.id == tree.c.manager_id).where(User.role == Role.MANAGER))
-    return list(db.session.scalars(select(tree.c.id).where(tree.c.active)))
+    parameters = {"owner_ids": list(owner_ids), "territory_ids": list(territory_ids)}
+    return list(db.session.scalars(select_reader_ids(), parameters))
