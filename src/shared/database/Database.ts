@@ -30,6 +30,7 @@ export class Database {
   readonly reader: Executor
   private readonly connection: DatabaseConnection
   private readonly mutex = new Mutex()
+  private readonly idleMutex = new Mutex()
   private readonly changeListeners = new Set<ChangeListener>()
   private isClosed = false
 
@@ -78,6 +79,20 @@ export class Database {
       this.changeListeners.forEach(listener => listener(changedTables))
     }
     return result
+  }
+
+  /**
+   * Resolves once no operation is queued. A series of long transactions awaits it before each one.
+   * Otherwise every statement of a screen's query would wait for another of those transactions.
+   */
+  waitUntilIdle(): Promise<void> {
+    // Concurrent calls would each see the other's statement as activity.
+    return this.idleMutex.runExclusive(async () => {
+      do {
+        // Gives a running query the time to queue its next statement. Android suspends timers in the background.
+        await this.runExclusive(() => this.connection.executeQuery('select 1', []))
+      } while (this.mutex.isLocked())
+    })
   }
 
   addChangeListener(listener: ChangeListener): Unsubscribe {

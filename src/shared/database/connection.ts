@@ -2,12 +2,16 @@ import type { DatabaseConnection } from '@/shared/services'
 
 // A report's queries read the same pages, which the default 2 MiB cache would evict and decrypt again.
 const PAGE_CACHE_KIB = 32_000
+// One pulled page changes about 1,000 database pages, so the default would checkpoint after each commit.
+const CHECKPOINT_PAGE_COUNT = 8000
 
 export async function configureConnection(connection: DatabaseConnection): Promise<void> {
   for (const pragma of [
     'journal_mode = wal',
     'foreign_keys = on',
     'busy_timeout = 5000',
+    'temp_store = memory',
+    `wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`,
     `cache_size = -${PAGE_CACHE_KIB}`,
   ]) {
     await connection.executeQuery(`pragma ${pragma}`, [])

@@ -32,7 +32,9 @@ function selectRows(table: SQLiteTable, records: SyncRecord[]): SQL {
   const values = Object.entries(getTableColumns(table)).map(([field, column]) => {
     const defaultValue = sql`${column.default ?? null}`.inlineParams()
     const index = fields.indexOf(field)
-    return index === -1 ? defaultValue : sql`coalesce(value ->> ${sql.raw(String(index))}, ${defaultValue})`
+    // `value ->> index` would build this path again for every row.
+    const path = sql.raw(`'$[${index}]'`)
+    return index === -1 ? defaultValue : sql`coalesce(json_extract(value, ${path}), ${defaultValue})`
   })
   const rows = records.map(record => fields.map(field => record[field]))
   // Without a where clause, SQLite parses the following `on conflict` as a join constraint.

@@ -8,7 +8,7 @@ import { getSyncMeta } from './syncMeta'
 const BASE_TIMEOUT_MS = 30_000
 const TIMEOUT_PER_PUSHED_RECORD_MS = 500
 // Parsing a page blocks the JavaScript thread, and a call brings about ten child rows.
-const PAGE_SIZES: Record<SyncScope, number> = { master: 500, tx: 100 }
+const PAGE_SIZES: Record<SyncScope, number> = { master: 1000, tx: 250 }
 
 // The fields are not parsed, which would copy every record. The table constraints check them.
 const recordSchema = z.custom<SyncRecord>(value => typeof (value as SyncRecord | null)?.id === 'string')
@@ -53,11 +53,11 @@ export class DatabaseChangedError extends AppError {
 }
 
 async function sendRequest<Body>(
-  { api, database }: Session,
+  { api }: Session,
+  databaseId: string | null,
   config: AxiosRequestConfig,
   responseSchema: z.ZodType<Body>,
 ): Promise<Body> {
-  const { databaseId } = await getSyncMeta(database.reader)
   const response = await api.http.request({
     ...config,
     headers: { 'X-Database-Id': databaseId },
@@ -76,17 +76,19 @@ async function sendRequest<Body>(
   return data
 }
 
-export function requestPush(session: Session, data: Record<string, SyncRecord[]>): Promise<PushResponse> {
+export async function requestPush(session: Session, data: Record<string, SyncRecord[]>): Promise<PushResponse> {
+  const { databaseId } = await getSyncMeta(session.database.reader)
   const recordCount = sumBy(Object.values(data), records => records.length)
   const timeout = BASE_TIMEOUT_MS + recordCount * TIMEOUT_PER_PUSHED_RECORD_MS
-  return sendRequest(session, { method: 'post', url: '/sync/push', data, timeout }, pushResponseSchema)
+  return sendRequest(session, databaseId, { method: 'post', url: '/sync/push', data, timeout }, pushResponseSchema)
 }
 
-export function requestPull(session: Session, scope: SyncScope, since?: string): Promise<PullResponse> {
+/** `databaseId` identifies the database that issued `cursor`. */
+export function requestPull(session: Session, scope: SyncScope, { cursor, databaseId }: { cursor?: string; databaseId: string | null }): Promise<PullResponse> {
   const config = {
     url: '/sync/pull',
-    params: { scope, since, limit: PAGE_SIZES[scope] },
+    params: { scope, since: cursor, limit: PAGE_SIZES[scope] },
     timeout: BASE_TIMEOUT_MS,
   }
-  return sendRequest(session, config, pullResponseSchema)
+  return sendRequest(session, databaseId, config, pullResponseSchema)
 }

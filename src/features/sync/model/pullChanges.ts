@@ -5,7 +5,7 @@ import { syncCursors, userSyncTimes, type Executor, type SyncScope } from '@/sha
 import { sumBy } from '@/shared/lib'
 import { updateRejectedCopies } from '../api/rejections'
 import { deleteStaleRows, markRowsStale } from '../api/resets'
-import { storeServerState, updateSyncMeta } from '../api/syncMeta'
+import { getSyncMeta, storeServerState, updateSyncMeta } from '../api/syncMeta'
 import { requestPull, type PullResponse } from '../api/syncRequests'
 
 const LAST_SYNC_FIELDS = { master: 'lastMasterSync', tx: 'lastTxSync' } as const
@@ -74,22 +74,35 @@ async function storePage(executor: Executor, scope: SyncScope, page: PullRespons
   }
 }
 
+/** Stores the `page` that follows the cursor `since`. Returns false if that is no longer the stored cursor. */
+async function commitPage({ database, userId }: Session, scope: SyncScope, since: string | undefined, page: PullResponse): Promise<boolean> {
+  // The user's own time changes with every run, and would refresh the team's screens each time.
+  page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== userId)
+  await database.waitUntilIdle()
+  return database.runTransaction(async executor => {
+    // A discard can delete the cursor during the request. `page` would then pass for the whole scope.
+    if ((await findCursor(executor, scope))?.cursor !== since) {
+      return false
+    }
+    await storePage(executor, scope, page)
+    return true
+  })
+}
+
 /** Pulls `scope` to its last page. Each page commits with its cursor, so an interrupted pull resumes. */
 export async function pullChanges(session: Session, scope: SyncScope): Promise<void> {
-  const { database } = session
-  let hasMore = true
-  while (hasMore) {
-    const since = (await findCursor(database.reader, scope))?.cursor
-    const page = await requestPull(session, scope, since)
-    // The user's own time changes with every run, and would refresh the team's screens each time.
-    page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== session.userId)
-    hasMore = await database.runTransaction(async executor => {
-      // A discard can delete the cursor during the request. `page` would then pass for the whole scope.
-      if ((await findCursor(executor, scope))?.cursor !== since) {
-        return true
-      }
-      await storePage(executor, scope, page)
-      return page.hasMore
-    })
+  const { reader } = session.database
+  const { databaseId } = await getSyncMeta(reader)
+  let cursor = (await findCursor(reader, scope))?.cursor
+  let request: Promise<PullResponse> | undefined = requestPull(session, scope, { cursor, databaseId })
+  while (request) {
+    const page: PullResponse = await request
+    // The next page downloads while this one is stored. The next iteration rethrows its error.
+    request = page.hasMore ? requestPull(session, scope, page) : undefined
+    request?.catch(() => undefined)
+    if (!(await commitPage(session, scope, cursor, page))) {
+      return pullChanges(session, scope)
+    }
+    cursor = page.cursor
   }
 }
