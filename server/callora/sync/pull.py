@@ -44,7 +44,9 @@ def read_page(visibility: Visibility, scope: Scope, since: str, limit: int) -> P
     if end.version <= start.version:
         return Page({}, end, is_reset)
 
-    record_types = [record_type for record_type, version in latest_versions.items() if version > start.version]
+    record_types = [
+        record_type for record_type, version in latest_versions.items() if version > start.version
+    ]
     key_queries = [select_keys(record_type, visibility, start.version) for record_type in record_types]
     keys = list_first_keys(key_queries, limit + 1)
     if len(keys) > limit:
@@ -74,21 +76,20 @@ def select_latest_versions(scope: Scope) -> Select[*tuple[Any, ...]]:
 
 def read_latest_versions(scope: Scope) -> dict[RecordType, int]:
     versions = db.session.execute(select_latest_versions(scope)).one()
-    return {record_type: version or 0 for record_type, version in zip(list_record_types(scope), versions, strict=True)}
+    return {
+        record_type: version or 0
+        for record_type, version in zip(list_record_types(scope), versions, strict=True)
+    }
 
 
-def select_keys(
-    record_type: RecordType, visibility: Visibility, after_version: int
-) -> Select[str, int]:
+def select_keys(record_type: RecordType, visibility: Visibility, after_version: int) -> Select[str, int]:
     columns = record_type.table.c
     return select(literal(record_type.name).label("type_name"), columns.sync_version).where(
         columns.sync_version > after_version, record_type.build_read_filter(visibility)
     )
 
 
-def list_first_keys(
-    key_queries: Sequence[Select[str, int]], limit: int
-) -> Sequence[Row[*tuple[Any, ...]]]:
+def list_first_keys(key_queries: Sequence[Select[str, int]], limit: int) -> Sequence[Row[*tuple[Any, ...]]]:
     keys = union_all(*(query.order_by("sync_version").limit(limit) for query in key_queries)).subquery()
     return db.session.execute(select(keys).order_by(keys.c.sync_version).limit(limit)).all()
 

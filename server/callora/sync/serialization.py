@@ -6,7 +6,19 @@ from typing import Any
 from uuid import UUID
 
 from orjson import Fragment
-from sqlalchemy import ARRAY, ColumnElement, DateTime, Select, Subquery, Text, any_, bindparam, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    Select,
+    Subquery,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+)
 
 from callora.extensions import db
 from callora.sync.record_type import ChildList, RecordType, TableMapping
@@ -38,7 +50,9 @@ def build_field_value(mapping: TableMapping, field: str) -> ColumnElement[Any]:
 
 @cache
 def select_fields(mapping: TableMapping) -> Select[*tuple[Any, ...]]:
-    return select(*(build_field_value(mapping, field).label(alias) for field, alias in mapping.aliases.items()))
+    return select(
+        *(build_field_value(mapping, field).label(alias) for field, alias in mapping.aliases.items())
+    )
 
 
 def build_json_text(records: Subquery) -> ColumnElement[str]:
@@ -59,7 +73,9 @@ def render_records(
 def select_json_by_version(record_type: RecordType) -> Select[str]:
     version = record_type.table.c.sync_version
     has_listed_version = version == any_(bindparam("versions", type_=ARRAY(version.type)))
-    return select(build_json_text(select_fields(record_type).where(has_listed_version).order_by(version).subquery()))
+    return select(
+        build_json_text(select_fields(record_type).where(has_listed_version).order_by(version).subquery())
+    )
 
 
 def render_records_by_version(record_type: RecordType, visible_versions: list[int]) -> list[Fragment]:

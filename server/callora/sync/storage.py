@@ -2,9 +2,24 @@
 
 from collections.abc import Collection, Sequence
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Table, bindparam, delete, insert, select, update
+import orjson
+from sqlalchemy import (
+    JSON,
+    Insert,
+    Table,
+    Text,
+    bindparam,
+    cast,
+    column,
+    delete,
+    func,
+    insert,
+    select,
+    update,
+)
 
 from callora.database import get_current_time
 from callora.extensions import db
@@ -63,7 +78,7 @@ def store_changes(record_type: PushedType, changes: Sequence[Change]) -> list[Ch
         return []
     table = record_type.table
     if new_rows := [select_columns(table, change.new_row) for change in changes if not change.old_row]:
-        db.session.execute(insert(table), new_rows)
+        insert_rows(table, new_rows)
     if edited_rows := [select_columns(table, change.new_row) for change in changes if change.old_row]:
         for row in edited_rows:
             row["row_id"] = row.pop("id")
@@ -84,7 +99,22 @@ def replace_children(child_list: ChildList, changes: Sequence[Change]) -> None:
         for index, child in enumerate(change.new_row[child_list.field])
     ]
     if children:
-        db.session.execute(insert(table), children)
+        insert_rows(table, children)
+
+
+@cache
+def build_json_insert(table: Table, fields: tuple[str, ...]) -> Insert:
+    records = (
+        func.json_to_recordset(cast(bindparam("rows", type_=Text), JSON))
+        .table_valued(*(column(field, table.c[field].type) for field in fields))
+        .render_derived(with_types=True)
+    )
+    return insert(table).from_select(fields, select(records))
+
+
+def insert_rows(table: Table, rows: Sequence[Row]) -> None:
+    """Insert `rows`, which have equal keys, in one statement. executemany would send one for each row."""
+    db.session.execute(build_json_insert(table, tuple(rows[0])), {"rows": orjson.dumps(rows).decode()})
 
 
 def select_columns(table: Table, row: Row) -> Row:
