@@ -1,4 +1,6 @@
+import { createMemoryDatabaseDriver } from '@test/createMemoryDatabaseDriver'
 import { createDoctor, createTestDatabase } from '@test/database'
+import { Database } from './Database'
 import { doctors } from './schema'
 
 test('a failed transaction is rolled back', async () => {
@@ -32,4 +34,23 @@ test('a commit that changes no row announces nothing', async () => {
   await database.runTransaction(executor => executor.delete(doctors))
 
   expect(listener).not.toHaveBeenCalled()
+})
+
+test('waitUntilIdle lets a query of several statements finish', async () => {
+  const connection = await createMemoryDatabaseDriver().openDatabase('test', '')
+  // As on a phone, each result arrives in a later task.
+  const executeQuery = (sql, params) =>
+    new Promise(setImmediate).then(() => connection.executeQuery(sql, params))
+  const database = await Database.open({ ...connection, executeQuery })
+  const rowCounts = []
+  const runQuery = async () => {
+    while (rowCounts.length < 5) {
+      rowCounts.push(await database.reader.$count(doctors))
+    }
+  }
+
+  void runQuery()
+  await database.waitUntilIdle()
+
+  expect(rowCounts).toHaveLength(5)
 })

@@ -32,13 +32,23 @@ function selectRows(table: SQLiteTable, records: SyncRecord[]): SQL {
   const values = Object.entries(getTableColumns(table)).map(([field, column]) => {
     const defaultValue = sql`${column.default ?? null}`.inlineParams()
     const index = fields.indexOf(field)
-    // `value ->> index` would build this path again for every row.
+    // `record ->> index` would build this path again for every row.
     const path = sql.raw(`'$[${index}]'`)
-    return index === -1 ? defaultValue : sql`coalesce(json_extract(value, ${path}), ${defaultValue})`
+    return index === -1 ? defaultValue : sql`coalesce(json_extract(record, ${path}), ${defaultValue})`
   })
   const rows = records.map(record => fields.map(field => record[field]))
-  // Without a where clause, SQLite parses the following `on conflict` as a join constraint.
-  return sql`select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)}) where true`
+  // Without `materialized`, SQLite converts a record again for each of its fields.
+  // Without a where clause, it parses the following `on conflict` as a join constraint.
+  return sql`
+    with records as materialized (select jsonb(value) as record from json_each(${JSON.stringify(rows)}))
+    select ${sql.join(values, sql`, `)} from records where true`
+}
+
+async function insertChildren(executor: Executor, child: ChildType, parents: SyncRecord[]): Promise<void> {
+  const rows = parents.flatMap(parent => (parent[child.field] ?? []) as SyncRecord[])
+  if (rows.length > 0) {
+    await executor.insert(child.table).select(selectRows(child.table, rows)).onConflictDoNothing()
+  }
 }
 
 /** Replaces the rows of `child` that belong to `parents` with the lists that `parents` hold. */
@@ -48,9 +58,8 @@ export async function replaceChildren(
   parents: SyncRecord[],
 ): Promise<void> {
   const parentIds = parents.map(parent => parent.id)
-  const rows = parents.flatMap(parent => (parent[child.field] ?? []) as SyncRecord[])
   await executor.delete(child.table).where(matchIds(child.parentColumn, parentIds))
-  await executor.insert(child.table).select(selectRows(child.table, rows)).onConflictDoNothing()
+  await insertChildren(executor, child, parents)
 }
 
 /** Stores the server's `records` and clears their stale marks. Unsent rows and immutable rows keep their values. */
@@ -71,21 +80,25 @@ export async function storeRecords(
     .select(selectRows(table, records))
     .onConflictDoUpdate({
       target: table.id,
-      set: excludedColumns,
+      set: { ...excludedColumns, isStale: false },
       setWhere: isImmutable ? sql`false` : isSynced,
     })
     .returning({ id: table.id })
 
   const writtenIds = new Set(writtenRows.map(row => row.id))
   const writtenRecords = records.filter(record => writtenIds.has(record.id))
+  // An immutable row is written only if it is new, so it has no children to replace.
+  const storeChildren = isImmutable ? insertChildren : replaceChildren
   for (const child of children) {
-    await replaceChildren(executor, child, writtenRecords)
+    await storeChildren(executor, child, writtenRecords)
   }
-  const ids = records.map(record => record.id)
-  await executor
-    .update<SQLiteTable>(table)
-    .set({ isStale: false })
-    .where(and(matchIds(table.id, ids), eq(table.isStale, true), isSynced))
+  const unwrittenIds = records.map(record => record.id).filter(id => !writtenIds.has(id))
+  if (unwrittenIds.length > 0) {
+    await executor
+      .update<SQLiteTable>(table)
+      .set({ isStale: false })
+      .where(and(matchIds(table.id, unwrittenIds), eq(table.isStale, true), isSynced))
+  }
 }
 
 export interface LocalRecord {

@@ -76,15 +76,27 @@ async function sendRequest<Body>(
   return data
 }
 
-export async function requestPush(session: Session, data: Record<string, SyncRecord[]>): Promise<PushResponse> {
+export async function requestPush(
+  session: Session,
+  data: Record<string, SyncRecord[]>,
+): Promise<PushResponse> {
   const { databaseId } = await getSyncMeta(session.database.reader)
   const recordCount = sumBy(Object.values(data), records => records.length)
   const timeout = BASE_TIMEOUT_MS + recordCount * TIMEOUT_PER_PUSHED_RECORD_MS
-  return sendRequest(session, databaseId, { method: 'post', url: '/sync/push', data, timeout }, pushResponseSchema)
+  return sendRequest(
+    session,
+    databaseId,
+    { method: 'post', url: '/sync/push', data, timeout },
+    pushResponseSchema,
+  )
 }
 
 /** `databaseId` identifies the database that issued `cursor`. */
-export function requestPull(session: Session, scope: SyncScope, { cursor, databaseId }: { cursor?: string; databaseId: string | null }): Promise<PullResponse> {
+export function requestPull(
+  session: Session,
+  scope: SyncScope,
+  { cursor, databaseId }: { cursor?: string; databaseId: string | null },
+): Promise<PullResponse> {
   const config = {
     url: '/sync/pull',
     params: { scope, since: cursor, limit: PAGE_SIZES[scope] },

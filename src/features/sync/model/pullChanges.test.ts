@@ -57,6 +57,15 @@ test('a first sync that is cut off resumes after its last stored page', async ()
   expect(await device.listRows(doctors)).toHaveLength(7)
 })
 
+test('the second page of a first sync is requested from the database that issued its cursor', async () => {
+  const device = await TestDevice.signIn(context.server, context.rep)
+  device.pageSize = 1
+
+  await device.runSync()
+
+  expect(device.requests[1].headers['X-Database-Id']).toBe((await device.getMeta()).databaseId)
+})
+
 test("a proxy's HTML page does not complete the first sync", async () => {
   const device = await TestDevice.signIn(context.server, context.rep)
 

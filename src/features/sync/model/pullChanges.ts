@@ -75,7 +75,12 @@ async function storePage(executor: Executor, scope: SyncScope, page: PullRespons
 }
 
 /** Stores the `page` that follows the cursor `since`. Returns false if that is no longer the stored cursor. */
-async function commitPage({ database, userId }: Session, scope: SyncScope, since: string | undefined, page: PullResponse): Promise<boolean> {
+async function commitPage(
+  { database, userId }: Session,
+  scope: SyncScope,
+  since: string | undefined,
+  page: PullResponse,
+): Promise<boolean> {
   // The user's own time changes with every run, and would refresh the team's screens each time.
   page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== userId)
   await database.waitUntilIdle()
