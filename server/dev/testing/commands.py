@@ -17,6 +17,7 @@ from callora.database import Base
 from callora.extensions import db, socketio
 from callora.sync.database_id import rotate_database_id
 from callora.sync.events import disconnect_user
+from callora.users.models import User
 from dev.databases import delete_all_rows
 from dev.testing.demo_cache import load_demo_company
 
