@@ -1,6 +1,6 @@
 """Turns the events that seeding caused into a history with authors, dates and later edits."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import select
@@ -17,7 +17,7 @@ from dev.demo.geography import Position, draw_position_at_distance
 EDITED_DOCTOR_FRACTION = 0.1
 
 
-def add_later_edit(context: DemoContext, insertion: AuditEvent, actor: User, **old_values: Any) -> None:
+def add_later_edit(context: DemoContext, insertion: AuditEvent, actor: User, **old_values: Any) -> AuditEvent:
     """Give `insertion` the `old_values`, and add the edit that leads to the seeded values."""
     day = context.today - timedelta(days=context.random.randint(1, HISTORY_DAY_COUNT))
     edit = AuditEvent(
@@ -33,6 +33,7 @@ def add_later_edit(context: DemoContext, insertion: AuditEvent, actor: User, **o
     )
     db.session.add(edit)
     insertion.new_values = insertion.new_values | old_values
+    return edit
 
 
 def add_doctor_edits(context: DemoContext, insertion: AuditEvent, owner: User) -> None:
@@ -43,14 +44,15 @@ def add_doctor_edits(context: DemoContext, insertion: AuditEvent, owner: User) -
     if position := values.get("position"):
         origin = Position(position["lat"], position["lng"])
         old_position = draw_position_at_distance(context, origin, context.random.uniform(60, 900))
-        add_later_edit(context, insertion, owner, position=position | old_position._asdict())
+        retag = add_later_edit(context, insertion, owner, position=old_position._asdict())
+        retag.recorded_at = datetime.fromisoformat(position["taggedAt"])
 
 
 def rewrite_audit_trail(context: DemoContext) -> None:
     users = {str(user.id): user for user in db.session.scalars(select(User))}
     admin = next(user for user in users.values() if user.role == Role.ADMIN)
     movements = {movement.id: movement for movement in db.session.scalars(select(StockMovement))}
-    start_time = context.build_local_time(context.today - timedelta(days=HISTORY_DAY_COUNT + 14), 9)
+    start_time = context.build_local_time(context.today - timedelta(days=HISTORY_DAY_COUNT + 15), 9)
     with allow_audit_changes():
         for index, event in enumerate(db.session.scalars(select(AuditEvent).order_by(AuditEvent.id)).all()):
             actor = admin
