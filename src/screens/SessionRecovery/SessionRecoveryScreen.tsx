@@ -13,6 +13,8 @@ import {
   TextButton,
 } from '@/shared/ui'
 
+const CONTENT_STYLE = { flexGrow: 1 }
+
 /** Displayed when the keychain or the database cannot be read. Erasing needs to know whose data it is. */
 export function SessionRecoveryScreen({ canErase }: { canErase: boolean }) {
   const { t } = useTranslation(['sync', 'common'])
@@ -41,8 +43,8 @@ export function SessionRecoveryScreen({ canErase }: { canErase: boolean }) {
   }
 
   return (
-    <Screen style={{ paddingTop: insets.top }}>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
+    <Screen style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <ScrollView contentContainerStyle={CONTENT_STYLE}>
         <EmptyState icon='database' tone='error' title={t('recovery.title')} message={t('recovery.message')}>
           <Button label={t('common:actions.retry')} icon='refresh-cw' onPress={retryRestore} />
           <Button
