@@ -85,6 +85,17 @@ test('a second answer to a question replaces the first', async () => {
   )
 })
 
+test('a preloaded slide cannot save an answer', async () => {
+  const { database } = await renderPresenter({ slideFields: HTML_SLIDES })
+
+  await postMessage(2, { type: 'saveAnswer', question: 'Preloaded', answers: ['Yes'] })
+  await postMessage(1, { type: 'saveAnswer', question: 'Current', answers: ['Yes'] })
+
+  await waitFor(async () =>
+    expect(await database.reader.select().from(formAnswers)).toMatchObject([{ question: 'Current' }]),
+  )
+})
+
 test('a broken slide shows an error and the next slide still opens', async () => {
   await renderPresenter({ slideFields: HTML_SLIDES })
 
@@ -102,6 +113,15 @@ test('a video pauses in the background', async () => {
   await act(async () => deviceStore.setState({ isInForeground: false }))
 
   expect(screen.UNSAFE_getByType('VideoView').props.isPaused).toBe(true)
+})
+
+test('a broken video has no playback controls', async () => {
+  await renderPresenter({ slideFields: [{ kind: 'video', durationSeconds: 30 }] })
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen()
+
+  await act(async () => screen.UNSAFE_getByType('VideoView').props.onError())
+
+  expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull()
 })
 
 test('the next item skips an archived one', async () => {

@@ -7,7 +7,7 @@ import {
   useDownloadState,
   type CollateralSummary,
 } from '@/entities/collateral'
-import { formatFileSize, formatTimer } from '@/shared/i18n'
+import { formatFileSize, formatPercent, formatTimer } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import { radius, shadows, sizes } from '@/shared/theme'
 import { Card, Column, Icon, ProgressBar, Row, Text, Touchable } from '@/shared/ui'
@@ -76,7 +76,14 @@ export function CollateralCard({ item, onOpen, onShowDetails }: CollateralCardPr
           </Column>
           <StatusArea justify='center'>
             {status === 'downloading' ? (
-              <ProgressBar fraction={fraction} accessibilityLabel={t('downloading')} />
+              <Row gap='sm'>
+                <Column flex={1}>
+                  <ProgressBar fraction={fraction} accessibilityLabel={t('downloading')} />
+                </Column>
+                <Text variant='caption' color='textSecondary'>
+                  {formatPercent(fraction)}
+                </Text>
+              </Row>
             ) : (
               <Row>
                 <DownloadBadge item={item} />

@@ -29,6 +29,7 @@ export function SlideViewer({ likedIndexes, nextItemButton, onToggleLike, ...vie
   const controls = useControlsVisibility(slide.kind === 'form' || playback.status !== 'playing')
   const position = usePagerPosition(slideIndex)
   const [linkUrl, setLinkUrl] = useState<string>()
+  const [failedIndexes, setFailedIndexes] = useState<number[]>([])
 
   function goToSlide(targetIndex: number, targetUrl?: string) {
     if (slides[targetIndex - 1]) {
@@ -66,6 +67,8 @@ export function SlideViewer({ likedIndexes, nextItemButton, onToggleLike, ...vie
             pager={pager}
             controls={controls}
             playback={playback}
+            hasError={failedIndexes.includes(mountedSlide.index)}
+            onError={() => setFailedIndexes(indexes => [...indexes, mountedSlide.index])}
           />
         ))
       )}
@@ -77,7 +80,7 @@ export function SlideViewer({ likedIndexes, nextItemButton, onToggleLike, ...vie
           viewer={viewer}
           slide={slide}
           stage={stage}
-          playback={playback}
+          playback={slide.kind === 'video' && !failedIndexes.includes(slideIndex) ? playback : undefined}
           likedIndexes={likedIndexes}
           nextItemButton={nextItemButton}
           onToggleLike={() => {

@@ -33,7 +33,8 @@ export interface ViewerControlsProps {
   viewer: Viewer
   slide: ViewerSlide
   stage: Size
-  playback: VideoPlayback
+  /** Undefined unless the slide is a playable video. */
+  playback?: VideoPlayback
   likedIndexes: number[]
   /** Displayed on the last slide. */
   nextItemButton?: ReactNode
@@ -71,7 +72,7 @@ export function ViewerControls(props: ViewerControlsProps) {
   const strip = hasPages && (
     <SlideStrip viewer={viewer} likedIndexes={likedIndexes} cellWidth={cellWidth} onSelect={onNavigate} />
   )
-  const videoControls = slide.kind === 'video' && (
+  const videoControls = playback && (
     <VideoControls playback={playback} durationSeconds={slide.durationSeconds ?? 0} />
   )
   const likeButton = <LikeButton isLiked={likedIndexes.includes(slide.index)} onPress={onToggleLike} />

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -55,15 +54,17 @@ interface SlidePageProps {
   pager: Pager
   controls: ControlsVisibility
   playback: VideoPlayback
+  hasError: boolean
+  onError: () => void
 }
 
 /** One page of the pager. The hotspots share the slide's transforms, so they stay aligned at any size. */
-export function SlidePage({ viewer, slide, stage, layout, pager, controls, playback }: SlidePageProps) {
+export function SlidePage(props: SlidePageProps) {
+  const { viewer, slide, stage, layout, pager, controls, playback, hasError, onError } = props
   const { position, pageWidth, goToSlide } = pager
   const { width, height, insetScale, insetOffsetY } = layout
   const { progress, toggleControls } = controls
   const { index } = slide
-  const [hasError, setHasError] = useState(false)
   const isCurrent = index === viewer.slideIndex
   const label = formatSlideLabel(slide)
   // An HTML page needs its own touches, such as on a slider, and reports swipes and taps through the bridge.
@@ -121,7 +122,7 @@ export function SlidePage({ viewer, slide, stage, layout, pager, controls, playb
                     onNavigate={goToSlide}
                     onSwipe={indexOffset => canSwipe && goToSlide(index + indexOffset)}
                     onTap={toggleControls}
-                    onError={() => setHasError(true)}
+                    onError={onError}
                   />
                 )}
               </View>
