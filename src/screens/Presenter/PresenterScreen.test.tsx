@@ -169,6 +169,19 @@ test('an item that is archived during a presentation leaves the screen', async (
   expect(await screen.findByText('Content not found')).toBeOnTheScreen()
 })
 
+test('unused files are deleted only after the presentation', async () => {
+  const { database, services, collateralId } = await renderPresenter()
+  const { listDirectory, deletePath } = services.fileSystem
+  listDirectory.mockResolvedValue(['copy'])
+
+  await act(() => updateCollateral(database, collateralId, { status: 'archived' }))
+  await waitFor(async () => expect(await database.reader.select().from(localCopies)).toEqual([]))
+  expect(deletePath).not.toHaveBeenCalled()
+
+  await pressButton('Exit presentation')
+  await waitFor(() => expect(deletePath).toHaveBeenCalled())
+})
+
 test('an item without a local copy is not available offline', async () => {
   const { openPresenter } = await createPresenterApp({ isDownloaded: false })
 
