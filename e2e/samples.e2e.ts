@@ -96,7 +96,7 @@ test('compliance: the signature screen hides the feedback and the note', async (
 
   await openSignatureScreen(page)
 
-  await expect(page.getByText('10 samples')).toBeVisible()
+  await expect(page.getByText('10 samples', { exact: true })).toBeVisible()
   await expect(page.getByRole('radio').or(page.getByRole('textbox'))).toHaveCount(0)
 })
 
