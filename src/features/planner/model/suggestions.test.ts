@@ -18,6 +18,14 @@ test.each([
   expect(selectDoctors([otherDoctor, preferredDoctor], plans)).toEqual([preferredDoctor, otherDoctor])
 })
 
+test('a remote class A doctor who is long overdue outranks a nearby class C doctor', () => {
+  const remoteDoctor = buildDueDoctor({ class: 'A', daysOverdue: 30, ...getCoordinates(50) })
+  const nearbyDoctor = buildDueDoctor({ class: 'C', ...getCoordinates(0) })
+  const plan = { status: 'planned', doctor: buildDueDoctor(getCoordinates(0)) }
+
+  expect(fillDay([nearbyDoctor, remoteDoctor], [plan])[0].doctor).toBe(remoteDoctor)
+})
+
 test('an empty day is filled around its most urgent doctor', () => {
   const urgentDoctor = buildDueDoctor({ class: 'A', ...getCoordinates(0) })
   const nearDoctor = buildDueDoctor(getCoordinates(1))
