@@ -110,13 +110,13 @@ export function DoctorListHeader({ list, addButton }: { list: DoctorListState; a
                 onPress={() => list.setShowsInactive(false)}
               />
             )}
+            <SortChip list={list} />
             <DoctorFilterChips
               doctors={doctors}
               territories={territories}
               filters={list.filters}
               onChange={list.setFilters}
             />
-            <SortChip list={list} />
           </ChipScroller>
         </>
       )}

@@ -8,7 +8,7 @@ import { formatDistance, formatNumber } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import { LocationUnavailableState } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
-import type { Position } from '@/shared/services'
+import { useDeviceServices, type Position } from '@/shared/services'
 import {
   Banner,
   Button,
@@ -67,6 +67,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const { doctors, position, radiusM } = props
   const { t } = useTranslation('map')
   const { id: userId } = useCurrentUser()
+  const { permissions } = useDeviceServices()
   const today = useToday()
   const { data: hasCallHistory } = useHasCallHistory()
   const plans = useDatabaseQuery(['nearMePlans', userId, today], executor =>
@@ -107,6 +108,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
               icon='crosshair'
               title={t('nearMe.coarseTitle')}
               message={t('nearMe.coarseMessage', { accuracy: formatDistance(position.accuracyM) })}
+              onPress={() => permissions.openSettings('app')}
             />
           )}
           {count > 0 && (

@@ -58,7 +58,10 @@ function DayContent(records: DayRecords) {
         <TwoColumns
           isEnabled={hasSuggestions}
           secondColumn={
-            <SuggestedDoctors day={day} action={canFill && !isEmpty && <TextButton {...fillAction} />} />
+            <>
+              <SuggestedDoctors day={day} action={canFill && !isEmpty && <TextButton {...fillAction} />} />
+              <DonePlans day={day} />
+            </>
           }
         >
           {isEmpty && (
@@ -76,7 +79,6 @@ function DayContent(records: DayRecords) {
           )}
           <PendingPlans day={day} scrollRef={scrollRef} />
           <MissedPlans day={day} />
-          <DonePlans day={day} />
         </TwoColumns>
       </ScrollContent>
       {!day.isPast && (
