@@ -1,4 +1,4 @@
-import { and, between, count, eq, isNull, ne, or, sql } from 'drizzle-orm'
+import { and, between, count, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm'
 import { callPlans, doctors, type CallPlan, type Doctor, type Executor } from '@/shared/database'
 import { getToday, type DateRange } from '@/shared/lib'
 import { getPlanStatus } from '../model/planStatus'
@@ -15,11 +15,27 @@ export interface PlanCounts {
 
 export const isActiveDoctor = and(eq(doctors.active, true), isNull(doctors.deletedAt))
 
-/** Excludes tombstones and the pending plans of inactive or deleted doctors. The query must join `doctors`. */
-export const isCountedPlan = and(
-  isNull(callPlans.deletedAt),
-  or(ne(callPlans.status, 'planned'), isActiveDoctor),
-)
+/** False if the plan's doctor does not sync to its representative. A manager reads the whole team's doctors. */
+const isDoctorReadable = sql`not exists (
+  select 1 from users as rep
+  where rep.id = call_plans.rep_id and rep.role = 'rep'
+    and rep.id <> doctors.owner_id and rep.territory_id is not doctors.territory_id
+)`
+
+/**
+ * Excludes tombstones, and pending plans whose doctor can no longer be called. A done or missed plan counts
+ * regardless of later changes to its doctor. The query must join `doctors`.
+ */
+export function isCountedPlan(): SQL | undefined {
+  return and(
+    isNull(callPlans.deletedAt),
+    or(
+      ne(callPlans.status, 'planned'),
+      lt(callPlans.date, getToday()),
+      and(isActiveDoctor, isDoctorReadable),
+    ),
+  )
+}
 
 /** Returns the day's plans in visiting order, each with the status from `getPlanStatus`. */
 export async function listDayPlans(executor: Executor, repId: string, date: string): Promise<DayPlan[]> {
@@ -32,7 +48,7 @@ export async function listDayPlans(executor: Executor, repId: string, date: stri
     })
     .from(callPlans)
     .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
-    .where(and(eq(callPlans.repId, repId), eq(callPlans.date, date), isCountedPlan))
+    .where(and(eq(callPlans.repId, repId), eq(callPlans.date, date), isCountedPlan()))
     .orderBy(callPlans.sortOrder, callPlans.id)
   const today = getToday()
   return plans.map(plan => ({ ...plan, status: getPlanStatus({ status: plan.status, date }, today) }))
@@ -49,7 +65,11 @@ export function countPlansByDate(executor: Executor, repId: string, range: DateR
     .from(callPlans)
     .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(
-      and(eq(callPlans.repId, repId), between(callPlans.date, range.startDate, range.endDate), isCountedPlan),
+      and(
+        eq(callPlans.repId, repId),
+        between(callPlans.date, range.startDate, range.endDate),
+        isCountedPlan(),
+      ),
     )
     .groupBy(callPlans.date)
 }

@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, inArray, lte, ne, or, sql } from 'drizzle-orm'
+import { and, between, count, desc, eq, inArray, lte, sql } from 'drizzle-orm'
 import { getPlanStatus, isCountedPlan } from '@/entities/call-plan'
 import { countWhere } from '@/entities/report'
 import { callPlans, doctors, isCountedCall, users, type Executor } from '@/shared/database'
@@ -20,13 +20,7 @@ function isPlanInScope({ repIds, range }: ReportScope) {
     inArray(callPlans.repId, repIds),
     between(callPlans.date, range.startDate, range.endDate),
     lte(callPlans.date, getToday()),
-    isCountedPlan,
-    // A pending plan counts only if its doctor syncs to the representative, so that the manager's count is equal.
-    or(
-      ne(callPlans.status, 'planned'),
-      eq(doctors.ownerId, callPlans.repId),
-      eq(doctors.territoryId, users.territoryId),
-    ),
+    isCountedPlan(),
   )
 }
 

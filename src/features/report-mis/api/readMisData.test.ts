@@ -1,5 +1,6 @@
 import { createCallVoid, createOpenCall, createSampleLine } from '@test/callFactories'
 import { createCall, createDoctor, createPlan, createTestDatabase, createUser, USER_ID } from '@test/database'
+import { planDoctor } from '@test/planFactories'
 import { createMonthScope } from '@test/reportScopes'
 import { addDays, getToday } from '@/shared/lib'
 import { getMisFigures } from '../model/figures'
@@ -107,6 +108,29 @@ test('a pending plan does not count if its doctor no longer syncs to the represe
 test("a pending plan for a colleague's doctor in the same territory counts", async () => {
   await createUser(database, { id: USER_ID })
   await createPlan(database, { doctorId: (await createDoctor(database, { ownerId: 'colleague' })).id })
+
+  expect((await readData()).planCount).toBe(1)
+})
+
+test.each([
+  { change: 'was deactivated', doctorFields: { active: false } },
+  { change: 'was reassigned', doctorFields: { ownerId: 'colleague', territoryId: 'other' } },
+])('a past plan without a call still counts after its doctor $change', async ({ doctorFields }) => {
+  await createUser(database, { id: USER_ID })
+  await planDoctor(database, NOVEMBER, doctorFields)
+
+  expect((await readData(NOVEMBER)).planCount).toBe(1)
+})
+
+test('a past plan without a call still counts after its doctor left the device', async () => {
+  await createPlan(database, { ...NOVEMBER, doctorId: 'withdrawn' })
+
+  expect((await readData(NOVEMBER)).planCount).toBe(1)
+})
+
+test("a manager's own pending plan for a team member's doctor counts", async () => {
+  await createUser(database, { id: USER_ID, role: 'manager' })
+  await planDoctor(database, {}, { ownerId: 'member', territoryId: 'other' })
 
   expect((await readData()).planCount).toBe(1)
 })

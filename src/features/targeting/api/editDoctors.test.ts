@@ -1,5 +1,6 @@
 import { isNull } from 'drizzle-orm'
 import { createDoctor, createPlan, createTestDatabase, createUser } from '@test/database'
+import { planDoctor } from '@test/planFactories'
 import { callPlans, doctors } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { assertDoctorCount, reassignDoctors } from './editDoctors'
@@ -77,7 +78,7 @@ test('the plan of a colleague who loses access to the doctor is moved too', asyn
 test("a move into the new owner's full day changes nothing", async () => {
   await createDoctorPlan()
   for (let index = 0; index < 40; index++) {
-    await createPlan(database, { repId: newOwner.id, doctorId: (await createDoctor(database)).id })
+    await planDoctor(database, { repId: newOwner.id }, { ownerId: newOwner.id })
   }
 
   await expect(reassignDoctor()).rejects.toMatchObject({ code: 'plan_limit_exceeded' })

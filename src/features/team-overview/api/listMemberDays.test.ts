@@ -8,6 +8,7 @@ import {
   UPDATED_AT,
   USER_ID,
 } from '@test/database'
+import { planDoctor } from '@test/planFactories'
 import { userSyncTimes } from '@/shared/database'
 import { getToday } from '@/shared/lib'
 import { listMemberDays } from './listMemberDays'
@@ -33,6 +34,12 @@ test("the plan counts cover only the member's live plans of the date", async () 
   }
 
   expect(await readDay()).toMatchObject({ planCount: 2, donePlanCount: 1 })
+})
+
+test('a pending plan that the member cannot see does not count', async () => {
+  await planDoctor(database, {}, { ownerId: 'colleague', territoryId: 'other' })
+
+  expect(await readDay()).toMatchObject({ planCount: 0 })
 })
 
 test('a call without a plan counts as unplanned', async () => {

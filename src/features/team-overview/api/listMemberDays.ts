@@ -1,5 +1,6 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm'
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm'
 import { isCountedPlan } from '@/entities/call-plan'
+import { countWhere } from '@/entities/report'
 import {
   callPlans,
   calls,
@@ -36,11 +37,11 @@ function listPlanCounts(executor: Executor, repIds: string[], date: string) {
     .select({
       repId: callPlans.repId,
       planCount: count(),
-      donePlanCount: sql<number>`count(*) filter (where ${callPlans.status} = 'done')`,
+      donePlanCount: countWhere(eq(callPlans.status, 'done')),
     })
     .from(callPlans)
     .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
-    .where(and(inArray(callPlans.repId, repIds), eq(callPlans.date, date), isCountedPlan))
+    .where(and(inArray(callPlans.repId, repIds), eq(callPlans.date, date), isCountedPlan()))
     .groupBy(callPlans.repId)
 }
 
@@ -49,7 +50,7 @@ function listCallCounts(executor: Executor, repIds: string[], date: string) {
     .select({
       repId: calls.repId,
       callCount: count(),
-      unplannedCallCount: sql<number>`count(*) filter (where ${calls.planId} is null)`,
+      unplannedCallCount: countWhere(isNull(calls.planId)),
     })
     .from(calls)
     .where(and(inArray(calls.repId, repIds), eq(calls.callDate, date), isCountedCall))
