@@ -1,6 +1,6 @@
 """Finds the duplicate of a record in constant time.
 
-The rule for doctors equals the app's `isLikelyDuplicate`; change both together.
+The app's forms apply the same rules in `isLikelyDuplicate` and `createDuplicateSearch`; change them together.
 """
 
 import re

@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
+import { UPDATED_AT } from '@test/database'
 import { createChemist } from '@test/rcpaFactories'
 import { chemists } from '@/shared/database'
 
@@ -26,5 +27,26 @@ test("another chemist's name shows a warning", async () => {
 
   await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'hill pharmacy ')
 
-  expect(await screen.findByText('You already have a chemist with this name')).toBeVisible()
+  expect(await screen.findByText('You may already have this chemist')).toBeVisible()
+})
+
+test('a different address removes the warning', async () => {
+  const { database, renderScreen } = await createTestApp()
+  await createChemist(database, { name: 'Hill Pharmacy', address: 'Lake Road' })
+  await renderScreen('ChemistForm')
+  await fireEventAsync.changeText(await screen.findByLabelText('Name'), 'Hill Pharmacy')
+  await screen.findByText('You may already have this chemist')
+
+  await fireEventAsync.changeText(screen.getByLabelText('Address (optional)'), 'Station Road')
+
+  expect(screen.queryByText('You may already have this chemist')).toBeNull()
+})
+
+test('a deleted chemist is not found', async () => {
+  const { database, renderScreen } = await createTestApp()
+  const chemist = await createChemist(database, { deletedAt: UPDATED_AT })
+
+  await renderScreen('ChemistForm', { chemistId: chemist.id })
+
+  expect(await screen.findByText('Chemist not found')).toBeVisible()
 })

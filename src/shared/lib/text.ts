@@ -12,6 +12,11 @@ export function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
 }
 
+/** Returns the normalized words of `text`, without periods, commas and hyphens. */
+export function splitWords(text: string): string[] {
+  return normalizeText(text).match(/[^\s.,-]+/g) ?? []
+}
+
 /** Normalizes each item's text once. The result returns the items that contain every word of `searchText`. */
 export function createTextSearch<Item>(
   items: Item[],

@@ -1,26 +1,26 @@
 import { useMemo } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { groupBy, joinDetails, normalizeText } from '@/shared/lib'
+import { joinDetails } from '@/shared/lib'
 import { Banner, FormTextField } from '@/shared/ui'
 import type { ChemistFormHandle } from '../model/chemistSchema'
+import { createDuplicateSearch } from '../model/createDuplicateSearch'
 import { useChemists } from '../model/hooks'
 
-type ChemistFieldsProps = Pick<ChemistFormHandle, 'control'>
+type ChemistFieldsProps = Pick<ChemistFormHandle, 'control'> & { editedChemistId?: string }
 
-function DuplicateNameWarning({ control }: ChemistFieldsProps) {
+function DuplicateWarning({ control, editedChemistId }: ChemistFieldsProps) {
   const { t } = useTranslation('chemists')
-  const name = useWatch({ control, name: 'name' })
-  const { defaultValues, isSubmitting, isSubmitSuccessful } = useFormState({ control })
+  const [name, address] = useWatch({ control, name: ['name', 'address'] })
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control })
   const { data: chemists } = useChemists()
-  const chemistsByName = useMemo(
-    () => groupBy(chemists ?? [], chemist => normalizeText(chemist.name)),
-    [chemists],
+  const findDuplicate = useMemo(
+    () => createDuplicateSearch(chemists?.filter(({ id }) => id !== editedChemistId) ?? []),
+    [chemists, editedChemistId],
   )
-  const duplicate = chemistsByName.get(normalizeText(name))?.[0]
-  const matchesOwnRow =
-    isSubmitting || isSubmitSuccessful || normalizeText(name) === normalizeText(defaultValues?.name ?? '')
-  if (!duplicate || matchesOwnRow) {
+  const duplicate = findDuplicate({ name, address })
+  // After the insert, the values match their own row.
+  if (!duplicate || isSubmitting || isSubmitSuccessful) {
     return null
   }
   return (
@@ -32,15 +32,15 @@ function DuplicateNameWarning({ control }: ChemistFieldsProps) {
   )
 }
 
-export function ChemistFields({ control }: ChemistFieldsProps) {
+export function ChemistFields({ control, editedChemistId }: ChemistFieldsProps) {
   const { t } = useTranslation('chemists')
   // Autofill would offer the user's own details.
   const fieldProps = { control, autoComplete: 'off', autoCapitalize: 'words', autoCorrect: false } as const
   return (
     <>
       <FormTextField {...fieldProps} name='name' label={t('form.name')} />
-      <DuplicateNameWarning control={control} />
       <FormTextField {...fieldProps} name='address' label={t('form.address')} />
+      <DuplicateWarning control={control} editedChemistId={editedChemistId} />
       <FormTextField
         {...fieldProps}
         name='phone'

@@ -41,7 +41,7 @@ export function ChemistForm({ initialChemist, onSaved }: ChemistFormProps) {
   return (
     <>
       <FormContent>
-        <ChemistFields control={control} />
+        <ChemistFields control={control} editedChemistId={initialChemist?.id} />
         {!initialChemist && <Banner icon='map-pin' tone='info' title={t('form.taggingHint')} />}
       </FormContent>
       <Footer>

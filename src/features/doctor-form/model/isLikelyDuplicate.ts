@@ -1,23 +1,18 @@
 import type { Doctor } from '@/shared/database'
-import { extractPhoneNumber, normalizeText } from '@/shared/lib'
+import { extractPhoneNumber, normalizeText, splitWords } from '@/shared/lib'
 
 // The last digits are equal with and without a country or area code.
 const COMPARED_DIGIT_COUNT = 8
 
 type Identity = Pick<Doctor, 'name' | 'clinic' | 'phone' | 'registryId'>
 
-const splitName = ({ name }: Identity) =>
-  normalizeText(name)
-    .split(/[\s.,-]+/)
-    .filter(Boolean)
-
 const getRegistryKey = ({ registryId }: Identity) => (registryId ?? '').replace(/\s/g, '').toUpperCase()
-const getNameKey = (doctor: Identity) => splitName(doctor).sort().join(' ')
+const getNameKey = (doctor: Identity) => splitWords(doctor.name).sort().join(' ')
 const getClinicKey = ({ clinic }: Identity) => normalizeText(clinic)
 const getPhoneKey = ({ phone }: Identity) => extractPhoneNumber(phone ?? '').slice(-COMPARED_DIGIT_COUNT)
 
 function getAbbreviatedNameKey(doctor: Identity): string {
-  const words = splitName(doctor)
+  const words = splitWords(doctor.name)
   return `${words[0]?.[0]} ${words.at(-1)}`
 }
 
