@@ -1,6 +1,9 @@
-import { formatDuration, formatNumber, formatPercent, i18n } from '@/shared/i18n'
+import { formatNumber, formatPercent, i18n } from '@/shared/i18n'
 
-const FORMATTERS = { number: formatNumber, fraction: formatPercent, seconds: formatDuration }
+// `formatDuration` rounds to whole minutes from 60 s on, which is too coarse to compare slides.
+const formatSeconds = (seconds: number) => i18n.t('units.seconds', { value: Math.round(seconds) })
+
+const FORMATTERS = { number: formatNumber, fraction: formatPercent, seconds: formatSeconds }
 
 type FigureUnit = keyof typeof FORMATTERS
 
