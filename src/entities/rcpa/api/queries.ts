@@ -17,7 +17,7 @@ export const unitTotalColumns = {
   totalUnits: sql<number>`coalesce(sum(rcpa_lines.units), 0)`,
 }
 
-const isLineOfEntry = eq(rcpaLines.entryId, rcpaEntries.id)
+export const isLineOfEntry = eq(rcpaLines.entryId, rcpaEntries.id)
 
 /** Matches the rows of `rcpa_entries` that pass `filter` and are not deleted. */
 export function createRcpaCondition({ repId, doctorId, chemistId, range }: RcpaFilter): SQL | undefined {

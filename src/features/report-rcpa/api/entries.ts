@@ -1,9 +1,7 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm'
-import { createRcpaCondition, unitTotalColumns } from '@/entities/rcpa'
+import { and, desc, inArray, sql, type SQL } from 'drizzle-orm'
+import { createRcpaCondition, isLineOfEntry, unitTotalColumns } from '@/entities/rcpa'
 import { rcpaEntries, rcpaLines, type Executor } from '@/shared/database'
 import type { ReportScope, RootParamList } from '@/shared/navigation'
-
-export const isLineOfEntry = eq(rcpaLines.entryId, rcpaEntries.id)
 
 export function isEntryInScope({ range, repIds }: ReportScope, doctorId?: string): SQL | undefined {
   return and(inArray(rcpaEntries.repId, repIds), createRcpaCondition({ range, doctorId }))

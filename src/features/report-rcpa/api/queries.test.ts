@@ -106,3 +106,9 @@ test("a product's entries total only that product's lines", async () => {
 
   expect(entries).toMatchObject([{ ownUnits: 3, totalUnits: 10 }])
 })
+
+test('an own brand is never the top competitor', async () => {
+  await createRcpaEntry(database, { lines: getShareLines(70, 30) })
+
+  expect((await readData()).products).toMatchObject([{ topCompetitor: 'Pressol' }])
+})

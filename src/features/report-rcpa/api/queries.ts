@@ -1,10 +1,10 @@
 import { and, count, desc, eq, sql } from 'drizzle-orm'
-import { sumUnits, sumUnitsByBrand, unitTotalColumns } from '@/entities/rcpa'
+import { isLineOfEntry, sumUnits, sumUnitsByBrand, unitTotalColumns } from '@/entities/rcpa'
 import { filterByRange, PREVIEW_ROW_COUNT, shiftPeriod } from '@/entities/report'
 import { catalogEntries, doctors, rcpaEntries, rcpaLines, type Executor } from '@/shared/database'
 import { sumBy } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
-import { isEntryInScope, isLineOfEntry } from './entries'
+import { isEntryInScope } from './entries'
 
 const TREND_OFFSETS = [-5, -4, -3, -2, -1, 0]
 
