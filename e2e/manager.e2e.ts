@@ -125,10 +125,11 @@ test("manager: targets set offline for several doctors reach the representative'
   await expect(repPage.getByText('0 of 5')).toBeVisible()
 })
 
-test('manager: a reassigned doctor and its plan move to the new representative', async ({
+test('manager: a doctor reassigned offline moves with its plan to the new representative', async ({
   page,
   server,
   team,
+  device,
   openDevice,
 }) => {
   const newOwner = await server.createUser({ name: 'Ravi Rao', managerId: team.manager.id })
@@ -139,31 +140,40 @@ test('manager: a reassigned doctor and its plan move to the new representative',
   const newOwnerPage = await openDevice()
   await signIn(newOwnerPage, newOwner)
   await signIn(page, team.manager)
+  await waitForSyncStatus(page)
+  await device.setConnectionType('none')
   await openDoctor(page)
-
   await getButton(page, 'Reassign').click()
   await selectOption(page, 'New representative', 'Ravi Rao')
   await getButton(page, 'Confirm reassignment').click()
+  await expect(getButton(page, 'Confirm reassignment')).toBeHidden()
+
+  await device.setConnectionType('wifi')
 
   await expect(newOwnerPage.getByText('0 of 1 done')).toBeVisible()
   await expect(previousOwnerPage.getByText('Start with your doctors')).toBeVisible()
 })
 
-test("manager: a call added on a member's screen appears on that member's Home", async ({
+test("manager: a call planned offline for a member appears on that member's Home", async ({
   page,
   server,
   team,
+  device,
   openDevice,
 }) => {
   await server.createDoctor(team.manager)
   const repPage = await openDevice()
   await signIn(repPage, team.rep)
   await signIn(page, team.manager)
+  await waitForSyncStatus(page)
+  await device.setConnectionType('none')
   await page.getByRole('button', { name: 'Asha Verma' }).click()
-
   await getButton(page, 'Add a call to the plan').click()
   await page.getByRole('radio', { name: 'Dr. Mira Test' }).click()
   await getButton(page, 'Plan for today').click()
+  await expect(page.getByText('0 of 1 done').last()).toBeVisible()
+
+  await device.setConnectionType('wifi')
 
   await expect(repPage.getByText('0 of 1 done')).toBeVisible()
 })
