@@ -159,3 +159,12 @@ def test_rcpa_entry_takes_the_name_of_its_new_doctor(rep):
     result = rep.push_record("rcpaEntries", build_edit(entry, LATE, doctorId=str(doctor.id)))
 
     assert result["record"]["doctorName"] == "Dr. Rao"
+
+
+def test_stored_value_wins_a_tie(rep, manager):
+    doctor = rep.store_record("doctors", build_doctor())
+    manager.store_record("doctors", build_edit(doctor, LATE, clinic="Apex"))
+
+    result = rep.push_record("doctors", build_edit(doctor, LATE, clinic="Lakeview"))
+
+    assert (result["status"], result["record"]["clinic"]) == ("superseded", "Apex")
