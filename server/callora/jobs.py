@@ -1,8 +1,10 @@
 from datetime import timedelta
 from typing import Any
 
+import structlog
 from celery import Celery, Task
 from flask import Flask
+from kombu.exceptions import OperationalError
 
 from callora.config import REDIS_TIMEOUT_OPTIONS, Settings
 from callora.logs.tasks import register_task_logging
@@ -15,6 +17,16 @@ PERIODIC_TASK_INTERVALS = {
     "callora.mail.tasks.delete_expired_mail": timedelta(hours=1),
     "callora.mail.tasks.send_due_mail": timedelta(seconds=30),
 }
+
+logger = structlog.get_logger()
+
+
+def enqueue_job(task: "Task[Any, None]", *arguments: str) -> None:
+    """Tolerate an unreachable broker. A periodic task must recover the work of `task` from the database."""
+    try:
+        task.apply_async(arguments, retry=False)
+    except OperationalError:
+        logger.warning("job_not_enqueued", task_name=task.name)
 
 
 def register_celery(app: Flask, settings: Settings) -> None:

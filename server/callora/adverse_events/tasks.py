@@ -1,11 +1,8 @@
-import structlog
 from celery import shared_task
-from kombu.exceptions import OperationalError
 
 from callora.adverse_events.service import queue_report_mails
+from callora.jobs import enqueue_job
 from callora.mail.tasks import send_due_mail
-
-logger = structlog.get_logger()
 
 
 @shared_task
@@ -16,7 +13,4 @@ def forward_adverse_events() -> None:
 
 def enqueue_forwarding() -> None:
     """If the broker is unreachable, a periodic run forwards the events."""
-    try:
-        forward_adverse_events.apply_async(retry=False)
-    except OperationalError:
-        logger.warning("forwarding_job_not_enqueued")
+    enqueue_job(forward_adverse_events)

@@ -1,16 +1,13 @@
 from uuid import UUID
 
-import structlog
 from celery import shared_task
-from kombu.exceptions import OperationalError
 from sqlalchemy import select
 
 from callora.collateral import cleanup
 from callora.collateral.models import CollateralDraft
 from callora.collateral.uploads import PROCESSING_TIMEOUT, build_unclaimed_condition, process_pending_upload
 from callora.extensions import db
-
-logger = structlog.get_logger()
+from callora.jobs import enqueue_job
 
 
 @shared_task(time_limit=int(PROCESSING_TIMEOUT.total_seconds()))
@@ -20,10 +17,7 @@ def process_upload(collateral_id: str) -> None:
 
 def enqueue_processing(collateral_id: UUID) -> None:
     """Enqueue the job. If the broker is unreachable, `requeue_lost_uploads` enqueues it later."""
-    try:
-        process_upload.apply_async((str(collateral_id),), retry=False)
-    except OperationalError:
-        logger.warning("upload_job_not_enqueued", collateral_id=str(collateral_id))
+    enqueue_job(process_upload, str(collateral_id))
 
 
 @shared_task

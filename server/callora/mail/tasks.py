@@ -1,21 +1,18 @@
 from datetime import timedelta
 from time import monotonic
 
-import structlog
 from celery import shared_task
-from kombu.exceptions import OperationalError
 from sqlalchemy import delete
 
 from callora.database import get_current_time
 from callora.extensions import db
+from callora.jobs import enqueue_job
 from callora.mail.delivery import claim_due_mail, deliver_mail
 from callora.mail.models import OutgoingMail
 
 # Keeps a slow SMTP server from occupying every worker process. The next run continues.
 MAX_RUN_SECONDS = 15
 EXPIRED_MAIL_RETENTION = timedelta(days=30)
-
-logger = structlog.get_logger()
 
 
 @shared_task
@@ -28,10 +25,7 @@ def send_due_mail() -> None:
 
 def enqueue_mail_delivery() -> None:
     """Call after committing an `OutgoingMail`. If the broker is unreachable, a periodic run sends it."""
-    try:
-        send_due_mail.apply_async(retry=False)
-    except OperationalError:
-        logger.warning("mail_job_not_enqueued")
+    enqueue_job(send_due_mail)
 
 
 @shared_task
