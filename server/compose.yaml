@@ -29,6 +29,9 @@ services:
     # Only the reverse proxy may reach this port, because the API trusts its X-Forwarded headers.
     ports:
       - "127.0.0.1:8000:8000"
+    # Exceeds worker_connections in gunicorn.conf.py. A container's default can be as low as 1024.
+    ulimits:
+      nofile: 16384
     # Exceeds graceful_timeout in gunicorn.conf.py.
     stop_grace_period: 30s
     healthcheck:
