@@ -4,9 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from callora.chemists.models import Chemist
+from callora.doctors.models import Doctor
 from callora.errors import ApiError
 from callora.extensions import db
 from callora.users.models import Role, User
+from callora.users.summary import count_owned_rows
 
 
 def load_user(user_id: UUID) -> User:
@@ -49,3 +52,8 @@ def require_other_admin(user: User) -> None:
 def require_no_active_reports(user: User) -> None:
     if db.session.scalar(select(exists().where(User.manager_id == user.id, User.active))):
         raise ApiError(409, "manager_has_reports", f"Active users report to user {user.id}")
+
+
+def require_no_customers(user: User) -> None:
+    if count_owned_rows(Doctor, user) or count_owned_rows(Chemist, user):
+        raise ApiError(409, "user_has_customers", f"User {user.id} owns doctors or chemists")

@@ -48,5 +48,6 @@ class HandoverRequest(ApiSchema):
 class UserSummary(ApiSchema):
     doctor_count: int
     chemist_count: int
+    sample_unit_count: int
     last_sync_at: AwareDatetime | None
     has_undelivered_mail: bool

@@ -48,6 +48,9 @@ def create_user(request: UserRequest) -> User:
 def change_role(user: User, role: Role) -> None:
     if user.role == Role.ADMIN:
         rules.require_other_admin(user)
+    if role == Role.ADMIN:
+        # An admin is in no team or territory, so their doctors could become unreadable for every user.
+        rules.require_no_customers(user)
     if user.role == Role.MANAGER:
         rules.require_no_active_reports(user)
         # Keeps the history of disabled reports visible to the managers above.

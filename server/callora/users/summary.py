@@ -5,6 +5,7 @@ from callora.database import get_current_time
 from callora.doctors.models import Doctor
 from callora.extensions import db
 from callora.passwords.links import list_links
+from callora.samples.stock import count_held_units
 from callora.sync.models import UserSyncTime
 from callora.users.models import User
 from callora.users.schemas import UserSummary
@@ -21,6 +22,7 @@ def build_summary(user: User) -> UserSummary:
     return UserSummary(
         doctor_count=count_owned_rows(Doctor, user),
         chemist_count=count_owned_rows(Chemist, user),
+        sample_unit_count=count_held_units(user.id),
         last_sync_at=sync_time.last_sync_at if sync_time else None,
         has_undelivered_mail=any(mail.last_error and not mail.sent_at for mail in mails),
     )

@@ -9,7 +9,7 @@ from tests.accounts.support import (
     send_concurrently,
     update_user,
 )
-from tests.factories import create_territory, create_user
+from tests.factories import create_doctor, create_territory, create_user
 
 
 @pytest.mark.parametrize("path", ["/users", "/territories", "/catalog"])
@@ -34,6 +34,13 @@ def test_promotion_to_admin_clears_manager_and_territory(admin_client):
     update_user(admin_client, rep, role="admin")
 
     assert (rep.role, rep.manager_id, rep.territory_id) == ("admin", None, None)
+
+
+def test_owner_of_doctors_cannot_become_an_admin(admin_client):
+    rep = create_user()
+    create_doctor(rep)
+
+    assert update_user(admin_client, rep, role="admin").json.get("code") == "user_has_customers"
 
 
 @pytest.mark.parametrize("depth", [0, 1, 3])

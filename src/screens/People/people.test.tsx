@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native'
+import moment from 'moment'
 import { createAdminApp } from '@test/createAdminApp'
 import { createUser, TERRITORY_ID } from '@test/database'
 import { pressButton } from '@test/pressButton'
@@ -109,4 +110,22 @@ test('a handover requires a successor', async () => {
   await pressButton('Hand over')
 
   expect(await screen.findByText('Choose who takes over.')).toBeVisible()
+})
+
+async function renderHandover(summary) {
+  const { database, renderScreen } = await createAdminApp([], {}, { '/users/leaver/summary': () => summary })
+  await createUser(database, { id: 'leaver' })
+  await renderScreen('Handover', { userId: 'leaver' })
+}
+
+test('a handover warns about the samples that the leaver holds', async () => {
+  await renderHandover({ sampleUnitCount: 120 })
+
+  expect(await screen.findByText('They still hold 120 sample units')).toBeVisible()
+})
+
+test('a handover displays the last sync of the leaver', async () => {
+  await renderHandover({ lastSyncAt: moment().subtract(75, 'hours').toISOString() })
+
+  expect(await screen.findByText('Last synced 3 days ago')).toBeVisible()
 })

@@ -6,7 +6,7 @@ import { useAdminRequest } from '@/entities/administration'
 import { useTeamMembers } from '@/entities/user'
 import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
-import { i18n } from '@/shared/i18n'
+import { formatTimeAgo, i18n } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
 import {
   Banner,
@@ -24,6 +24,7 @@ import {
   Text,
   TextButton,
 } from '@/shared/ui'
+import { useUserSummary } from '../api/useUserSummary'
 import { useUserDescriber } from '../model/useUserDescriber'
 import { PersonField } from './PersonField'
 import { PersonAvatar } from './PersonRow'
@@ -45,6 +46,30 @@ function EffectRow({ text }: { text: string }) {
   )
 }
 
+function LeaverWarnings({ leaver, disablesLeaver }: { leaver: User; disablesLeaver: boolean }) {
+  const { t } = useTranslation('admin', { keyPrefix: 'handover' })
+  const { lastSyncAt, sampleUnitCount = 0 } = useUserSummary(leaver).data ?? {}
+  return (
+    <>
+      {disablesLeaver && !!lastSyncAt && (
+        <Banner
+          icon='refresh-cw'
+          tone='info'
+          title={t('lastSync', { timeAgo: formatTimeAgo(lastSyncAt) })}
+          message={t('syncHint')}
+        />
+      )}
+      {sampleUnitCount > 0 && (
+        <Banner
+          icon='package'
+          title={t('stockTitle', { count: sampleUnitCount })}
+          message={t('stockMessage')}
+        />
+      )}
+    </>
+  )
+}
+
 export function HandoverForm({ leaver, users }: { leaver: User; users: User[] }) {
   const { t } = useTranslation('admin')
   const navigation = useAppNavigation()
@@ -55,7 +80,7 @@ export function HandoverForm({ leaver, users }: { leaver: User; users: User[] })
     defaultValues: { successorId: null, disablesLeaver: true },
   })
   const { control } = form
-  const successorId = useWatch({ control, name: 'successorId' })
+  const [successorId, disablesLeaver] = useWatch({ control, name: ['successorId', 'disablesLeaver'] })
   const candidates = users.filter(
     ({ id, active, role }) => id !== leaver.id && active && role === leaver.role,
   )
@@ -81,11 +106,7 @@ export function HandoverForm({ leaver, users }: { leaver: User; users: User[] })
             </FormField>
           )}
         </RowGroup>
-        {leaver.active && (
-          <Text variant='caption' color='textSecondary'>
-            {t('handover.syncHint')}
-          </Text>
-        )}
+        <LeaverWarnings leaver={leaver} disablesLeaver={leaver.active && disablesLeaver} />
         <SectionHeader title={t('handover.to')}>
           <TextButton
             icon='user-plus'

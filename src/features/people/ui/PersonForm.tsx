@@ -27,6 +27,7 @@ const ERROR_FIELDS = {
   invalid_request: 'email',
   last_admin: 'role',
   manager_has_reports: 'role',
+  user_has_customers: 'role',
   invalid_manager: 'managerId',
   manager_cycle: 'managerId',
   territory_not_found: 'territoryId',
