@@ -1,7 +1,7 @@
 // Restricts file: URLs to the package, whose absolute path is known only on the device.
 // iOS, where window.webkit is defined, applies this restriction natively.
-if (location.protocol === 'file:' && !window.webkit) {
-  const { pathname } = new URL(document.currentScript.dataset.packageRoot, location.href)
+if (window.location.protocol === 'file:' && !window.webkit) {
+  const { pathname } = new URL(document.currentScript.dataset.packageRoot, window.location.href)
   // A source expression with a path requires a host, and only the wildcard matches an empty host.
   const content = `default-src file://*${pathname} data: blob: 'unsafe-inline' 'unsafe-eval'`
   document.head.append(

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex'
 import type { Database, LocalCopy } from '@/shared/database'
 import { AppError } from '@/shared/lib'
-import { downloadContent, type ContentSource, type DownloadDependencies } from '../api/downloadContent'
+import { downloadContent, type DownloadDependencies } from '../api/downloadContent'
 import {
   deleteDownloadRequest,
   deleteLocalCopy,
