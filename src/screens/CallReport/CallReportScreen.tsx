@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { CallAdverseEvents } from '@/features/adverse-events'
 import { CallReportForm, useReportDraft } from '@/features/call-report'
 import { NoOpenCallState } from '@/features/call-session'
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { Header, QueryView, Screen, Skeleton, Text } from '@/shared/ui'
 
 export function CallReportScreen() {
@@ -12,7 +13,13 @@ export function CallReportScreen() {
       <Header
         title={t('report.title')}
         actions={
-          <Text color='textSecondary' align='right' flex={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            color='textSecondary'
+            align='right'
+            flex={1}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {query.data?.call.doctorName}
           </Text>
         }

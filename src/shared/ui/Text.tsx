@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { useTheme } from 'styled-components/native'
-import { typography, type ColorName, type TextVariant } from '@/shared/theme'
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/shared/theme'
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -13,5 +13,11 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', align, flex, style, ...props }: TextProps) {
   const { colors } = useTheme()
   const textStyle = { color: colors[color], textAlign: align, flex, flexShrink: 1 }
-  return <NativeText {...props} style={[typography[variant], textStyle, style]} />
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], textStyle, style]}
+    />
+  )
 }

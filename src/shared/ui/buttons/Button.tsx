@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native'
 import { styled, useTheme } from 'styled-components/native'
-import { radius, sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
 import { Touchable } from './Touchable'
@@ -69,7 +69,12 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} size={18} color={foreground} />
       )}
-      <Text variant={isCompact ? 'label' : 'rowTitle'} color={foreground} align='center'>
+      <Text
+        variant={isCompact ? 'label' : 'rowTitle'}
+        color={foreground}
+        align='center'
+        maxFontSizeMultiplier={flex || isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Container>

@@ -2,7 +2,7 @@ import { useId } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { styled, useTheme } from 'styled-components/native'
-import { radius } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, radius } from '@/shared/theme'
 import { Column, Row } from '../layout/Stack'
 import { Text } from '../Text'
 import { ProgressRing } from './ProgressRing'
@@ -37,7 +37,7 @@ export function HeroCard({ caption, headline, detail, fraction }: HeroCardProps)
       <Row gap='md' padding='lg'>
         <Column flex={1} gap='xxs'>
           <Text color='onHero'>{caption}</Text>
-          <Text variant='figure' color='onHero' maxFontSizeMultiplier={1.4}>
+          <Text variant='figure' color='onHero' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {headline}
           </Text>
           <Text color='onHero'>{detail}</Text>

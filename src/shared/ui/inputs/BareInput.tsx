@@ -2,7 +2,7 @@ import { use } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { useTheme } from 'styled-components/native'
 import { useDeviceServices } from '@/shared/services'
-import { fonts } from '@/shared/theme'
+import { fonts, MAX_FONT_SCALE } from '@/shared/theme'
 import { IsInSheetContext } from '../sheets/Sheet'
 
 const styles = StyleSheet.create({
@@ -26,6 +26,7 @@ export function BareInput({ style, ...props }: TextInputProps) {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[styles.input, { color: colors.text }, style]}
     />

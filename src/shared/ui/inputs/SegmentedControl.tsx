@@ -1,5 +1,5 @@
 import { styled } from 'styled-components/native'
-import { radius, sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Text } from '../Text'
 
@@ -46,8 +46,8 @@ export function SegmentedControl<Value extends string>({
               variant='label'
               color={isSelected ? 'text' : 'textSecondary'}
               align='center'
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </Text>

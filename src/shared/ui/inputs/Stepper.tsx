@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import { styled } from 'styled-components/native'
-import { fonts, radius, sizes } from '@/shared/theme'
+import { fonts, radius, sizes, useFontScale } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Row } from '../layout/Stack'
 import { BareInput } from './BareInput'
@@ -31,7 +30,7 @@ interface StepperProps {
 /** The buttons stop at the limits. A typed value is passed on unclamped, so that the form can report it. */
 export function Stepper({ label, value, onChange, minimum, maximum, hasError }: StepperProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const width = Math.max(4, String(value).length) * DIGIT_WIDTH * fontScale
   return (
     <Container $hasError={hasError}>

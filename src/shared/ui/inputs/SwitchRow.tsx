@@ -16,7 +16,7 @@ export function SwitchRow({ title, subtitle, leading, value, onChange }: SwitchR
       leading={leading}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onHero}

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, type TextInputProps } from 'react-native'
+import type { TextInputProps } from 'react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 import { styled } from 'styled-components/native'
-import { spacing, typography } from '@/shared/theme'
+import { spacing, typography, useFontScale } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Column, Row } from '../layout/Stack'
 import { Text } from '../Text'
@@ -46,7 +46,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
   const [isFocused, setIsFocused] = useState(false)
   const [isPasswordVisible, setIsPasswordVisible] = useState(false)
   const isRaised = isFocused || value !== ''

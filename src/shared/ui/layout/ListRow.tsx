@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { styled } from 'styled-components/native'
-import type { ColorName } from '@/shared/theme'
+import { useIsLargeText, type ColorName } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Icon } from '../Icon'
 import { Text } from '../Text'
@@ -16,7 +16,10 @@ export interface ListRowProps {
   titleColor?: ColorName
   subtitle?: string
   leading?: ReactNode
-  /** Must hold no control if the row has `onPress`: a screen reader cannot reach a nested one. */
+  /**
+   * Moves below the subtitle when the text is large.
+   * Must hold no control if the row has `onPress`: a screen reader cannot reach a nested one.
+   */
   trailing?: ReactNode
   /** Badges or a progress bar, below the subtitle. */
   children?: ReactNode
@@ -51,21 +54,24 @@ export function ListRow(props: ListRowProps) {
     selection,
     onPress,
   } = props
+  const isLargeText = useIsLargeText()
+  const lineCount = isLargeText ? 4 : 2
   const content = (
     <Container gap='md' paddingX='lg' paddingY='md' $isHighlighted={isHighlighted}>
       {leading}
       <Column flex={1} gap='xxs'>
-        <Text variant='rowTitle' color={titleColor} numberOfLines={2}>
+        <Text variant='rowTitle' color={titleColor} numberOfLines={lineCount}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text color='textSecondary' numberOfLines={2}>
+          <Text color='textSecondary' numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}
         {children}
+        {isLargeText && !!trailing && <Row gap='md'>{trailing}</Row>}
       </Column>
-      {trailing}
+      {!isLargeText && trailing}
       {selection && <SelectionMark {...selection} />}
       {hasChevron && <Icon name='chevron-right' color='textSecondary' />}
     </Container>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
-import { sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Text } from '../Text'
 import { Column, Row } from './Stack'
@@ -64,7 +64,7 @@ export function Header({ title, caption, isTab = false, actions, children }: Hea
         )}
         <Column flex={1}>
           {!!caption && (
-            <Text variant='caption' color='textSecondary'>
+            <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {caption}
             </Text>
           )}
@@ -73,7 +73,7 @@ export function Header({ title, caption, isTab = false, actions, children }: Hea
               role='heading'
               variant={isTab ? 'title' : 'heading'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
             </Text>
