@@ -43,6 +43,16 @@ test('a new sample takes the lot that expires first and shows what is left', asy
   expect(await screen.findByRole('button', { name: /Lot T2611 · 20 left/ })).toBeOnTheScreen()
 })
 
+test('a discussed product is offered first', async () => {
+  await createCatalogEntry(app.database, { name: 'Glycora' })
+  await openReport({ productsDiscussed: ['Tensora'] })
+
+  await pressControl('button', 'Add a sample')
+
+  const options = await screen.findAllByRole('radio', { name: /Glycora|Tensora/ })
+  expect(options[0]).toHaveTextContent(/Tensora/)
+})
+
 test('a product that is added again takes the next lot', async () => {
   await openReport({ sampleLines: SAMPLE_LINES })
 

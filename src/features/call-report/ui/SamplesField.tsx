@@ -60,8 +60,11 @@ function SampleLines({ call, rules }: { call: ReportedCall; rules: SampleRules }
   const { t } = useTranslation(['calls', 'common', 'samples'])
   const { control, getValues } = useFormContext<ReportValues>()
   const { fields: lines, append, remove, update } = useFieldArray({ control, name: 'sampleLines' })
-  const signature = useWatch({ control, name: 'signature' })
-  const products = useCatalog('product').data?.map(entry => entry.name) ?? []
+  const [signature, productsDiscussed] = useWatch({ control, name: ['signature', 'productsDiscussed'] })
+  const catalogNames = useCatalog('product').data?.map(entry => entry.name) ?? []
+  const products = [
+    ...new Set([...catalogNames.filter(name => productsDiscussed.includes(name)), ...catalogNames]),
+  ]
   const productSheet = useSheet()
   const lotSheet = useItemSheet<number>()
   const selectedIndex = lotSheet.item ?? -1
