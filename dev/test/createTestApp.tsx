@@ -1,4 +1,5 @@
 import { renderAsync } from '@testing-library/react-native'
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
 import { createAppRuntime } from '@/app'
 import { MainStack } from '@/app/navigation/MainStack'
 import { NavigationRoot } from '@/app/navigation/NavigationRoot'
@@ -10,6 +11,15 @@ import { ReminderMonitor } from '@/features/geofence-reminders'
 import { SyncRunner } from '@/features/sync'
 import { createFakeDevice } from './createFakeDevice'
 import { getUserDefaults, USER_ID } from './database'
+
+// react-native-sortables causes warnings on every render, partly because Jest has no native views.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error })
+
+// SQLite, the device and library timers update the app outside `act`, so these tests wait with `findBy*`.
+// Testing Library sets the flag again for the duration of its own `act` calls.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+})
 
 /** Opens a session on an offline fake device. Insert rows into `database`, then call `renderScreen`. */
 export async function createTestApp({ user = {}, device = {} } = {}) {
