@@ -1,5 +1,7 @@
 """gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the number of processes."""
 
+import signal
+
 worker_class = "gevent"
 # Each open socket of a device counts as a connection.
 worker_connections = 4000
@@ -9,3 +11,8 @@ preload_app = False
 keepalive = 75
 graceful_timeout = 20
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Leave SIGINT to the master, which sends one SIGQUIT. A second signal interrupts the worker's exit."""
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
