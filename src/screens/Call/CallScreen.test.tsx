@@ -4,6 +4,7 @@ import { createOpenCall, createPlaylistItem, createViewEvent } from '@test/callF
 import { createCollateral, createLocalCopy } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan } from '@test/database'
+import { pressButton } from '@test/pressButton'
 
 const CLINIC = { lat: 12, lng: 77 }
 const createDistantPosition = (fields = {}) => ({
@@ -29,7 +30,6 @@ async function createAppWithCall(device = {}) {
 }
 
 const getDeckTitles = () => screen.getAllByText(/^Deck /).map(element => element.props.children)
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 describe('check-in', () => {
   test('attaches a position that arrives after the screen opened', async () => {
@@ -53,6 +53,17 @@ describe('check-in', () => {
     await waitFor(async () =>
       expect(await findOpenCall(database.reader)).toMatchObject({ offLocation: true }),
     )
+  })
+
+  test('reports no missing location while the position waits for the database', async () => {
+    const { renderScreen, deviceStore, database } = await createAppWithCall()
+    await renderScreen('Call')
+    await screen.findByText(/Finding your location/)
+    database.runTransaction(() => new Promise(() => {}))
+
+    await act(async () => deviceStore.setState({ position: createDistantPosition() }))
+
+    await expect(screen.findByText(/No location recorded/)).rejects.toThrow()
   })
 
   test('ignores a position that is ten minutes old', async () => {

@@ -10,7 +10,7 @@ const REQUIRED_ACCURACY_M = 30
 // A first position indoors can take this long, and nothing waits for it.
 const TIMEOUT_MS = 60_000
 
-type RequestStatus = PositionResult['status'] | 'locating' | 'skipped'
+type RequestStatus = PositionResult['status'] | 'locating' | 'saved' | 'skipped'
 
 /**
  * Attaches a position to a new `call`, and retries when the user returns from the system settings.
@@ -18,7 +18,7 @@ type RequestStatus = PositionResult['status'] | 'locating' | 'skipped'
  */
 export function useCheckInPosition(call: Call): RequestStatus | undefined {
   const services = useDeviceServices()
-  const { mutate: savePosition } = useDatabaseMutation((executor, position: Position) =>
+  const savePosition = useDatabaseMutation((executor, position: Position) =>
     attachPosition(executor, call.id, position),
   )
 
@@ -30,12 +30,13 @@ export function useCheckInPosition(call: Call): RequestStatus | undefined {
       requiredAccuracyM: REQUIRED_ACCURACY_M,
       timeoutMs: TIMEOUT_MS,
       signal,
-      onProgress: savePosition,
+      onProgress: savePosition.mutate,
     })
-    if (position) {
-      savePosition(position)
+    if (!position || !isWithinCheckInWindow(call, position.timestamp)) {
+      return status
     }
-    return status
+    await savePosition.mutateAsync(position)
+    return 'saved'
   }
 
   const {

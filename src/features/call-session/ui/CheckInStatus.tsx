@@ -4,6 +4,7 @@ import type { Call } from '@/shared/database'
 import { formatDate, formatTime } from '@/shared/i18n'
 import { hasCoordinates, joinDetails, useToday } from '@/shared/lib'
 import { useDeviceServices } from '@/shared/services'
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { Icon, Row, Text, TextButton } from '@/shared/ui'
 import { useCheckInPosition } from '../model/useCheckInPosition'
 
@@ -12,7 +13,8 @@ export function CheckInStatus({ call }: { call: Call }) {
   const { permissions } = useDeviceServices()
   const today = useToday()
   const requestStatus = useCheckInPosition(call)
-  const isLocating = !hasCoordinates(call) && requestStatus === 'locating'
+  // `call` has no coordinates until its query has read the saved position.
+  const isLocating = !hasCoordinates(call) && (requestStatus === 'locating' || requestStatus === 'saved')
   const isLocationOff = !hasCoordinates(call) && (requestStatus === 'denied' || requestStatus === 'disabled')
 
   function describeLocation(): ReturnType<typeof describeCheckIn> {
@@ -32,7 +34,11 @@ export function CheckInStatus({ call }: { call: Call }) {
   return (
     <Row gap='sm' aria-live='polite'>
       <Icon name={icon} size={16} color={tone} />
-      <Text flex={1} color={tone === 'warning' ? 'warning' : 'textSecondary'}>
+      <Text
+        flex={1}
+        color={tone === 'warning' ? 'warning' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {joinDetails(checkInTime, label)}
       </Text>
       {isLocationOff && (
