@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/shared/navigation'
 import {
   Button,
   CardList,
-  Column,
   EmptyState,
   FloatingButton,
   IconTile,
@@ -16,6 +15,7 @@ import {
   NoResultsState,
   QueryView,
   Text,
+  TrailingGroup,
 } from '@/shared/ui'
 
 const getSearchableText = ({ name, address }: ChemistSummary) => `${name} ${address}`
@@ -30,7 +30,7 @@ function ChemistRow({ chemist, distanceText }: { chemist: ChemistSummary; distan
       subtitle={joinDetails(distanceText, address)}
       leading={<IconTile icon='shopping-bag' />}
       trailing={
-        <Column align='flex-end' gap='xxs'>
+        <TrailingGroup>
           <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={1.5}>
             {t(lastAuditDate ? 'list.lastAudit' : 'list.noAudits')}
           </Text>
@@ -39,7 +39,7 @@ function ChemistRow({ chemist, distanceText }: { chemist: ChemistSummary; distan
               {formatRelativeDay(lastAuditDate)}
             </Text>
           )}
-        </Column>
+        </TrailingGroup>
       }
       onPress={() => navigation.navigate('ChemistDetail', { chemistId })}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ClassBadge, DoctorAvatar, type DoctorSummary } from '@/entities/doctor'
 import { formatRelativeDay } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
-import { Column, ListRow, Text } from '@/shared/ui'
+import { ListRow, Text, TrailingGroup } from '@/shared/ui'
 
 interface DoctorRowProps {
   doctor: DoctorSummary
@@ -20,12 +20,12 @@ export const DoctorRow = memo(({ doctor, distanceText, isSelected, onSelect }: D
       subtitle={joinDetails(doctor.specialty, distanceText)}
       leading={<DoctorAvatar doctor={doctor} />}
       trailing={
-        <Column align='flex-end' gap='xs'>
+        <TrailingGroup>
           <ClassBadge doctorClass={doctor.class} />
           <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={1.5}>
             {doctor.lastCallDate ? formatRelativeDay(doctor.lastCallDate) : t('noCalls')}
           </Text>
-        </Column>
+        </TrailingGroup>
       }
       isHighlighted={isSelected}
       onPress={() => onSelect(doctor.id)}

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 import { useOpenCollateral, useStorageUsage, type CollateralSummary } from '@/entities/collateral'
 import { formatFileSize } from '@/shared/i18n'
-import { spacing, useIsTablet } from '@/shared/theme'
+import { spacing, useIsLargeText, useIsTablet } from '@/shared/theme'
 import {
   Card,
   Icon,
@@ -21,7 +21,6 @@ import { CollateralSheet } from './CollateralSheet'
 
 const CELL_PADDING = spacing.md / 2
 const TABLET_COLUMN_WIDTH = 256
-const LARGE_FONT_SCALE = 1.5
 
 const Cell = styled.View<{ $columnCount: number }>`
   width: ${({ $columnCount }) => 100 / $columnCount}%;
@@ -34,9 +33,8 @@ const styles = StyleSheet.create({
 
 function useColumnCount(): number {
   const { width } = useSafeAreaFrame()
-  const { fontScale } = useWindowDimensions()
   const columnCount = useIsTablet() ? Math.floor(width / TABLET_COLUMN_WIDTH) : 2
-  return fontScale >= LARGE_FONT_SCALE ? columnCount - 1 : columnCount
+  return useIsLargeText() ? columnCount - 1 : columnCount
 }
 
 function StorageSummary() {

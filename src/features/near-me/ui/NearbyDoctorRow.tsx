@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { DoctorAvatar, type TaggedDoctor } from '@/entities/doctor'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import { Badge, Column, ListRow, Text } from '@/shared/ui'
+import { Badge, ListRow, Text, TrailingGroup } from '@/shared/ui'
 
 const STATUS_TONES = { planned: 'primary', visited: 'neutral', due: 'warning' } as const
 
@@ -24,12 +24,12 @@ export const NearbyDoctorRow = memo(({ doctor, distanceText, status }: NearbyDoc
       subtitle={joinDetails(doctor.specialty, t('doctors:classLabel', { doctorClass: doctor.class }))}
       leading={<DoctorAvatar doctor={doctor} />}
       trailing={
-        <Column align='flex-end' gap='xs'>
+        <TrailingGroup>
           <Text variant='rowTitle' maxFontSizeMultiplier={1.5}>
             {distanceText}
           </Text>
           {status && <Badge label={t(`badges.${status}`)} tone={STATUS_TONES[status]} />}
-        </Column>
+        </TrailingGroup>
       }
       onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
     />

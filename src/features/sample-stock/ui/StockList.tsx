@@ -16,6 +16,7 @@ import {
   NoResultsState,
   Row,
   Text,
+  TrailingGroup,
 } from '@/shared/ui'
 import { getLotId, type StockLot } from '../api/stockLots'
 
@@ -58,14 +59,14 @@ function LotRow({ lot, today }: { lot: StockLot; today: string }) {
       )}
       leading={<IconTile icon='package' tone={STATUS_TONES[getLotStatus(lot, today)]} />}
       trailing={
-        <Column align='flex-end'>
+        <TrailingGroup>
           <Text variant='heading' color={balance === 0 ? 'textSecondary' : 'text'}>
             {formatNumber(balance)}
           </Text>
           <Text variant='caption' color='textSecondary'>
             {t('lot.balance')}
           </Text>
-        </Column>
+        </TrailingGroup>
       }
       onPress={() => navigation.navigate('SampleLot', { product, lotNumber })}
     >

@@ -4,13 +4,13 @@ import { formatDay, formatTime } from '@/shared/i18n'
 import { useConnectionType } from '@/shared/services'
 import {
   Card,
-  Column,
   EmptyState,
   IconTile,
   ListRow,
   ProgressBar,
   RowGroup,
   Text,
+  TrailingGroup,
   type IconName,
 } from '@/shared/ui'
 import { usePullProgress } from '../model/hooks'
@@ -44,14 +44,14 @@ function ScopeRow({ scope, lastSyncAt }: { scope: SyncScope; lastSyncAt: string 
       subtitle={t(`${scope}.subtitle`)}
       leading={<IconTile icon={SCOPE_ICONS[scope]} />}
       trailing={
-        <Column align='flex-end'>
+        <TrailingGroup>
           <Text color='textSecondary'>{lastSyncAt ? formatTime(lastSyncAt) : t('never')}</Text>
           {!!lastSyncAt && (
             <Text variant='caption' color='textSecondary'>
               {formatDay(lastSyncAt)}
             </Text>
           )}
-        </Column>
+        </TrailingGroup>
       }
     >
       {fraction !== null && <ProgressBar fraction={fraction} accessibilityLabel={t(`${scope}.title`)} />}

@@ -41,6 +41,19 @@ function SelectionMark({ role, isSelected }: NonNullable<ListRowProps['selection
   )
 }
 
+/** Arranges several items in the `trailing` slot of a `ListRow`. */
+export function TrailingGroup({ children }: { children: ReactNode }) {
+  return useIsLargeText() ? (
+    <Row gap='sm' flex={1} wrap>
+      {children}
+    </Row>
+  ) : (
+    <Column align='flex-end' gap='xs'>
+      {children}
+    </Column>
+  )
+}
+
 export function ListRow(props: ListRowProps) {
   const {
     title,

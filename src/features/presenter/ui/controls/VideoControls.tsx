@@ -41,7 +41,7 @@ export function VideoControls({
       <RoundButton icon={icon} label={t(labelKey)} onPress={playback.togglePlayback} />
       <Column flex={1}>
         <Slider
-          aria-label={t('video.position')}
+          accessibilityLabel={t('video.position')}
           maximumValue={durationSeconds}
           value={dragStartSeconds ?? currentSeconds}
           tapToSeek
