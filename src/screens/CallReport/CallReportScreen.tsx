@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { CallAdverseEvents } from '@/features/adverse-events'
 import { CallReportForm, useReportDraft } from '@/features/call-report'
 import { NoOpenCallState } from '@/features/call-session'
-import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { Header, QueryView, Screen, Skeleton, Text } from '@/shared/ui'
 
 export function CallReportScreen() {
@@ -13,13 +12,7 @@ export function CallReportScreen() {
       <Header
         title={t('report.title')}
         actions={
-          <Text
-            color='textSecondary'
-            align='right'
-            flex={1}
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <Text color='textSecondary' align='right' flex={1} numberOfLines={1}>
             {query.data?.call.doctorName}
           </Text>
         }

@@ -1,6 +1,7 @@
+import { use } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 import { useTheme } from 'styled-components/native'
-import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '@/shared/theme'
+import { MaxFontScaleContext, typography, type ColorName, type TextVariant } from '@/shared/theme'
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -12,10 +13,11 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, flex, style, ...props }: TextProps) {
   const { colors } = useTheme()
+  const maxFontScale = use(MaxFontScaleContext)
   const textStyle = { color: colors[color], textAlign: align, flex, flexShrink: 1 }
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[typography[variant], textStyle, style]}
     />

@@ -4,7 +4,7 @@ import { getCallSeconds } from '@/entities/call'
 import type { Call } from '@/shared/database'
 import { formatDuration, formatTimer } from '@/shared/i18n'
 import { useCurrentTime } from '@/shared/lib'
-import { MAX_BAR_FONT_SCALE, radius, spacing } from '@/shared/theme'
+import { radius, spacing } from '@/shared/theme'
 import { Icon, Row, Text } from '@/shared/ui'
 
 const SECONDS_PER_HOUR = 3600
@@ -31,7 +31,7 @@ export function CallTimer({ call }: { call: Pick<Call, 'checkInAt' | 'checkOutAt
       gap='xs'
     >
       <Icon name={call.checkOutAt ? 'stop-circle' : 'clock'} size={14} color='primary' />
-      <Digits variant='label' color='primary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Digits variant='label' color='primary'>
         {seconds < SECONDS_PER_HOUR ? formatTimer(seconds).padStart(5, '0') : formatDuration(seconds)}
       </Digits>
     </Pill>

@@ -4,7 +4,6 @@ import type { Call } from '@/shared/database'
 import { formatDate, formatTime } from '@/shared/i18n'
 import { hasCoordinates, joinDetails, useToday } from '@/shared/lib'
 import { useDeviceServices } from '@/shared/services'
-import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import { Icon, Row, Text, TextButton } from '@/shared/ui'
 import { useCheckInPosition } from '../model/useCheckInPosition'
 
@@ -34,11 +33,7 @@ export function CheckInStatus({ call }: { call: Call }) {
   return (
     <Row gap='sm' aria-live='polite'>
       <Icon name={icon} size={16} color={tone} />
-      <Text
-        flex={1}
-        color={tone === 'warning' ? 'warning' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <Text flex={1} color={tone === 'warning' ? 'warning' : 'textSecondary'}>
         {joinDetails(checkInTime, label)}
       </Text>
       {isLocationOff && (

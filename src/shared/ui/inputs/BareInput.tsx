@@ -2,7 +2,7 @@ import { use } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { useTheme } from 'styled-components/native'
 import { useDeviceServices } from '@/shared/services'
-import { fonts, MAX_FONT_SCALE } from '@/shared/theme'
+import { fonts, MaxFontScaleContext } from '@/shared/theme'
 import { IsInSheetContext } from '../sheets/Sheet'
 
 const styles = StyleSheet.create({
@@ -21,12 +21,13 @@ export function BareInput({ style, ...props }: TextInputProps) {
   const { colors, colorScheme } = useTheme()
   const { SheetTextInput } = useDeviceServices().views
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput
+  const maxFontScale = use(MaxFontScaleContext)
   return (
     <Input
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[styles.input, { color: colors.text }, style]}
     />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, sizes, spacing } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Text } from '../Text'
 import { Column, Row } from './Stack'
@@ -57,36 +57,33 @@ export function Header({ title, caption, isTab = false, actions, children }: Hea
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   return (
-    <HeaderBar style={{ paddingTop: insets.top }}>
-      <TitleRow gap='xs' $hasBackButton={!isTab}>
-        {!isTab && (
-          <IconButton icon='arrow-left' label={t('actions.back')} onPress={() => navigation.goBack()} />
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <HeaderBar style={{ paddingTop: insets.top }}>
+        <TitleRow gap='xs' $hasBackButton={!isTab}>
+          {!isTab && (
+            <IconButton icon='arrow-left' label={t('actions.back')} onPress={() => navigation.goBack()} />
+          )}
+          <Column flex={1}>
+            {!!caption && (
+              <Text variant='caption' color='textSecondary'>
+                {caption}
+              </Text>
+            )}
+            {!!title && (
+              <Text role='heading' variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+                {title}
+              </Text>
+            )}
+          </Column>
+          {actions}
+        </TitleRow>
+        {!!children && (
+          <Column gap='md' paddingX='lg' style={{ paddingBottom: spacing.md }}>
+            {children}
+          </Column>
         )}
-        <Column flex={1}>
-          {!!caption && (
-            <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {caption}
-            </Text>
-          )}
-          {!!title && (
-            <Text
-              role='heading'
-              variant={isTab ? 'title' : 'heading'}
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {title}
-            </Text>
-          )}
-        </Column>
-        {actions}
-      </TitleRow>
-      {!!children && (
-        <Column gap='md' paddingX='lg' style={{ paddingBottom: spacing.md }}>
-          {children}
-        </Column>
-      )}
-    </HeaderBar>
+      </HeaderBar>
+    </MaxFontScaleContext>
   )
 }
 
