@@ -75,6 +75,11 @@ interface SheetProps extends SheetVisibility {
   children: ReactNode
 }
 
+/** Reads the inset inside the portal, because it is zero in the tab that declares the sheet. */
+function BottomSpacer() {
+  return <Column style={{ height: useSafeAreaInsets().bottom + spacing.md }} />
+}
+
 function SheetModal(props: SheetProps & { onOpened: () => void }) {
   const { isOpen, onClose, onOpened, title, hidesTitle, layout = 'padded', children } = props
   const { t } = useTranslation()
@@ -128,7 +133,6 @@ function SheetModal(props: SheetProps & { onOpened: () => void }) {
         aria-label={title}
         onAccessibilityEscape={onClose}
         flex={isTall ? 1 : undefined}
-        style={{ paddingBottom: insets.bottom + spacing.md }}
       >
         {!hidesTitle && (
           <TitleRow>
@@ -145,6 +149,7 @@ function SheetModal(props: SheetProps & { onOpened: () => void }) {
         ) : (
           children
         )}
+        <BottomSpacer />
       </Column>
     </IsInSheetContext>
   )
