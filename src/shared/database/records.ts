@@ -1,4 +1,4 @@
-import { eq, getTableName, inArray } from 'drizzle-orm'
+import { eq, getTableName, inArray, sql } from 'drizzle-orm'
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import { AppError, createId } from '@/shared/lib'
 import { isUnsent } from './conditions'
@@ -44,7 +44,7 @@ export async function insertRecord<Table extends PushedTable>(
   return id
 }
 
-/** Returns the columns that an edit of `row` sets, or null if the edit changes nothing. */
+/** Returns the ID and the columns that an edit of `row` sets, or null if the edit changes nothing. */
 function createRowUpdate(row: EditableRow, values: object, extraChangedFields: string[], serverTime: number) {
   const changes = Object.entries(values).filter(
     ([field, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(row[field]),
@@ -56,7 +56,8 @@ function createRowUpdate(row: EditableRow, values: object, extraChangedFields: s
   const updatedAt = new Date(Math.max(serverTime, Date.parse(row.updatedAt) + 1)).toISOString()
   const unsentFields = row.syncState === 'synced' ? [] : row.changedFields
   return {
-    ...Object.fromEntries(changes),
+    ...values,
+    id: row.id,
     updatedAt,
     fieldUpdatedAt: {
       // In a push of every field, an unstamped one would take the new `updatedAt` and win over newer edits.
@@ -69,6 +70,22 @@ function createRowUpdate(row: EditableRow, values: object, extraChangedFields: s
     isStale: false,
     revision: row.revision + 1,
   }
+}
+
+/** Writes `updates` in one statement. Every element must have the same defined fields. */
+async function writeRowUpdates(
+  executor: Executor,
+  table: EditableTable,
+  updates: { id: string }[],
+): Promise<void> {
+  const assignments = Object.entries(updates[0]!)
+    .filter(([field, value]) => field !== 'id' && value !== undefined)
+    .map(([field]) => [field, sql`edit.value ->> ${field}`])
+  await executor
+    .update<SQLiteTable>(table)
+    .set(Object.fromEntries(assignments))
+    .from(sql`json_each(${JSON.stringify(updates)}) as edit`)
+    .where(eq(table.id, sql`edit.value ->> 'id'`))
 }
 
 /**
@@ -91,11 +108,9 @@ export async function updateRecords<Table extends EditableTable>(
     throw new AppError('not_found', `${getTableName(table)} has no row with id ${missingId}`)
   }
   const serverTime = await readServerTime(executor)
-  for (const row of rows) {
-    const update = createRowUpdate(row, values, extraChangedFields, serverTime)
-    if (update) {
-      await executor.update<SQLiteTable>(table).set(update).where(eq(table.id, row.id))
-    }
+  const updates = rows.flatMap(row => createRowUpdate(row, values, extraChangedFields, serverTime) ?? [])
+  if (updates.length > 0) {
+    await writeRowUpdates(executor, table, updates)
   }
 }
 

@@ -36,7 +36,7 @@ export const calls = sqliteTable(
   },
   table => [
     index('calls_rep_date').on(table.repId, table.callDate),
-    index('calls_doctor_date').on(table.doctorId, table.callDate),
+    index('calls_doctor_date').on(table.doctorId, table.callDate, table.feedbackScore),
     index('calls_date').on(table.callDate, table.checkInAt),
     index('calls_doctor_name').on(table.doctorName),
     uniqueIndex('calls_single_draft')
