@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import Svg, { Path } from 'react-native-svg'
 import { styled, useTheme } from 'styled-components/native'
 import { formatNumber } from '@/shared/i18n'
@@ -30,23 +31,31 @@ const PinLetter = styled(Text)`
   padding-bottom: 4px;
 `
 
-export function PinMarker({ letter, tone, isLarge }: { letter: string; tone: Tone; isLarge?: boolean }) {
-  const { colors } = useTheme()
-  const size = isLarge ? LARGE_PIN_SIZE : sizes.touchTarget
-  return (
-    // Android measures a marker by its first native child, so this view must not be flattened.
-    <Square $size={size} collapsable={false}>
-      <Svg width={size} height={size} viewBox='0 0 44 44'>
-        <Path d={PIN_PATH} fill={colors[tone]} stroke={colors.card} strokeWidth={2} strokeLinejoin='round' />
-      </Svg>
-      <PinLetter variant={isLarge ? 'heading' : 'label'} color='card' allowFontScaling={false}>
-        {letter}
-      </PinLetter>
-    </Square>
-  )
-}
+export const PinMarker = memo(
+  ({ letter, tone, isLarge }: { letter: string; tone: Tone; isLarge?: boolean }) => {
+    const { colors } = useTheme()
+    const size = isLarge ? LARGE_PIN_SIZE : sizes.touchTarget
+    return (
+      // Android measures a marker by its first native child, so this view must not be flattened.
+      <Square $size={size} collapsable={false}>
+        <Svg width={size} height={size} viewBox='0 0 44 44'>
+          <Path
+            d={PIN_PATH}
+            fill={colors[tone]}
+            stroke={colors.card}
+            strokeWidth={2}
+            strokeLinejoin='round'
+          />
+        </Svg>
+        <PinLetter variant={isLarge ? 'heading' : 'label'} color='card' allowFontScaling={false}>
+          {letter}
+        </PinLetter>
+      </Square>
+    )
+  },
+)
 
-export function ClusterMarker({ count }: { count: number }) {
+export const ClusterMarker = memo(({ count }: { count: number }) => {
   const label = formatNumber(count)
   const discSize = 30 + label.length * 5
   return (
@@ -58,7 +67,7 @@ export function ClusterMarker({ count }: { count: number }) {
       </Disc>
     </Halo>
   )
-}
+})
 
 export function DotMarker({ tone }: { tone: Tone }) {
   return (

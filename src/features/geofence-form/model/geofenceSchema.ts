@@ -20,13 +20,14 @@ const inputSchema = z.object({
 })
 
 export type GeofenceInput = z.input<typeof inputSchema>
+export type AreaInput = Omit<GeofenceInput, 'label'>
 
-export function getCenter({ centerKind, doctor, point }: GeofenceInput): Coordinates | null {
+export function getCenter({ centerKind, doctor, point }: AreaInput): Coordinates | null {
   return centerKind === 'doctor' ? doctor && { lat: doctor.lat, lng: doctor.lng } : point
 }
 
 /** Returns the territory whose representatives receive the geofence. */
-export function getTerritoryId({ centerKind, doctor, territoryId }: GeofenceInput): string | null {
+export function getTerritoryId({ centerKind, doctor, territoryId }: AreaInput): string | null {
   return centerKind === 'doctor' ? (doctor?.territoryId ?? null) : territoryId
 }
 

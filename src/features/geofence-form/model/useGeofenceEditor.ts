@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useRef } from 'react'
-import { useForm } from 'react-hook-form'
+import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { TaggedDoctor } from '@/entities/doctor'
 import { isInsideCircle, type CenterDoctor, type GeofenceSummary } from '@/entities/geofence'
@@ -15,13 +15,14 @@ import {
   geofenceSchema,
   getCenter,
   toFormInput,
+  type AreaInput,
   type GeofenceInput,
   type GeofenceValues,
 } from './geofenceSchema'
 
 const getDefaultLabel = (doctor: CenterDoctor) => doctor.clinic || doctor.name
 
-function getCircle(input: GeofenceInput): Circle | null {
+function getCircle(input: AreaInput): Circle | null {
   const center = getCenter(input)
   return center && { ...center, radiusM: input.radiusM }
 }
@@ -44,7 +45,18 @@ export function useGeofenceEditor(doctors: TaggedDoctor[], initialGeofence?: Geo
   const form = useForm({ resolver: zodResolver(geofenceSchema), defaultValues: toFormInput(initialGeofence) })
   const { isDirty, isSubmitted } = form.formState
   const { disableGuard } = useDiscardGuard(isDirty)
-  const input = form.watch()
+  // The label is not watched, so that typing it does not re-render the map.
+  const [centerKind, centerDoctor, point, selectedTerritoryId, radiusM] = useWatch({
+    control: form.control,
+    name: ['centerKind', 'doctor', 'point', 'territoryId', 'radiusM'],
+  })
+  const input: AreaInput = {
+    centerKind,
+    doctor: centerDoctor,
+    point,
+    territoryId: selectedTerritoryId,
+    radiusM,
+  }
   const changeOptions = { shouldDirty: true, shouldValidate: isSubmitted }
 
   function closeEditor(message: string) {
@@ -66,13 +78,14 @@ export function useGeofenceEditor(doctors: TaggedDoctor[], initialGeofence?: Geo
     }
   }
 
-  function selectCenterKind(centerKind: GeofenceInput['centerKind']) {
-    form.setValue('centerKind', centerKind, changeOptions)
+  function selectCenterKind(kind: GeofenceInput['centerKind']) {
+    form.setValue('centerKind', kind, changeOptions)
     fitMapToCircle()
   }
 
   function selectDoctor(doctor: CenterDoctor) {
-    if (input.label === '' || (input.doctor && input.label === getDefaultLabel(input.doctor))) {
+    const label = form.getValues('label')
+    if (label === '' || (input.doctor && label === getDefaultLabel(input.doctor))) {
       form.setValue('label', getDefaultLabel(doctor), changeOptions)
     }
     form.setValue('doctor', doctor, changeOptions)
