@@ -34,7 +34,7 @@ export function formatRelativeDay(time: string): string {
 
 /** "9:37". */
 export function formatTime(time: string): string {
-  return moment(time).format('H:mm')
+  return moment(new Date(time)).format('H:mm')
 }
 
 /** "Today, 9:43". */

@@ -5,10 +5,10 @@ import { formatTime, i18n } from '@/shared/i18n'
 
 const t = i18n.getFixedT(null, ['reports', 'calls'])
 
-const formatFlag = (flag: boolean | null) => (flag === null ? null : t(flag ? 'csv.yes' : 'csv.no'))
-
 /** Returns a header row and one row for each call that the list displays for `filter`. */
 export async function readCallCsvRows(executor: Executor, filter: CallFilter): Promise<CsvRow[]> {
+  const flagTexts = { true: t('csv.yes'), false: t('csv.no'), null: null }
+  const formatFlag = (flag: boolean | null) => flagTexts[`${flag}`]
   const columns: [header: string, getCell: (call: CallSummary) => CsvRow[number]][] = [
     [t('csv.date'), call => call.callDate],
     [t('csv.checkIn'), call => formatTime(call.checkInAt)],

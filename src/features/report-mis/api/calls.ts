@@ -1,6 +1,7 @@
 import { and, count, desc, eq, isNull, sql } from 'drizzle-orm'
 import { countWhere, isCallInScope } from '@/entities/report'
 import { calls, sampleLines, type Executor } from '@/shared/database'
+import { sumBy } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
 
 const repName = sql<string | null>`(select name from users where users.id = calls.rep_id)`
@@ -21,16 +22,20 @@ export function listWorkingDays(executor: Executor, scope: ReportScope) {
     .orderBy(desc(calls.callDate), repName)
 }
 
-export function countCallsByProduct(executor: Executor, scope: ReportScope) {
-  const product = sql<string>`product.value`
-  const callCount = sql<number>`count(distinct calls.rowid)`
-  return executor
-    .select({ product, callCount })
+export async function countCallsByProduct(executor: Executor, scope: ReportScope) {
+  // Few distinct lists exist, so grouping first avoids parsing the JSON of each call.
+  const lists = await executor
+    .select({ products: calls.productsDiscussed, callCount: count() })
     .from(calls)
-    .crossJoin(sql`json_each(calls.products_discussed) as product`)
     .where(isCallInScope(scope))
-    .groupBy(product)
-    .orderBy(desc(callCount), product)
+    .groupBy(calls.productsDiscussed)
+  return [...new Set(lists.flatMap(list => list.products))]
+    .sort()
+    .map(product => ({
+      product,
+      callCount: sumBy(lists, list => (list.products.includes(product) ? list.callCount : 0)),
+    }))
+    .sort((left, right) => right.callCount - left.callCount)
 }
 
 export function sumSamplesByProduct(executor: Executor, scope: ReportScope) {
