@@ -19,7 +19,8 @@ export type DoctorSummary = Pick<
 const { id, ownerId, territoryId, name, specialty, clinic, monthlyCallTarget, lat, lng } =
   getTableColumns(doctors)
 
-const lastCallDate = sql<string | null>`(
+/** The date of the last counted call with the current row of `doctors`. */
+export const lastCallDate = sql<string | null>`(
   select call_date from calls where doctor_id = doctors.id and ${isCountedCall} order by call_date desc limit 1
 )`
 

@@ -1,8 +1,9 @@
 import { useDatabaseQuery } from '@/shared/database'
+import { useFocusedQuery } from '@/shared/navigation'
 import { findDoctor, hasCallHistory, listDoctors } from '../api/queries'
 
 export function useDoctors({ active = true } = {}) {
-  return useDatabaseQuery(['doctors', active], executor => listDoctors(executor, { active }))
+  return useFocusedQuery(['doctors', active], executor => listDoctors(executor, { active }))
 }
 
 export function useHasCallHistory() {

@@ -1,5 +1,5 @@
-import { useDatabaseQuery } from '@/shared/database'
 import { hasCoordinates } from '@/shared/lib'
+import { useFocusedQuery } from '@/shared/navigation'
 import type { Coordinates } from '@/shared/services'
 import { listDoctors, type DoctorSummary } from '../api/queries'
 
@@ -7,7 +7,7 @@ export type TaggedDoctor = DoctorSummary & Coordinates
 
 /** Returns the active doctors that have coordinates, sorted by name. */
 export function useTaggedDoctors() {
-  return useDatabaseQuery(['taggedDoctors'], async executor =>
+  return useFocusedQuery(['taggedDoctors'], async executor =>
     (await listDoctors(executor)).filter(hasCoordinates),
   )
 }

@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next'
-import { joinDetails } from '@/shared/lib'
+import { useCurrentUser } from '@/entities/session'
+import { joinDetails, useToday } from '@/shared/lib'
+import { useFocusedQuery } from '@/shared/navigation'
 import { useAppNavigation } from '@/shared/navigation'
 import { Banner } from '@/shared/ui'
-import { useOwnDueDoctors } from '../model/useOwnDueDoctors'
+import { countDueDoctors } from '../api/countDueDoctors'
 
 export function DueDoctorsBanner() {
   const { t } = useTranslation('planner', { keyPrefix: 'due' })
   const navigation = useAppNavigation()
-  const { data: doctors = [] } = useOwnDueDoctors()
-  if (doctors.length === 0) {
+  const { id: repId } = useCurrentUser()
+  const today = useToday()
+  const { data: counts } = useFocusedQuery(['dueDoctorCounts', repId, today], executor =>
+    countDueDoctors(executor, repId, today),
+  )
+  const { classACount = 0, otherCount = 0 } = counts ?? {}
+  if (classACount + otherCount === 0) {
     return null
   }
-  const classACount = doctors.filter(doctor => doctor.class === 'A').length
-  const otherCount = doctors.length - classACount
   return (
     <Banner
       icon='clock'

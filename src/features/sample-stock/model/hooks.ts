@@ -2,6 +2,7 @@ import type { LotKey } from '@/entities/sample'
 import { useCurrentUser } from '@/entities/session'
 import { listTeamMembers } from '@/entities/user'
 import { useDatabaseQuery, type Executor } from '@/shared/database'
+import { useFocusedQuery } from '@/shared/navigation'
 import { readLotDetail, type Holder } from '../api/lotDetail'
 import { listStockLots } from '../api/stockLots'
 
@@ -18,7 +19,7 @@ export function useHolders() {
 /** Without `repId`, the result covers the user and their team. */
 export function useStockLots(repId?: string) {
   const user = useCurrentUser()
-  return useDatabaseQuery(
+  return useFocusedQuery(
     ['stockLots', user, repId],
     async executor => {
       const repIds = repId ? [repId] : (await listHolders(executor, user)).map(holder => holder.id)

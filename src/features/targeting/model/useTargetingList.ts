@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react'
 import { createDoctorSearch, EMPTY_DOCTOR_FILTERS, useDoctors } from '@/entities/doctor'
-import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
+import { useFocusedQuery } from '@/shared/navigation'
 import { readDoctorMetrics } from '../api/readDoctorMetrics'
 import { selectRows, type TargetingCriteria } from './selectRows'
 
@@ -21,7 +21,7 @@ export function useTargetingList(initialOwnerId?: string) {
   })
   // The queries are separate, so that an edit of doctors does not aggregate the calls again.
   const doctorsQuery = useDoctors()
-  const metricsQuery = useDatabaseQuery(['doctorMetrics', today], executor =>
+  const metricsQuery = useFocusedQuery(['doctorMetrics', today], executor =>
     readDoctorMetrics(executor, today),
   )
   const deferredSearchText = useDeferredValue(searchText)
