@@ -3,19 +3,19 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import chain, islice
-from typing import NamedTuple
+from typing import NamedTuple, TypeVar
 
 from callora.spreadsheets.columns import HeaderNames, match_columns
 from callora.spreadsheets.csv_reader import read_csv_rows
 from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
-from callora.spreadsheets.xlsx_reader import read_xlsx_sheets
+from callora.spreadsheets.xlsx_reader import MAX_SHEET_ROW_COUNT, XlsxReader
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 # Starts an XLS workbook, and also an XLSX workbook that has a password.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 HEADER_CANDIDATE_COUNT = 20
-# The height of an Excel sheet.
-MAX_EMPTY_ROW_COUNT = 1_048_576
+
+Item = TypeVar("Item")
 
 
 class TableRow(NamedTuple):
@@ -25,6 +25,7 @@ class TableRow(NamedTuple):
 
 class Sheet(NamedTuple):
     name: str
+    title_row_count: int
     header: TableRow
     data_rows: Iterator[TableRow]
 
@@ -45,9 +46,9 @@ def skip_empty_rows(rows: Iterator[list[str]]) -> Iterator[TableRow]:
             yield TableRow(row_number, cells)
             continue
         empty_row_count += 1
-        if empty_row_count > MAX_EMPTY_ROW_COUNT:
+        if empty_row_count > MAX_SHEET_ROW_COUNT:
             raise SpreadsheetError(
-                ErrorCode.TOO_MANY_ROWS, f"The file has more than {MAX_EMPTY_ROW_COUNT} empty rows"
+                ErrorCode.TOO_MANY_ROWS, f"The file has more than {MAX_SHEET_ROW_COUNT} empty rows"
             )
 
 
@@ -74,7 +75,8 @@ def find_headers(rows_by_sheet: dict[str, Iterator[list[str]]], header_names: He
         rows = skip_empty_rows(all_rows)
         if candidates := list(islice(rows, HEADER_CANDIDATE_COUNT)):
             header = select_header(candidates, header_names)
-            yield Sheet(name, header, chain(candidates[candidates.index(header) + 1 :], rows))
+            title_row_count = candidates.index(header)
+            yield Sheet(name, title_row_count, header, chain(candidates[title_row_count + 1 :], rows))
 
 
 def select_sheet(sheets: list[Sheet], sheet_name: str | None, header_names: HeaderNames) -> Sheet:
@@ -86,17 +88,23 @@ def select_sheet(sheets: list[Sheet], sheet_name: str | None, header_names: Head
     return max(candidates, key=lambda sheet: score_header(sheet.header, header_names))
 
 
+def collect_rows(rows: Iterator[Item], max_row_count: int | None) -> list[Item]:
+    """Raise at the first row past `max_row_count`."""
+    collected_rows = list(islice(rows, max_row_count))
+    if next(rows, None) is not None:
+        raise SpreadsheetError(ErrorCode.TOO_MANY_ROWS, f"The file has more than {max_row_count} data rows")
+    return collected_rows
+
+
 def read_data_rows(sheet: Sheet, max_row_count: int | None) -> list[TableRow]:
-    rows: list[TableRow] = []
-    for row in sheet.data_rows:
-        if row.cells == sheet.header.cells:
-            continue
-        if len(rows) == max_row_count:
-            raise SpreadsheetError(
-                ErrorCode.TOO_MANY_ROWS, f"The file has more than {max_row_count} data rows"
-            )
-        rows.append(row)
-    return rows
+    return collect_rows((row for row in sheet.data_rows if row.cells != sheet.header.cells), max_row_count)
+
+
+def check_row_count(workbook: XlsxReader, sheet: Sheet, max_row_count: int | None) -> None:
+    """Check a lower bound of the data row count, because parsing `max_row_count` rows takes seconds."""
+    skipped_values = {"", *sheet.header.cells}
+    values = (value for value in workbook.sample_rows(sheet.name) if value not in skipped_values)
+    collect_rows(islice(values, sheet.title_row_count, None), max_row_count)
 
 
 def read_table(
@@ -108,13 +116,14 @@ def read_table(
             ErrorCode.LEGACY_OR_ENCRYPTED,
             "The workbook is in XLS format or has a password; expected XLSX or CSV",
         )
-    is_workbook = content.startswith(ZIP_SIGNATURE)
-    rows_by_sheet = read_xlsx_sheets(content) if is_workbook else {"": read_csv_rows(content)}
+    workbook = XlsxReader(content) if content.startswith(ZIP_SIGNATURE) else None
+    rows_by_sheet = workbook.read_sheets() if workbook else {"": read_csv_rows(content)}
     sheets = list(find_headers(rows_by_sheet, header_names))
     sheet = select_sheet(sheets, sheet_name, header_names)
+    if not workbook:
+        return Table(sheet.header, read_data_rows(sheet, max_row_count), None, [])
+    check_row_count(workbook, sheet, max_row_count)
     rows = read_data_rows(sheet, max_row_count)
-    if not is_workbook:
-        return Table(sheet.header, rows, None, [])
     # A cell beyond the header is a column without a name. In CSV it indicates an unquoted delimiter.
     column_count = max(len(row.cells) for row in [sheet.header, *rows])
     header_cells = sheet.header.cells + [""] * (column_count - len(sheet.header.cells))

@@ -1,17 +1,22 @@
 """Reads the cells of an XLSX workbook as text."""
 
+import html
 import io
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
+from openpyxl.reader.excel import ExcelReader
 
 from callora.spreadsheets.cells import MAX_COLUMN_COUNT, normalize_cell
 from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
 
 MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
+MAX_SHEET_ROW_COUNT = 1_048_576
+# A cell without a formula, in the XML of a sheet.
+CONSTANT_CELL = re.compile(rb"<c\b(?P<attributes>[^<>]*)>(?:<v>|<is><t>)(?P<value>[^<]+)")
 
 
 @contextmanager
@@ -43,16 +48,33 @@ def read_sheet_rows(sheet: Any) -> Iterator[list[str]]:
             yield [format_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
 
 
-def read_xlsx_sheets(content: bytes) -> dict[str, Iterator[list[str]]]:
-    """Map the name of each visible sheet to its rows, which are parsed on iteration."""
+def check_uncompressed_size(content: bytes) -> None:
     with convert_parser_errors(), ZipFile(io.BytesIO(content)) as archive:
         # zipfile never reads past the declared size of an entry.
         uncompressed_bytes = sum(entry.file_size for entry in archive.infolist())
     if uncompressed_bytes > MAX_UNCOMPRESSED_BYTES:
         message = f"The workbook expands to {uncompressed_bytes} bytes; the limit is {MAX_UNCOMPRESSED_BYTES}"
         raise SpreadsheetError(ErrorCode.TOO_LARGE_UNCOMPRESSED, message)
-    with convert_parser_errors():
-        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    return {
-        sheet.title: read_sheet_rows(sheet) for sheet in workbook.worksheets if sheet.sheet_state == "visible"
-    }
+
+
+class XlsxReader:
+    def __init__(self, content: bytes) -> None:
+        check_uncompressed_size(content)
+        with convert_parser_errors():
+            self.reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+            self.reader.read()
+
+    def read_sheets(self) -> dict[str, Iterator[list[str]]]:
+        """Map the name of each visible sheet to its rows, which are parsed on iteration."""
+        sheets = self.reader.wb.worksheets
+        return {sheet.title: read_sheet_rows(sheet) for sheet in sheets if sheet.sheet_state == "visible"}
+
+    def sample_rows(self, sheet_name: str) -> Iterator[str]:
+        """Yield one value of each row that has a constant cell, without parsing the other cells."""
+        with convert_parser_errors():
+            paths = {sheet.name: relation.target for sheet, relation in self.reader.parser.find_sheets()}
+            for row_xml in self.reader.archive.read(paths[sheet_name]).split(b"</row>", MAX_SHEET_ROW_COUNT):
+                if cell := CONSTANT_CELL.search(row_xml):
+                    value = html.unescape(cell["value"].decode(errors="ignore"))
+                    is_shared = b't="s"' in cell["attributes"]
+                    yield normalize_cell(self.reader.shared_strings[int(value)] if is_shared else value)

@@ -1,7 +1,10 @@
 import csv
 import io
+import re
+from zipfile import ZipFile
 
 from openpyxl import Workbook
+from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
 DEFAULT_DOCTOR = {"Name": "Dr. Mira Test", "Specialty": "Cardiology", "Class": "A"}
 
@@ -45,6 +48,24 @@ def serialize_workbook(workbook):
 
 def build_xlsx(**rows_by_sheet):
     return serialize_workbook(build_workbook(**rows_by_sheet))
+
+
+def build_shared_string_xlsx(**rows_by_sheet):
+    """Excel stores text in a shared string table, whereas openpyxl writes it inline."""
+    items = []
+
+    def move_to_table(match):
+        items.append(f"<si>{match[1]}</si>")
+        return f't="s"><v>{len(items) - 1}</v>'
+
+    content_type = f'<Override PartName="/xl/sharedStrings.xml" ContentType="{SHARED_STRINGS}"/>'
+    output = io.BytesIO()
+    with ZipFile(io.BytesIO(build_xlsx(**rows_by_sheet))) as source, ZipFile(output, "w") as target:
+        for name in source.namelist():
+            xml = re.sub('t="inlineStr"><is>(.*?)</is>', move_to_table, source.read(name).decode())
+            target.writestr(name, xml.replace("</Types>", f"{content_type}</Types>"))
+        target.writestr("xl/sharedStrings.xml", f'<sst xmlns="{SHEET_MAIN_NS}">{"".join(items)}</sst>')
+    return output.getvalue()
 
 
 def post_file(client, path, content, **fields):

@@ -3,7 +3,14 @@ import unicodedata
 
 import pytest
 
-from tests.imports.files import build_csv, build_doctor_rows, build_workbook, build_xlsx, serialize_workbook
+from tests.imports.files import (
+    build_csv,
+    build_doctor_rows,
+    build_shared_string_xlsx,
+    build_workbook,
+    build_xlsx,
+    serialize_workbook,
+)
 
 HEADER = ["name", "specialty", "clinic", "address", "phone", "class", "lat", "lng"]
 RENEE = [
@@ -71,6 +78,7 @@ VARIANTS = {
     "decimal commas": build_csv([HEADER, [*RENEE[:6], "9,9312", "76,2673"], BJORN], delimiter=";"),
     "full-width decimal point": CLEAN_FILE.replace(b"9.9312", "9\uff0e9312".encode()),
     "XLSX": build_xlsx(Doctors=ROWS),
+    "XLSX shared strings": build_shared_string_xlsx(Doctors=ROWS),
     "XLSX numbers": build_xlsx(
         Doctors=[HEADER, [*RENEE[:6], 9.9312, 76.2673], [*BJORN[:4], 9845550122, "B"]]
     ),
