@@ -1,5 +1,12 @@
 // Defines window.callora for the slide and window.calloraHost for the app.
 {
+  const PERSON_NAME_PATTERN = /^(?:((?:dr|prof|mr|mrs|ms)(?:\.|(?= ))) ?)?(.*?) ?(\S*)$/is
+
+  const splitName = name => {
+    const [, salutation = '', firstName, lastName] = name.match(PERSON_NAME_PATTERN)
+    return { salutation, firstName, lastName }
+  }
+
   const sendMessage = message => window.ReactNativeWebView.postMessage(JSON.stringify(message))
 
   let resolveContext
@@ -40,6 +47,7 @@
 
   window.calloraHost = {
     sendMessage,
+    splitName,
     setVisibility(value) {
       if (value !== isVisible) {
         isVisible = value
@@ -47,8 +55,12 @@
       }
     },
     setContext(context) {
+      const { salutation, firstName, lastName } = splitName(context.doctor?.name ?? '')
       fieldValues = new Map([
         ['doctor.name', context.doctor?.name],
+        ['doctor.salutation', salutation],
+        ['doctor.firstName', firstName],
+        ['doctor.lastName', lastName],
         ['doctor.specialty', context.doctor?.specialty],
         ['doctor.clinic', context.doctor?.clinic],
         ['rep.name', context.rep?.name],

@@ -5,12 +5,11 @@
   const MAX_TEXT_LENGTH = 4000
   const MAX_ANSWER_COUNT = 50
   const TRACKED_ELEMENT_ANSWER = 'Selected'
-  const PERSON_NAME_PATTERN = /^(?:((?:dr|prof|mr|mrs|ms)(?:\.|(?= ))) ?)?(.*?) ?(\S*)$/is
 
   const normalizeApiName = name => name.trim().toLowerCase().replace(/_vod__c$/, '')
 
   const getAccountFields = ({ name, specialty }) => {
-    const [, salutation = '', firstname, lastname] = name.match(PERSON_NAME_PATTERN)
+    const { salutation, firstName: firstname, lastName: lastname } = calloraHost.splitName(name)
     return { name, formatted_name: name, salutation, firstname, lastname, specialty_1: specialty }
   }
 

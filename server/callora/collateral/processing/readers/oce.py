@@ -4,6 +4,7 @@ import re
 
 from callora.collateral.content import PackageLayout
 from callora.collateral.processing.package import HTML_SUFFIXES, IMAGE_SUFFIXES, Deck, Package, SlideSource
+from callora.collateral.processing.readers.oce_templates import translate_templates
 from callora.collateral.processing.readers.pdf_pages import expand_pdf_slides
 from callora.collateral.processing.stage_size import detect_stage_size
 
@@ -31,4 +32,10 @@ def read_oce(package: Package) -> Deck | None:
     ]
     if not any(slide.thumbnail for slide in slides):
         return None
-    return Deck(PackageLayout.OCE, expand_pdf_slides(package, slides), detect_stage_size(package, slides))
+    unsupported_tags = translate_templates(package)
+    return Deck(
+        PackageLayout.OCE,
+        expand_pdf_slides(package, slides),
+        detect_stage_size(package, slides),
+        unsupported_tags,
+    )
