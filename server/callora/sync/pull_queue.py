@@ -4,9 +4,8 @@ A publish makes every connected device pull at once. Without a limit, each push 
 pulls for a database connection, and then share the CPU with them while it holds the sync lock.
 """
 
-from threading import BoundedSemaphore
-
 from flask import Flask, g, request
+from gevent.lock import BoundedSemaphore
 
 from callora.errors import ApiError
 from callora.sync.pull import begin_snapshot
@@ -15,6 +14,7 @@ MAX_CONCURRENT_PULL_COUNT = 2
 # Shorter than the devices' request timeout.
 QUEUE_TIMEOUT_SECONDS = 25
 
+# threading's semaphore moves an overtaken waiter to the end of its queue. gevent's keeps the order.
 pull_semaphore = BoundedSemaphore(MAX_CONCURRENT_PULL_COUNT)
 
 
