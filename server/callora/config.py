@@ -84,6 +84,10 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "COMPRESS_LEVEL": 1,
         "COMPRESS_BR_LEVEL": 2,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
+        # Every request carries a token, so it omits the unused csrf and nbf claims. No cookie is accepted.
+        "JWT_TOKEN_LOCATION": ["headers"],
+        "JWT_COOKIE_CSRF_PROTECT": False,
+        "JWT_ENCODE_NBF": False,
         # The AuthSession row decides when a refresh token expires.
         "JWT_REFRESH_TOKEN_EXPIRES": False,
         "MAIL_DEFAULT_SENDER": settings.mail_sender,

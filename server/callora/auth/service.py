@@ -73,7 +73,9 @@ def revoke_user_sessions(user: User, retained_session: AuthSession | None = None
 
 
 def issue_access_token(session: AuthSession) -> str:
-    return str(create_access_token(session.user.auth_id, additional_claims={"sid": str(session.id)}))
+    # Revocation uses sid, so jti can be shorter than the default UUID. Every request carries this token.
+    claims = {"sid": str(session.id), "jti": secrets.token_urlsafe(3)}
+    return str(create_access_token(session.user.auth_id, additional_claims=claims))
 
 
 def issue_refresh_token(session: AuthSession) -> str:

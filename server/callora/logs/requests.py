@@ -1,6 +1,6 @@
 import re
+import secrets
 import time
-from uuid import uuid4
 
 import structlog
 from flask import Flask, Response, g, request
@@ -15,7 +15,7 @@ logger = structlog.get_logger()
 def bind_request_id() -> None:
     """Use the proxy's request ID if it is well-formed, otherwise a new one."""
     received_id = request.headers.get(REQUEST_ID_HEADER, "")
-    g.request_id = received_id if REQUEST_ID_PATTERN.fullmatch(received_id) else uuid4().hex
+    g.request_id = received_id if REQUEST_ID_PATTERN.fullmatch(received_id) else secrets.token_hex(8)
     g.request_start_time = time.perf_counter()
     clear_contextvars()
     bind_contextvars(request_id=g.request_id)

@@ -26,6 +26,7 @@ interface ApiClientOptions {
 function createAxiosInstance(apiUrl: string, signal?: AbortSignal): AxiosInstance {
   return axios.create({
     baseURL: apiUrl,
+    headers: { Accept: 'application/json' },
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     signal,
