@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from callora.call_plans.sync import delete_plans_of_removed_doctors
 from callora.calls.models import Call
 from callora.doctors.models import Doctor
 from callora.doctors.schemas import DoctorRecord
@@ -53,12 +54,12 @@ class DoctorRules(OwnedRules):
                 return True
 
 
-def record_reassignments(changes: Sequence[Change]) -> list[Change]:
+def update_dependent_records(changes: Sequence[Change]) -> list[Change]:
     territory_ids = collect_replaced_values(changes, "territory_id")
     if owner_ids := collect_replaced_values(changes, "owner_id"):
         territory_ids.update(db.session.scalars(select(User.territory_id).where(User.id.in_(owner_ids))))
     record_departure(territory_ids)
-    return move_geofences_with_doctors(changes)
+    return [*move_geofences_with_doctors(changes), *delete_plans_of_removed_doctors(changes)]
 
 
 def restore_deleted_doctors(doctor_ids: Collection[UUID]) -> list[Change]:
@@ -75,5 +76,5 @@ DOCTORS = PushedType(
     owner_key="owner_id",
     write_check=Visibility.can_read,
     rules=DoctorRules,
-    after_store=record_reassignments,
+    after_store=update_dependent_records,
 )

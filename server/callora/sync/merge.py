@@ -71,3 +71,13 @@ def merge_edits(stored_row: Row, edits: Edits, aliases: dict[str, str]) -> Row:
     times |= {field: edit.edited_at for field, edit in newer_edits.items()}
     values = {field: edit.value for field, edit in newer_edits.items()}
     return stored_row | values | build_time_columns(times, aliases)
+
+
+def list_superseded_fields(merged_row: Row, edits: Edits) -> list[str]:
+    """List the fields whose edit lost. Two deletions agree, although their times differ."""
+    return [
+        field
+        for field, edit in edits.items()
+        if edit.value != merged_row[field]
+        and not (field == "deleted_at" and edit.value and merged_row[field])
+    ]

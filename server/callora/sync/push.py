@@ -152,7 +152,7 @@ class Batch:
         edits = {name: merge.FieldEdit(pushed.row[name], times[name]) for name in names}
         edits = rules.select_edits(stored_row, edits)
         row = merge.merge_edits(stored_row, edits, aliases) | rules.get_final_values(stored_row, edits)
-        superseded_fields = [aliases[name] for name, edit in edits.items() if edit.value != row[name]]
+        superseded_fields = [aliases[name] for name in merge.list_superseded_fields(row, edits)]
         return row, Outcome(superseded_fields=superseded_fields)
 
     def require_write_access(self, row: Row) -> None:

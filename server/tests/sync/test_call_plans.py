@@ -5,7 +5,7 @@ import pytest
 
 from callora.call_plans.models import CallPlan
 from tests.factories import create_user, save_row
-from tests.sync.records import LATE, MIDDLE, build_edit, build_plan
+from tests.sync.records import LATE, MIDDLE, build_doctor, build_edit, build_plan
 
 
 @pytest.fixture
@@ -54,3 +54,25 @@ def test_default_id_equals_the_id_that_devices_derive():
     plan = save_row(CallPlan, {"territory_id": rep.territory_id}, fields)
 
     assert str(plan.id) == "ae860791-12ea-4e08-a084-1ea80b231a98"
+
+
+@pytest.mark.parametrize("removal", [{"active": False}, {"deletedAt": LATE}])
+@pytest.mark.parametrize(("plan_date", "is_deleted"), [("2026-11-30", False), ("2026-12-01", True)])
+def test_doctor_removal_deletes_only_upcoming_plans(rep, same_territory_rep, removal, plan_date, is_deleted):
+    doctor = rep.store_record("doctors", build_doctor())
+    same_territory_rep.store_record("callPlans", build_plan(doctorId=doctor["id"], date=plan_date))
+
+    rep.store_record("doctors", build_edit(doctor, LATE, **removal))
+
+    assert (same_territory_rep.pull_record("callPlans")["deletedAt"] is not None) == is_deleted
+
+
+def test_plan_deletion_in_the_push_that_removes_its_doctor_is_accepted(rep):
+    doctor = rep.store_record("doctors", build_doctor())
+    plan = rep.store_record("callPlans", build_plan(doctorId=doctor["id"], date="2026-12-09"))
+
+    results = rep.push_records(
+        doctors=[build_edit(doctor, LATE, active=False)], callPlans=[build_edit(plan, LATE, deletedAt=LATE)]
+    )
+
+    assert [result["status"] for result in results] == ["accepted", "accepted"]
