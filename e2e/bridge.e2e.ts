@@ -98,6 +98,17 @@ test('bridge: the policy blocks a file outside the package', async ({ page, open
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 0)
 })
 
+test('bridge: cancels a navigation out of the package', async ({ page, openSlide }, testInfo) => {
+  await writeFile(testInfo.outputPath('outside.html'), '<p>Outside</p>')
+  await openSlide('<p>Slide</p>')
+
+  const errorName = await page.evaluate(
+    `navigation.navigate('../outside.html').committed.catch(error => error.name)`,
+  )
+
+  expect(errorName).toBe('AbortError')
+})
+
 test('bridge: a page in a subdirectory loads a file from the package root', async ({ page, openSlide }) => {
   await openSlide('<a href="pages/study/index.html">Study</a>', {
     'pages/study/index.html': '<img src="../../chart.svg">',

@@ -7,4 +7,12 @@ if (window.location.protocol === 'file:' && !window.webkit) {
   document.head.append(
     Object.assign(document.createElement('meta'), { httpEquiv: 'Content-Security-Policy', content }),
   )
+  // Android's web view allows a navigation if the app takes more than 250 ms to refuse it.
+  window.navigation?.addEventListener('navigate', event => {
+    const url = new URL(event.destination.url)
+    const isInPackage = url.protocol === 'file:' && url.pathname.startsWith(pathname)
+    if (!isInPackage && url.protocol !== 'veeva:') {
+      event.preventDefault()
+    }
+  })
 }
