@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 
+import structlog
 from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import DataError, DBAPIError, IntegrityError
 
@@ -20,6 +21,8 @@ from callora.sync.rules import PushRules
 from callora.sync.storage import load_rows, store_changes
 from callora.sync.validation import ValidRecord, validate_item
 from callora.sync.visibility import Visibility
+
+logger = structlog.get_logger(__name__)
 
 
 def push_records(visibility: Visibility, items: dict[PushedType, list[object]]) -> list[dict[str, Any]]:
@@ -99,6 +102,7 @@ class Batch:
 
     def convert_database_error(self, error: DBAPIError) -> RecordRejectedError:
         if not isinstance(error.orig, UniqueViolation):
+            logger.error("record_refused_by_database", record_type=self.record_type.name, exc_info=error)
             message = f"The database refused the record with {type(error.orig).__name__}"
             return RecordRejectedError(RejectionCode.INVALID_RECORD, message)
         constraint = str(error.orig.diag.constraint_name)
