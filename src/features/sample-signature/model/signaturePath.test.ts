@@ -1,11 +1,15 @@
 import { appendPoint, isSignature, MAX_PATH_LENGTH } from './signaturePath'
 
 test('a point is scaled from the pad to the stored coordinates', () => {
-  expect(appendPoint('', 'L', { x: 150.2, y: 90 }, 300)).toBe('L300 180')
+  expect(appendPoint('M1 1', 'L', { x: 150.2, y: 90 }, 300)).toBe('M1 1L300 180')
 })
 
 test('a point outside the pad is moved to its edge', () => {
-  expect(appendPoint('', 'L', { x: -20, y: 900 }, 300)).toBe('L0 360')
+  expect(appendPoint('M1 1', 'L', { x: -20, y: 900 }, 300)).toBe('M1 1L0 360')
+})
+
+test('a path always starts with a move command', () => {
+  expect(appendPoint('', 'L', { x: 5, y: 5 }, 600)).toBe('M5 5L5 5')
 })
 
 test('a path stops growing at the maximum length', () => {

@@ -15,8 +15,10 @@ export function appendPoint(pathData: string, command: 'M' | 'L', point: Point, 
   const scale = SIGNATURE_SIZE.width / padWidth
   const x = Math.round(Math.min(Math.max(point.x * scale, 0), SIGNATURE_SIZE.width))
   const y = Math.round(Math.min(Math.max(point.y * scale, 0), SIGNATURE_SIZE.height))
+  // On Android, react-native-svg throws for a path that does not start with M.
+  const startsStroke = command === 'M' || pathData === ''
   // A stroke starts with a line of zero length, so that a tap draws a dot.
-  const segment = command === 'M' ? `M${x} ${y}L${x} ${y}` : `L${x} ${y}`
+  const segment = startsStroke ? `M${x} ${y}L${x} ${y}` : `L${x} ${y}`
   return pathData.length + segment.length > MAX_PATH_LENGTH ? pathData : pathData + segment
 }
 

@@ -6,7 +6,7 @@ import styled from 'styled-components/native'
 import { SampleRow, type SampleValues } from '@/entities/sample'
 import { formatLongDate } from '@/shared/i18n'
 import { sumBy } from '@/shared/lib'
-import { Button, Column, Footer, RowGroup, Text } from '@/shared/ui'
+import { Button, Column, Footer, RowGroup, Text, useDiscardGuard } from '@/shared/ui'
 import { isSignature } from '../model/signaturePath'
 import { SignaturePad } from './SignaturePad'
 
@@ -29,6 +29,8 @@ export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: 
   const { t } = useTranslation(['samples', 'common'])
   const [pathData, setPathData] = useState('')
   const [clearCount, setClearCount] = useState(0)
+  // Android treats a stroke from the edge of the screen as a back gesture, which would display the report.
+  useDiscardGuard(pathData !== '')
 
   function clearPad() {
     setPathData('')
