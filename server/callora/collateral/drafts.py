@@ -52,6 +52,8 @@ def open_draft(collateral_id: UUID) -> CollateralDraft:
     collateral = lock_collateral(collateral_id)
     draft = get_working_copy(collateral)
     collateral.draft = draft
+    # Inserts a new copy before its edit, so that the audit event of the edit has the old values.
+    db.session.flush()
     return draft
 
 

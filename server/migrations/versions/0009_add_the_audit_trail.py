@@ -30,7 +30,11 @@ SNAPSHOT_EXPRESSIONS = {
         'tags', $1.tags, 'priority', $1.priority, 'approvalCode', $1.approval_code,
         'expiryDate', $1.expiry_date, 'version', nullif($1.version, 0), 'status', $1.status)""",
     "collateral_drafts": """$1.details || jsonb_build_object(
-        'fileName', $1.file_name, 'slides', $1.content -> 'slides')""",
+        'fileName', $1.file_name, 'checksum', $1.content -> 'sha256',
+        'slideCount', jsonb_array_length($1.content -> 'slides')) || (
+        SELECT coalesce(jsonb_object_agg(concat_ws('.', 'slides', slide ->> 'index', key), value), '{}')
+        FROM jsonb_array_elements($1.content -> 'slides') AS slides (slide), jsonb_each(slide)
+        WHERE key IN ('title', 'topics', 'hotspots', 'formFields') AND value NOT IN ('[]', '""'))""",
     "stock_movements": """jsonb_build_object(
         'product', $1.product, 'kind', $1.kind, 'lotNumber', $1.lot_number, 'expiryDate', $1.expiry_date,
         'qty', $1.qty, 'repId', $1.rep_id)""",
@@ -53,7 +57,7 @@ RECORD_FUNCTION = """
 CREATE FUNCTION record_audit_event() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     -- A change of these fields is recorded without its values.
-    masked_fields CONSTANT text[] := ARRAY['password', 'slides'];
+    masked_fields CONSTANT text[] := ARRAY['password'];
     actor uuid := nullif(current_setting('callora.actor_id', true), '');
     old_snapshot jsonb := CASE WHEN TG_OP = 'INSERT' THEN '{}' ELSE build_audit_snapshot(OLD) END;
     new_snapshot jsonb := CASE WHEN TG_OP = 'DELETE' THEN '{}' ELSE build_audit_snapshot(NEW) END;

@@ -8,6 +8,7 @@ from callora.audit.actor import set_audit_actor
 from callora.audit.models import AuditEvent
 from callora.catalog.models import CatalogEntry
 from callora.collateral import drafts
+from callora.collateral.content import SlideAnnotations
 from callora.collateral.publishing import publish_draft
 from callora.collateral.records import FormField
 from callora.doctors.sync import DOCTORS
@@ -142,6 +143,36 @@ def test_catalog_change_is_recorded():
 
 def test_new_draft_is_recorded(collateral_id):
     assert list_events("collateralDraft")[0].new_values["title"] == "Survey"
+
+
+def rename_slide(collateral_id, title):
+    drafts.update_slide(collateral_id, 1, SlideAnnotations(title=title, topics=[], hotspots=[]))
+
+
+def test_slide_edit_records_only_the_changed_values(collateral_id):
+    rename_slide(collateral_id, "Dosing")
+
+    rename_slide(collateral_id, "Safety")
+
+    assert get_last_values("collateralDraft") == ({"slides.1.title": "Dosing"}, {"slides.1.title": "Safety"})
+
+
+def test_first_edit_of_a_published_item_records_the_published_value(collateral_id):
+    rename_slide(collateral_id, "Dosing")
+    publish_draft(collateral_id, "Leela Thomas")
+
+    rename_slide(collateral_id, "Safety")
+
+    assert list_events("collateralDraft")[-1].old_values == {"slides.1.title": "Dosing"}
+
+
+def test_form_edit_records_both_questions(collateral_id):
+    drafts.replace_form_fields(collateral_id, [FormField(kind="text", question="Any concerns?")])
+
+    questions = [
+        values["slides.1.formFields"][0]["question"] for values in get_last_values("collateralDraft")
+    ]
+    assert questions == ["Any comments?", "Any concerns?"]
 
 
 def test_publication_is_recorded(collateral_id):

@@ -49,6 +49,29 @@ test('a reference is displayed as a name', () => {
   expect(listFieldChanges(event)).toMatchObject([{ oldText: 'Unknown', newText: 'Rahul Das' }])
 })
 
+test('a slide edit is summarized with its slide number and both values', () => {
+  expect(summarizeEvent(buildEdit('slides.3.title', 'Dosing', 'Safety'))).toEqual([
+    'Slide 3 title from Dosing to Safety',
+  ])
+})
+
+test.each([
+  [
+    'hotspots',
+    { x: 0.1, y: 0.2, w: 0.3, h: 0.4, targetIndex: 2 },
+    'Opens slide 2 (left 10%, top 20%, size 30% × 40%)',
+  ],
+  [
+    'formFields',
+    { kind: 'singleChoice', question: 'Useful?', options: ['Yes', 'No'] },
+    'Useful? (one of Yes / No)',
+  ],
+])('an item of %s is formatted as text', (property, item, expectedText) => {
+  expect(listFieldChanges(buildEdit(`slides.1.${property}`, null, [item]))).toMatchObject([
+    { newText: expectedText },
+  ])
+})
+
 test('a masked field is listed without values', () => {
   expect(listFieldChanges(buildEdit('password', null, null))).toMatchObject([
     { oldText: null, newText: 'Changed' },

@@ -1,12 +1,13 @@
 import moment from 'moment'
-import type { Collateral, User } from '@/shared/database'
+import type { Collateral, Slide, User } from '@/shared/database'
 import { i18n } from '@/shared/i18n'
 import { computeDistanceM } from '@/shared/lib'
 import type { Coordinates } from '@/shared/services'
 import type { AuditEvent } from '../api/auditEvents'
+import { formatFormField, formatHotspot, parseSlideField } from './slideFields'
 
 /** The server records that these fields changed, without their values. */
-const MASKED_FIELDS = ['password', 'slides']
+const MASKED_FIELDS = ['password']
 const COORDINATE_DIGIT_COUNT = 5
 
 export interface FieldChange {
@@ -34,7 +35,11 @@ function formatValue(field: string, value: unknown, names: AuditEvent['names']):
     return i18n.t(`audit:values.${value}`)
   }
   const text = Array.isArray(value) ? value.join(', ') : String(value)
-  switch (field) {
+  switch (parseSlideField(field)?.property ?? field) {
+    case 'hotspots':
+      return (value as Slide['hotspots']).map(formatHotspot).join('; ')
+    case 'formFields':
+      return (value as Slide['formFields']).map(formatFormField).join('; ')
     case 'managerId':
     case 'ownerId':
     case 'parentId':
@@ -67,7 +72,7 @@ export function listFieldChanges({ action, oldValues, newValues, names }: AuditE
   return [...new Set([...Object.keys(labels), ...Object.keys(newValues)])]
     .filter(field => field in newValues && (hasValue(field) || MASKED_FIELDS.includes(field)))
     .map(field => {
-      const label = labels[field] ?? field
+      const label = labels[field] ?? parseSlideField(field)?.label ?? field
       if (MASKED_FIELDS.includes(field)) {
         return { field, label, oldText: null, newText: i18n.t(`audit:maskedValues.${action}`) }
       }

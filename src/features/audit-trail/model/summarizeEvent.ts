@@ -3,6 +3,12 @@ import { joinDetails } from '@/shared/lib'
 import type { AuditEvent } from '../api/auditEvents'
 import { listFieldChanges, type FieldChange } from './fieldChanges'
 
+/** Only the event's sheet and the export display these fields. */
+const DETAIL_FIELDS = ['position', 'checksum']
+
+const isStringList = (value: unknown): value is string[] =>
+  Array.isArray(value) && value.every(item => typeof item === 'string')
+
 /** Returns an empty string if the lists differ only in their order. */
 function describeListChange(oldItems: string[], newItems: string[]): string {
   const addedItems = newItems.filter(item => !oldItems.includes(item)).join(', ')
@@ -17,13 +23,13 @@ function summarizeChange({ oldValues, newValues }: AuditEvent, change: FieldChan
   const oldValue = oldValues[change.field]
   const newValue = newValues[change.field]
   const listChange =
-    Array.isArray(oldValue) && Array.isArray(newValue) && describeListChange(oldValue, newValue)
+    isStringList(oldValue) && isStringList(newValue) && describeListChange(oldValue, newValue)
   return listChange
     ? i18n.t('audit:listSummary', { label: change.label, listChange })
     : i18n.t('audit:changeSummary', { ...change })
 }
 
-/** Returns the lines of a list row. They omit coordinates, which only the event's sheet displays. */
+/** Returns the lines of a list row. */
 export function summarizeEvent(event: AuditEvent): string[] {
   const { action, recordType, newValues, names } = event
   if (recordType === 'stockMovement' && action === 'insert') {
@@ -34,6 +40,6 @@ export function summarizeEvent(event: AuditEvent): string[] {
     return [joinDetails(quantity, names[String(newValues.repId)])]
   }
   return listFieldChanges(event)
-    .filter(({ field, oldText, newText }) => field !== 'position' && oldText && newText)
+    .filter(({ field, oldText, newText }) => !DETAIL_FIELDS.includes(field) && oldText && newText)
     .map(change => summarizeChange(event, change))
 }
