@@ -63,6 +63,10 @@ class EditableRecord(Record):
     # Push only. None means that every field changed.
     changed_fields: list[str] | None = Field(default=None, exclude=True)
 
+    def list_earlier_versions(self) -> list[Record]:
+        """Return the unsent versions that a push stores before this one, oldest first."""
+        return []
+
 
 class ErrorResponse(ApiSchema):
     code: str

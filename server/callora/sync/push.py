@@ -80,6 +80,21 @@ class Batch:
                 del self.records[index]
 
     def store_all_records(self) -> list[Change]:
+        return [*self.store_earlier_versions(), *self.store_latest_versions()]
+
+    def store_earlier_versions(self) -> list[Change]:
+        """Merge each version separately, so that it gets its own audit event. Outcomes are not reported."""
+        versions: list[object] = [
+            version
+            for pushed in self.records.values()
+            if isinstance(pushed.record, EditableRecord)
+            for version in pushed.record.list_earlier_versions()
+        ]
+        batch = Batch(self.record_type, versions, self.visibility, self.now)
+        batch.validate_items()
+        return batch.store_separately(list(batch.records))
+
+    def store_latest_versions(self) -> list[Change]:
         ids = {pushed.record.id for pushed in self.records.values()}
         if len(ids) < len(self.records):
             # The second copy of a record must merge into the result of the first.

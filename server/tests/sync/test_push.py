@@ -177,7 +177,7 @@ def test_any_value_in_any_field_gets_a_result(manager, value):
     request = {
         record_type.name: [
             build_request_with_every_type(manager)[record_type.name][0] | {alias: value}
-            for alias in [*record_type.aliases.values(), "changedFields"]
+            for alias in [*record_type.aliases.values(), "changedFields", "replacedTags"]
         ]
         for record_type in PUSHED_TYPES
         if record_type.name in build_request_with_every_type(manager)

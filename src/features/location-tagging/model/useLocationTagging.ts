@@ -1,11 +1,10 @@
 import { useEffect, useRef, useState } from 'react'
-import { updateRecord, useDatabaseMutation, type chemists, type doctors } from '@/shared/database'
+import { useDatabaseMutation } from '@/shared/database'
 import { requestFreshPosition, type LocationFailure } from '@/shared/location'
 import { useDeviceServices, type Position } from '@/shared/services'
+import { saveLocationTag, type TaggableTable } from '../api/saveLocationTag'
 
 export const REQUIRED_ACCURACY_M = 100
-
-export type TaggableTable = typeof doctors | typeof chemists
 
 export type TaggingState =
   | { status: 'locating'; accuracyM?: number }
@@ -18,8 +17,7 @@ export function useLocationTagging(table: TaggableTable, recordId: string) {
   const [state, setState] = useState<TaggingState>({ status: 'locating' })
   const abortController = useRef<AbortController>(null)
   const { mutateAsync: saveTag } = useDatabaseMutation(
-    (executor, { lat, lng }: Position) =>
-      updateRecord(executor, table, recordId, { lat, lng, taggedAt: new Date().toISOString() }),
+    (executor, position: Position) => saveLocationTag(executor, table, recordId, position),
     // The sheet displays the error.
     { onError: () => {} },
   )

@@ -3,7 +3,8 @@ import type { Doctor } from '@/shared/database'
 import { formatDate } from '@/shared/i18n'
 import { hasCoordinates } from '@/shared/lib'
 import { Column, IconTile, requestConfirmation, Row, Sheet, Text, TextButton, useSheet } from '@/shared/ui'
-import { useLocationTagging, type TaggableTable } from '../model/useLocationTagging'
+import type { TaggableTable } from '../api/saveLocationTag'
+import { useLocationTagging } from '../model/useLocationTagging'
 import { TaggingProgress } from './TaggingProgress'
 
 interface LocationRowProps {

@@ -28,6 +28,8 @@ export const doctors = sqliteTable(
     monthlyCallTarget: integer(),
     interests: listColumn(),
     active: booleanColumn().notNull().default(true),
+    /** Tags that were replaced before a push, for the audit trail. Storing the server's copy clears them. */
+    replacedTags: listColumn<{ lat: number; lng: number; taggedAt: string; editedAt: string }>(),
   },
   table => [index('doctors_owner').on(table.ownerId), createUnsentIndex('doctors', table)],
 )

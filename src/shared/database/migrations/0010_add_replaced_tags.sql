@@ -1,0 +1,1 @@
+ALTER TABLE `doctors` ADD `replaced_tags` text DEFAULT '[]' NOT NULL;
