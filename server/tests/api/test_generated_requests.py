@@ -7,31 +7,25 @@ import os
 
 import pytest
 from hypothesis import HealthCheck, Phase, given, seed, settings
-from sqlalchemy import event, select
+from sqlalchemy import select
 
 from callora.auth.guard import REFRESH_TOKEN_ENDPOINTS
 from callora.auth.service import create_session, issue_access_token, issue_refresh_token
 from callora.catalog.models import CatalogEntry
 from callora.chemists.models import Chemist
-from callora.collateral.models import Collateral
 from callora.collateral.uploads import process_pending_upload
 from callora.extensions import db
 from callora.passwords.links import add_reset_link, create_signer
 from callora.passwords.models import PasswordLink
 from tests.api.routes import ADMIN_ROUTES, NON_ADMIN_ROUTES, PUBLIC_ROUTES
 from tests.api.strategies import DOCUMENT, STORED_IDS, encode_fields, generate_requests, generate_values
-from tests.collateral.api import AdminApi
+from tests.collateral.api import RATING_FIELD, AdminApi
+from tests.collateral.files import build_image_deck
 from tests.factories import create_call, create_doctor, create_territory, create_user, save_row
 
 SEED = int(os.environ.get("PROPERTY_SEED", "1"))
 EXAMPLE_COUNT = int(os.environ.get("PROPERTY_EXAMPLE_COUNT", "20"))
 PUSH_LIST_SCHEMAS = DOCUMENT["components"]["schemas"]["PushRequest"]["properties"]
-
-
-def set_next_collateral_id(collateral_id):
-    @event.listens_for(Collateral, "before_insert", once=True)
-    def set_id(_mapper, _connection, collateral):
-        collateral.id = collateral_id
 
 
 @pytest.fixture
@@ -46,12 +40,10 @@ def users(create_client):
     save_row(CatalogEntry, {"id": first_id, "kind": "product", "name": "Tensora"}, {})
 
     admin_api = AdminApi(create_client(admin))
-    set_next_collateral_id(first_id)
-    deck = admin_api.create_draft()
+    deck = admin_api.post_file(build_image_deck(), id=str(first_id)).json
     process_pending_upload(first_id)
     assert admin_api.publish_draft(deck).json["id"] == str(first_id)
-    set_next_collateral_id(second_id)
-    admin_api.create_published_form()
+    admin_api.publish_draft(admin_api.post_form([RATING_FIELD], id=str(second_id)).json)
     return {"admin": admin, "manager": manager, "rep": rep}
 
 
