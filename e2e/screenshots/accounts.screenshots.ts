@@ -126,6 +126,8 @@ test('a render error', async ({ page, team }) => {
   await openTab(page, 'People')
   await expect(page.getByRole('button', { name: team.rep.name })).toBeVisible()
   await triggerRenderError(page)
+  // React logs the deliberate error.
+  await page.clearConsoleMessages()
   await captureState(page, 'accounts/crash')
 })
 

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test'
 import { captureScreen, captureState, expect, signIn, test, waitForSyncStatus } from '../support'
 import { addSample, closeSubmittedSheet, openDoctorCalls, startCall } from '../support/calls'
-import { signForSamples } from '../support/samples'
 
 const NARROW_VIEWPORT = { width: 320, height: 640 }
 const TALL_VIEWPORT = { width: 390, height: 1500 }
@@ -36,7 +35,6 @@ test('a call from check-in to its detail', async ({ page, demo, device }) => {
   await page.getByRole('radio', { name: 'Feedback 4 of 5' }).click()
   await page.getByRole('textbox', { name: 'Note' }).fill('Will try it in two new patients')
   await addSample(page, '10')
-  await signForSamples(page)
   await page.getByRole('radio', { name: '2 weeks' }).click()
   await captureScreen(page, 'calls/report')
   await pressButton(page, 'Submit report')
