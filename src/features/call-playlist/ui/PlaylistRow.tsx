@@ -8,6 +8,7 @@ import {
 } from '@/entities/collateral'
 import { formatDate, formatTimer, i18n } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
+import { useIsLargeText } from '@/shared/theme'
 import { Badge, Column, Row, SortableRow, Text, type SheetAction } from '@/shared/ui'
 import type { PlaylistEntry } from '../api/loadPlaylist'
 
@@ -61,6 +62,7 @@ interface PlaylistRowProps {
 export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
   const { t } = useTranslation('calls')
   const { status } = useDownloadState(entry)
+  const isLargeText = useIsLargeText()
   const thumbnailWidth = Math.min(
     Math.round(useSafeAreaFrame().width * THUMBNAIL_WIDTH_FRACTION),
     MAX_THUMBNAIL_WIDTH,
@@ -73,7 +75,7 @@ export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
   )
   return (
     <SortableRow title={entry.title} actions={actions} onPress={onPress}>
-      <CollateralThumbnail item={entry} width={thumbnailWidth} />
+      {!isLargeText && <CollateralThumbnail item={entry} width={thumbnailWidth} />}
       <Column flex={1} gap='xs'>
         <Text variant='rowTitle' numberOfLines={2}>
           {entry.title}

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { MAX_BAR_FONT_SCALE } from '@/shared/theme'
 import {
   Card,
   FormField,
@@ -48,7 +49,7 @@ export function QuestionCard({ control, index, questionCount, onMove, onRemove }
   return (
     <Card role='group' aria-label={t('form.questionNumber', { number })}>
       <Row>
-        <Text role='heading' variant='section' flex={1}>
+        <Text role='heading' variant='section' flex={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('form.questionNumber', { number })}
         </Text>
         <IconButton

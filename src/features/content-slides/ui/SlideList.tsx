@@ -4,6 +4,7 @@ import { CollateralThumbnail, getThumbnailPath } from '@/entities/collateral'
 import type { WorkingCopy, WorkingCopySlide } from '@/entities/working-copy'
 import { useAppNavigation } from '@/shared/navigation'
 import { useDeviceServices } from '@/shared/services'
+import { useIsLargeText } from '@/shared/theme'
 import { Badge, CardList, ListRow, Row } from '@/shared/ui'
 
 interface SlideListProps {
@@ -18,6 +19,7 @@ export function SlideList({ item, directory, header, onRefresh }: SlideListProps
   const { t } = useTranslation(['contentAdmin', 'presenter'])
   const navigation = useAppNavigation()
   const { fileSystem } = useDeviceServices()
+  const isLargeText = useIsLargeText()
 
   function renderRow({ index, title, topics, hotspots }: WorkingCopySlide) {
     const thumbnail = directory ? fileSystem.getFileUri(getThumbnailPath(directory, index)) : null
@@ -25,8 +27,8 @@ export function SlideList({ item, directory, header, onRefresh }: SlideListProps
       <ListRow
         title={title ? t('slides.numberedTitle', { index, title }) : t('presenter:slide', { index })}
         subtitle={topics.join(', ') || t('slides.noTopics')}
-        leading={<CollateralThumbnail item={{ type: item.type, thumbnail }} width={88} />}
-        hasChevron
+        leading={<CollateralThumbnail item={{ type: item.type, thumbnail }} width={isLargeText ? 64 : 88} />}
+        hasChevron={!isLargeText}
         onPress={() => navigation.navigate('SlideEditor', { collateralId: item.id, slideIndex: index })}
       >
         {hotspots.length > 0 && (

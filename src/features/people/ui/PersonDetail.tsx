@@ -5,6 +5,7 @@ import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
 import { formatDate, formatNumber } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
+import { useIsLargeText } from '@/shared/theme'
 import {
   Card,
   CardList,
@@ -48,6 +49,7 @@ interface PersonDetailProps {
 
 export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
   const { t } = useTranslation(['admin', 'common'])
+  const isLargeText = useIsLargeText()
   const { data: summary } = useUserSummary(user)
   const describeUser = useUserDescriber()
   const territory = useTerritories().data?.find(({ id }) => id === user.territoryId)
@@ -64,7 +66,7 @@ export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
       <StatusBanner user={user} hasUndeliveredMail={summary?.hasUndeliveredMail} />
       <Card>
         <Row gap='lg'>
-          <PersonAvatar user={user} size={64} />
+          {!isLargeText && <PersonAvatar user={user} size={64} />}
           <Column flex={1} gap='xxs'>
             <Text role='heading' variant='heading'>
               {user.name}

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native'
 import { styled, useTheme } from 'styled-components/native'
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, radius, sizes, spacing, useIsLargeText } from '@/shared/theme'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
 import { Touchable } from './Touchable'
@@ -54,6 +54,8 @@ export function Button(props: ButtonProps) {
   const { runAction, isPending } = useExclusiveAction(onPress)
   const isBusy = isPending || props.isLoading
   const { foreground } = VARIANTS[variant]
+  // In a shared row, a large label needs the icon's width to avoid a break within a word.
+  const hidesIcon = useIsLargeText() && flex !== undefined
   return (
     <Container
       aria-label={accessibilityLabel}
@@ -67,7 +69,7 @@ export function Button(props: ButtonProps) {
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={18} color={foreground} />
+        icon && !hidesIcon && <Icon name={icon} size={18} color={foreground} />
       )}
       <Text
         variant={isCompact ? 'label' : 'rowTitle'}

@@ -1,7 +1,10 @@
 import { styled } from 'styled-components/native'
-import { MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme'
+import { radius, sizes, spacing } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Text } from '../Text'
+
+/** Four one-word labels fit a 320-point screen up to this scale. */
+const MAX_LABEL_FONT_SCALE = 1.25
 
 const Track = styled.View`
   flex-direction: row;
@@ -47,7 +50,7 @@ export function SegmentedControl<Value extends string>({
               color={isSelected ? 'text' : 'textSecondary'}
               align='center'
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {option.label}
             </Text>
