@@ -18,12 +18,10 @@ export async function reopenRejectedCall(executor: Executor, callId: string): Pr
     lotNumber,
     qty,
   }))
-  await executor
-    .insert(reportDrafts)
-    .values({
-      callId,
-      formValues: { productsDiscussed, feedbackScore, note, nextVisit, signature, sampleLines: lines },
-    })
+  await executor.insert(reportDrafts).values({
+    callId,
+    formValues: { productsDiscussed, feedbackScore, note, nextVisit, signature, sampleLines: lines },
+  })
   await executor.delete(sampleLines).where(eq(sampleLines.callId, callId))
   await executor
     .update(calls)
