@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os')
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
@@ -8,6 +10,8 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^@test/(.*)$': '<rootDir>/dev/test/$1',
   },
+  // Jest's default uses only one of two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 30_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

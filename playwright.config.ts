@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { findChromium, PHONE_VIEWPORT } from './e2e/support/browser'
 
@@ -10,7 +11,8 @@ export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  // Each worker starts a server with its own database connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
