@@ -57,6 +57,7 @@ export function RadiusField({ editor }: { editor: GeofenceEditor }) {
           <Slider
             accessibilityLabel={t('form.radius')}
             accessibilityValue={{ text: formatDistance(radiusM) }}
+            aria-valuenow={radiusM}
             maximumValue={RADIUS_STEPS_M.length - 1}
             step={1}
             value={initialStepIndex}

@@ -95,7 +95,7 @@ export function Footer({ children }: { children: ReactNode }) {
       <FooterBar style={{ paddingBottom: insets.bottom }}>
         <ReadableColumn>
           <Row gap='md' paddingX='lg' paddingY='md' align='stretch'>
-            {children}
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{children}</MaxFontScaleContext>
           </Row>
         </ReadableColumn>
       </FooterBar>

@@ -42,6 +42,7 @@ export function VideoControls({
       <Column flex={1}>
         <Slider
           accessibilityLabel={t('video.position')}
+          aria-valuenow={Math.round(currentSeconds)}
           maximumValue={durationSeconds}
           value={dragStartSeconds ?? currentSeconds}
           tapToSeek
