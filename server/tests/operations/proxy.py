@@ -9,7 +9,7 @@ from sqlalchemy import make_url
 
 class ForwardingHandler(BaseRequestHandler):
     def handle(self):
-        with suppress(ConnectionError), socket.create_connection(self.server.target_address) as target:
+        with suppress(ConnectionError), self.server.connect_to_target() as target:
             peers = {self.request: target, target: self.request}
             while True:
                 for source in select.select(list(peers), [], [])[0]:
@@ -28,12 +28,20 @@ class TcpProxy(ThreadingTCPServer):
     def __init__(self, target_url, default_port):
         super().__init__(("127.0.0.1", 0), ForwardingHandler)
         url = make_url(target_url)
-        self.target_address = (url.host or "localhost", url.port or default_port)
-        self.url = url.set(host="127.0.0.1", port=self.server_address[1]).render_as_string(
-            hide_password=False
-        )
+        self.target_host = url.query.get("host") or url.host or "localhost"
+        self.target_port = url.port or default_port
+        proxy_url = url.difference_update_query(["host"]).set(host="127.0.0.1", port=self.server_address[1])
+        self.url = proxy_url.render_as_string(hide_password=False)
         self.forwarding_enabled = Event()
         self.end_outage()
+
+    def connect_to_target(self):
+        """A `target_host` that is a path names the directory of PostgreSQL's Unix socket."""
+        if not self.target_host.startswith("/"):
+            return socket.create_connection((self.target_host, self.target_port))
+        target = socket.socket(socket.AF_UNIX)
+        target.connect(f"{self.target_host}/.s.PGSQL.{self.target_port}")
+        return target
 
     def start_outage(self, mode):
         self.closes_connections = True
