@@ -70,6 +70,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
       contentContainerStyle={[styles.content, { paddingBottom }]}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps='handled'
+      tabIndex={0}
       initialNumToRender={14}
       windowSize={7}
       refreshControl={refreshControl}

@@ -30,6 +30,7 @@ export function ScrollContent({ ref, children, isWide, hasFloatingButton, onRefr
       ref={ref}
       contentContainerStyle={{ paddingBottom }}
       keyboardShouldPersistTaps='handled'
+      tabIndex={0}
       refreshControl={refreshControl}
     >
       <Container padding='lg' gap='md'>
