@@ -52,7 +52,10 @@ test('a representative gives a signed sample', async ({ page, demo }) => {
   await captureScreen(page, 'samples/lot')
 })
 
-test('a manager reviews flags and moves stock', async ({ page, demo, device }) => {
+test('a manager reviews flags and moves stock', async ({ page, demo, device, server }) => {
+  await server.queryRows(
+    'update calls set signature = (select max(signature) from calls) where id in (select call_id from sample_flags)',
+  )
   await signIn(page, demo.manager)
   await waitForSyncStatus(page)
   await captureState(page, 'samples/home-alert')

@@ -20,7 +20,7 @@ test('first sync', async ({ page, device, demo }) => {
   const failure = new Promise<void>(resolve => (failRequests = resolve))
   await page.route(laterPageUrl, route => failure.then(() => route.abort()))
   await page.goto('/')
-  await submitSignInForm(page, demo.rep)
+  await submitSignInForm(page, demo.manager)
   await expect(page.getByText(/^[1-9]\d%$/)).toBeVisible()
   await captureScreen(page, 'sync/first-sync')
 
