@@ -8,7 +8,7 @@ export function LateCallScreen({ route }: ScreenProps<'LateCall'>) {
   return (
     <Screen>
       <Header title={t('late.title')} />
-      <LateCallForm doctorId={route.params?.doctorId} />
+      <LateCallForm initialDoctorId={route.params?.doctorId} initialDate={route.params?.callDate} />
     </Screen>
   )
 }

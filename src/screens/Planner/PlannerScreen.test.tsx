@@ -1,7 +1,8 @@
 import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
-import { createCall, createDoctor, createUser, USER_ID } from '@test/database'
+import { createCall, createDoctor, createPlan, createUser, USER_ID } from '@test/database'
 import { getCoordinates, getRelativeDate, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
+import { pressButton } from '@test/pressButton'
 import { listDayPlans } from '@/entities/call-plan'
 
 describe('for a representative', () => {
@@ -53,6 +54,43 @@ describe('for a representative', () => {
 
     await screen.findByText(/^Called on/)
     expect(screen.queryByText('Replan')).toBeNull()
+  })
+
+  test('a past day lists the plan of a doctor who moved to another territory', async () => {
+    const { date } = await createPlan(database, { doctorId: 'moved-doctor', date: getRelativeDate(-1) })
+
+    await renderScreen('Planner', { date })
+
+    expect(await screen.findByText('Now in another territory')).toBeVisible()
+  })
+
+  test('a done plan opens its call report', async () => {
+    const { id: planId, doctorId } = await planDoctor(database, { status: 'done' })
+    await createCall(database, { planId, doctorId })
+    await renderScreen('Planner')
+
+    await pressButton(/Dr. Mira Test/)
+
+    expect(await screen.findByText('Planned call')).toBeVisible()
+  })
+
+  test('a missed plan opens the late call form with its doctor and date', async () => {
+    const { date, doctorId } = await planDoctor(database, { date: getRelativeDate(-7) })
+    await createCall(database, { doctorId, callDate: date })
+    await renderScreen('Planner', { date })
+
+    await pressButton('Enter late call with Dr. Mira Test')
+
+    expect(await screen.findByText('You already reported a call on this day')).toBeVisible()
+  })
+
+  test('a plan that was missed eight days ago offers no late call', async () => {
+    const { date } = await planDoctor(database, { date: getRelativeDate(-8) })
+
+    await renderScreen('Planner', { date })
+
+    await screen.findByText('Replan')
+    expect(screen.queryByText('Enter late call')).toBeNull()
   })
 
   test('Fill my day omits a doctor who is unchecked', async () => {

@@ -48,7 +48,7 @@ export type RootParamList = {
   Call: undefined
   /** In both forms, `signature` carries the result of the Signature screen. */
   CallReport: { signature?: string } | undefined
-  LateCall: { doctorId?: string; signature?: string } | undefined
+  LateCall: { doctorId?: string; callDate?: string; signature?: string } | undefined
   CallDetail: { callId: string }
   CallList:
     | {

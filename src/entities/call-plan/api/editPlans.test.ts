@@ -1,4 +1,5 @@
-import { createDoctor, createTestDatabase, USER_ID } from '@test/database'
+import { createCallVoid } from '@test/callFactories'
+import { createCall, createDoctor, createTestDatabase, USER_ID } from '@test/database'
 import { getRelativeDate, planDoctor } from '@test/planFactories'
 import { callPlans } from '@/shared/database'
 import { createId, deriveId, getToday } from '@/shared/lib'
@@ -35,6 +36,15 @@ describe('addPlans', () => {
     await addDoctors([doctorId])
 
     expect(await listTodayPlans()).toMatchObject([{ status: expectedStatus }])
+  })
+
+  test('keeps the stored status of a plan whose call was voided', async () => {
+    const { id: planId, doctorId } = await planDoctor(database, { status: 'done' })
+    await createCallVoid(database, { callId: (await createCall(database, { doctorId, planId })).id })
+
+    await addDoctors([doctorId])
+
+    expect(await database.reader.select().from(callPlans)).toMatchObject([{ status: 'done' }])
   })
 
   test('refuses a past date', async () => {

@@ -8,8 +8,9 @@ import {
   type Executor,
 } from '@/shared/database'
 import { AppError, getToday } from '@/shared/lib'
-import { getPlanStatus } from '../model/planStatus'
-import { isActiveDoctor, listDayPlans } from './queries'
+import { canReopenPlan, getPlanStatus } from '../model/planStatus'
+import { isActiveDoctor } from './conditions'
+import { listDayPlans } from './queries'
 import { savePlan } from './savePlan'
 
 export const MAX_PLANS_PER_DAY = 40
@@ -20,13 +21,13 @@ interface NewPlans {
   doctorIds: string[]
 }
 
-/** Appends the doctors to the day. A plan that was missed on `date` becomes pending again. */
+/** Appends the doctors to the day. A missed plan on `date` becomes pending again if `canReopenPlan` allows it. */
 export async function addPlans(executor: Executor, { repId, date, doctorIds }: NewPlans): Promise<void> {
   if (date < getToday()) {
     throw new AppError('plan_date_past', `date ${date} is before today`)
   }
   const existingPlans = await listDayPlans(executor, repId, date)
-  const planCount = new Set([...existingPlans.map(plan => plan.doctor.id), ...doctorIds]).size
+  const planCount = new Set([...existingPlans.map(plan => plan.doctorId), ...doctorIds]).size
   if (planCount > MAX_PLANS_PER_DAY) {
     throw new AppError(
       'plan_limit_exceeded',
@@ -39,7 +40,7 @@ export async function addPlans(executor: Executor, { repId, date, doctorIds }: N
   }
   for (const doctorId of doctorIds) {
     const planId = await savePlan(executor, { repId, doctorId, date })
-    if (existingPlans.some(plan => plan.id === planId && plan.status === 'missed')) {
+    if (existingPlans.some(plan => plan.id === planId && canReopenPlan(plan))) {
       await updateRecord(executor, callPlans, planId, { status: 'planned' })
     }
   }

@@ -1,4 +1,5 @@
-import { createTestDatabase, UPDATED_AT, USER_ID } from '@test/database'
+import { createCallVoid } from '@test/callFactories'
+import { createCall, createPlan, createTestDatabase, UPDATED_AT, USER_ID } from '@test/database'
 import { getRelativeDate, planDoctor } from '@test/planFactories'
 import { getDateRange, getToday } from '@/shared/lib'
 import { countPlansByDate, listDayPlans } from './queries'
@@ -47,4 +48,66 @@ test('the counts include only the plans that the day lists', async () => {
   const counts = await countPlansByDate(database.reader, USER_ID, getDateRange(getToday(), 'month'))
 
   expect(counts).toEqual([{ date: getToday(), planCount: 2, doneCount: 1 }])
+})
+
+describe('a plan whose doctor is no longer on the device', () => {
+  const doctorId = 'moved-doctor'
+  const date = getRelativeDate(-1)
+
+  test('is listed if its date is past', async () => {
+    await createPlan(database, { doctorId, date })
+
+    expect(await listDayPlans(database.reader, USER_ID, date)).toMatchObject([
+      { status: 'missed', doctor: null },
+    ])
+  })
+
+  test('is counted if its date is past', async () => {
+    await createPlan(database, { doctorId, date })
+
+    expect(await countPlansByDate(database.reader, USER_ID, getDateRange(date, 'day'))).toMatchObject([
+      { planCount: 1 },
+    ])
+  })
+
+  test('takes the name from a call', async () => {
+    await createPlan(database, { doctorId, date })
+    await createCall(database, { doctorId, doctorName: 'Dr. Moved' })
+
+    expect(await listDayPlans(database.reader, USER_ID, date)).toMatchObject([{ doctorName: 'Dr. Moved' }])
+  })
+
+  test('is hidden if it is pending', async () => {
+    await createPlan(database, { doctorId })
+
+    expect(await listDayPlans(database.reader, USER_ID, getToday())).toEqual([])
+  })
+})
+
+describe('a plan whose call was voided', () => {
+  let callFields
+
+  beforeEach(async () => {
+    const { id: planId, doctorId } = await planDoctor(database, { status: 'done' })
+    callFields = { planId, doctorId }
+    await createCallVoid(database, { callId: (await createCall(database, callFields)).id })
+  })
+
+  test('reads as missed', async () => {
+    expect(await listDayPlans(database.reader, USER_ID, getToday())).toMatchObject([{ status: 'missed' }])
+  })
+
+  test('is not counted as done', async () => {
+    const counts = await countPlansByDate(database.reader, USER_ID, getDateRange(getToday(), 'day'))
+
+    expect(counts).toMatchObject([{ planCount: 1, doneCount: 0 }])
+  })
+
+  test('is done with the call that replaces it', async () => {
+    const { id: callId } = await createCall(database, callFields)
+
+    expect(await listDayPlans(database.reader, USER_ID, getToday())).toMatchObject([
+      { status: 'done', callId },
+    ])
+  })
 })

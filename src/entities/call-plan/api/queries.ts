@@ -1,11 +1,29 @@
-import { and, between, count, eq, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm'
-import { callPlans, doctors, type CallPlan, type Doctor, type Executor } from '@/shared/database'
+import { and, between, count, eq, sql } from 'drizzle-orm'
+import {
+  callPlans,
+  doctors,
+  isCountedCall,
+  type CallPlan,
+  type Doctor,
+  type Executor,
+} from '@/shared/database'
 import { getToday, type DateRange } from '@/shared/lib'
 import { getPlanStatus } from '../model/planStatus'
+import { isCountedPlan, isDonePlan, isVoidedPlan } from './conditions'
 
-export type DayPlan = Pick<CallPlan, 'id' | 'status'> & {
-  doctor: Pick<Doctor, 'id' | 'name' | 'specialty' | 'clinic' | 'class' | 'lat' | 'lng'>
+export type PlannedDoctor = Pick<Doctor, 'id' | 'name' | 'specialty' | 'clinic' | 'class' | 'lat' | 'lng'>
+
+export interface DayPlan extends Pick<CallPlan, 'id' | 'doctorId' | 'status'> {
+  /** Null if the doctor moved to another territory after the plan was done or missed. */
+  doctor: PlannedDoctor | null
+  /** If `doctor` is null, the name that the newest call stored, or null without a call. */
+  doctorName: string | null
+  /** The call that completed the plan. It is a voided call only if `isVoided`. */
+  callId: string | null
+  isVoided: boolean
 }
+
+export type PendingPlan = DayPlan & { doctor: PlannedDoctor }
 
 export interface PlanCounts {
   date: string
@@ -13,29 +31,14 @@ export interface PlanCounts {
   doneCount: number
 }
 
-export const isActiveDoctor = and(eq(doctors.active, true), isNull(doctors.deletedAt))
+const doctorName = sql<string | null>`coalesce(doctors.name, (
+  select doctor_name from calls where calls.doctor_id = call_plans.doctor_id order by call_date desc limit 1
+))`
 
-/** False if the plan's doctor does not sync to its representative. A manager reads the whole team's doctors. */
-const isDoctorReadable = sql`not exists (
-  select 1 from users as rep
-  where rep.id = call_plans.rep_id and rep.role = 'rep'
-    and rep.id <> doctors.owner_id and rep.territory_id is not doctors.territory_id
+const callId = sql<string | null>`(
+  select calls.id from calls where calls.doctor_id = call_plans.doctor_id and calls.plan_id = call_plans.id
+  order by ${isCountedCall} desc limit 1
 )`
-
-/**
- * Excludes tombstones, and pending plans whose doctor can no longer be called. A done or missed plan counts
- * regardless of later changes to its doctor. The query must join `doctors`.
- */
-export function isCountedPlan(): SQL | undefined {
-  return and(
-    isNull(callPlans.deletedAt),
-    or(
-      ne(callPlans.status, 'planned'),
-      lt(callPlans.date, getToday()),
-      and(isActiveDoctor, isDoctorReadable),
-    ),
-  )
-}
 
 /** Returns the day's plans in visiting order, each with the status from `getPlanStatus`. */
 export async function listDayPlans(executor: Executor, repId: string, date: string): Promise<DayPlan[]> {
@@ -43,15 +46,32 @@ export async function listDayPlans(executor: Executor, repId: string, date: stri
   const plans = await executor
     .select({
       id: callPlans.id,
+      doctorId: callPlans.doctorId,
       status: callPlans.status,
       doctor: { id, name, specialty, clinic, class: doctors.class, lat, lng },
+      doctorName,
+      callId,
+      isVoided: sql`${isVoidedPlan}`.mapWith(Boolean),
     })
     .from(callPlans)
-    .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
+    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(and(eq(callPlans.repId, repId), eq(callPlans.date, date), isCountedPlan()))
     .orderBy(callPlans.sortOrder, callPlans.id)
   const today = getToday()
-  return plans.map(plan => ({ ...plan, status: getPlanStatus({ status: plan.status, date }, today) }))
+  return plans.map(plan => ({ ...plan, status: getPlanStatus({ ...plan, date }, today) }))
+}
+
+/** A pending plan always has its doctor, because `isCountedPlan` excludes it otherwise. */
+export function isPendingPlan(plan: DayPlan): plan is PendingPlan {
+  return plan.status === 'planned'
+}
+
+export async function listPendingPlans(
+  executor: Executor,
+  repId: string,
+  date: string,
+): Promise<PendingPlan[]> {
+  return (await listDayPlans(executor, repId, date)).filter(isPendingPlan)
 }
 
 /** Returns one row for each date of `range` that has a plan. */
@@ -60,10 +80,10 @@ export function countPlansByDate(executor: Executor, repId: string, range: DateR
     .select({
       date: callPlans.date,
       planCount: count(),
-      doneCount: sql<number>`count(*) filter (where ${callPlans.status} = 'done')`,
+      doneCount: sql<number>`count(*) filter (where ${isDonePlan})`,
     })
     .from(callPlans)
-    .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
+    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(
       and(
         eq(callPlans.repId, repId),

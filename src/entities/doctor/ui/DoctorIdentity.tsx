@@ -1,13 +1,24 @@
 import { useTranslation } from 'react-i18next'
 import type { Doctor, DoctorClass } from '@/shared/database'
 import type { Tone } from '@/shared/theme'
-import { Avatar, Badge, type Option } from '@/shared/ui'
+import { Avatar, Badge, IconTile, type Option } from '@/shared/ui'
 import { joinDetails } from '@/shared/lib'
 
 export const CLASS_TONES: Record<DoctorClass, Tone> = { A: 'accent', B: 'info', C: 'neutral' }
 
-export function DoctorAvatar({ doctor, size }: { doctor: Pick<Doctor, 'name' | 'class'>; size?: number }) {
-  return <Avatar name={doctor.name} tone={CLASS_TONES[doctor.class]} size={size} />
+/** Displays a generic icon for a `doctor` that is not on the device. */
+export function DoctorAvatar({
+  doctor,
+  size = 44,
+}: {
+  doctor: Pick<Doctor, 'name' | 'class'> | null
+  size?: number
+}) {
+  return doctor ? (
+    <Avatar name={doctor.name} tone={CLASS_TONES[doctor.class]} size={size} />
+  ) : (
+    <IconTile icon='user' tone='neutral' size={size} isRound />
+  )
 }
 
 export function ClassBadge({ doctorClass }: { doctorClass: DoctorClass }) {

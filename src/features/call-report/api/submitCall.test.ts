@@ -1,7 +1,7 @@
 import { findCall, listSampleLines, reopenRejectedCall } from '@/entities/call'
 import { callPlans, calls } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
-import { createOpenCall, createSampleLine, createViewEvent } from '@test/callFactories'
+import { createCallVoid, createOpenCall, createSampleLine, createViewEvent } from '@test/callFactories'
 import { createCollateral } from '@test/collateralFactories'
 import { createCall, createDoctor, createPlan, createTestDatabase, USER_ID } from '@test/database'
 import { EMPTY_REPORT } from '../model/reportSchema'
@@ -112,6 +112,16 @@ describe('submitting a call', () => {
     await runWrite(submitCall, call.id, REPORT)
 
     expect(await listRows(calls)).toMatchObject([{ planId: null }])
+  })
+
+  test('completes a plan again after its call was voided', async () => {
+    const { id: callId, doctorId } = await createOpenCall(database)
+    const { id: planId } = await createPlan(database, { doctorId, status: 'done' })
+    await createCallVoid(database, { callId: (await createCall(database, { doctorId, planId })).id })
+
+    await runWrite(submitCall, callId, REPORT)
+
+    expect(await findCall(database.reader, callId)).toMatchObject({ planId })
   })
 
   test('plans the next visit', async () => {

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import { createCallValues, findCall } from '@/entities/call'
-import { findPlan, savePlan } from '@/entities/call-plan'
+import { findPlan, isDonePlan, savePlan } from '@/entities/call-plan'
 import { findDoctor } from '@/entities/doctor'
 import {
   callPlans,
@@ -31,8 +31,8 @@ async function completePlan(
   { id, repId, doctorId, callDate }: Call,
 ): Promise<string | null> {
   const plan = await findPlan(executor, { repId, doctorId, date: callDate })
-  // An earlier call on the same day has fulfilled a plan that is already done.
-  if (!plan || plan.status === 'done') {
+  // A plan counts one call. A further call on the same day is unplanned, unless the earlier one was voided.
+  if (!plan || (await executor.$count(callPlans, and(eq(callPlans.id, plan.id), isDonePlan))) > 0) {
     return null
   }
   await updateRecord(executor, callPlans, plan.id, { status: 'done' })

@@ -1,15 +1,11 @@
 import moment from 'moment'
 import { z } from 'zod'
+import { getEarliestLateCallDate } from '@/entities/call'
 import { i18n } from '@/shared/i18n'
-import { addDays, getToday } from '@/shared/lib'
+import { getToday } from '@/shared/lib'
 import { reportSchema } from './reportSchema'
 
-const MAX_DAYS_LATE = 7
 export const MAX_DURATION_MINUTES = 240
-
-export function getEarliestLateCallDate(): string {
-  return addDays(getToday(), -MAX_DAYS_LATE)
-}
 
 /** `startTime` is `HH:mm` in the device's time zone. */
 export function toCheckInTime({

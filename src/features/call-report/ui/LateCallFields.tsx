@@ -2,12 +2,12 @@ import moment from 'moment'
 import { useMemo } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { useCallCounts } from '@/entities/call'
+import { getEarliestLateCallDate, useCallCounts } from '@/entities/call'
 import { toDoctorOption, useDoctors } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { getDateRange, useToday } from '@/shared/lib'
 import { Banner, DateField, FormField, ListRow, RowGroup, SelectField, Stepper } from '@/shared/ui'
-import { getEarliestLateCallDate, MAX_DURATION_MINUTES, type LateCallValues } from '../model/lateCallSchema'
+import { MAX_DURATION_MINUTES, type LateCallValues } from '../model/lateCallSchema'
 
 const FIRST_LISTED_HOUR = 7
 

@@ -17,7 +17,13 @@ import { ReportFields } from './ReportFields'
 
 const DEFAULT_DURATION_MINUTES = 5
 
-export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
+interface LateCallFormProps {
+  initialDoctorId?: string
+  /** Defaults to yesterday. */
+  initialDate?: string
+}
+
+export function LateCallForm({ initialDoctorId, initialDate }: LateCallFormProps) {
   const { t } = useTranslation('calls')
   const user = useCurrentUser()
   const [callId] = useState(createId)
@@ -29,15 +35,15 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
   const form = useForm({
     resolver: zodResolver(lateCallSchema.superRefine(checkSamples)),
     defaultValues: {
-      doctorId,
-      callDate: addDays(getToday(), -1),
+      doctorId: initialDoctorId ?? '',
+      callDate: initialDate ?? addDays(getToday(), -1),
       startTime: '',
       durationMinutes: DEFAULT_DURATION_MINUTES,
       ...EMPTY_REPORT,
     },
   })
-  const [selectedDoctorId, callDate] = useWatch({ control: form.control, name: ['doctorId', 'callDate'] })
-  const doctorName = useDoctor(selectedDoctorId).data?.name ?? ''
+  const [doctorId, callDate] = useWatch({ control: form.control, name: ['doctorId', 'callDate'] })
+  const doctorName = useDoctor(doctorId).data?.name ?? ''
   const { disableGuard } = useDiscardGuard(form.formState.isDirty)
   const submitReport = useReportSubmission(
     callId,
@@ -48,7 +54,7 @@ export function LateCallForm({ doctorId = '' }: { doctorId?: string }) {
     <FormProvider {...form}>
       <FormContent>
         <LateCallFields />
-        <ReportFields call={{ repId: user.id, doctorId: selectedDoctorId, doctorName, callDate }} />
+        <ReportFields call={{ repId: user.id, doctorId, doctorName, callDate }} />
       </FormContent>
       <Footer>
         <Button label={t('report.submit')} flex={1} onPress={form.handleSubmit(submitReport)} />

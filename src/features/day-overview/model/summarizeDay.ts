@@ -1,9 +1,9 @@
-import { measureRouteM, type DayPlan } from '@/entities/call-plan'
+import { isPendingPlan, measureRouteM, type DayPlan, type PendingPlan } from '@/entities/call-plan'
 import type { Coordinates } from '@/shared/services'
 import type { Day } from '../api/readDay'
 
 export interface DaySummary {
-  pendingPlans: DayPlan[]
+  pendingPlans: PendingPlan[]
   missedPlans: DayPlan[]
   planCount: number
   donePlanCount: number
@@ -13,7 +13,7 @@ export interface DaySummary {
 }
 
 export function summarizeDay({ plans, calls }: Day, position: Coordinates | null): DaySummary {
-  const pendingPlans = plans.filter(plan => plan.status === 'planned')
+  const pendingPlans = plans.filter(isPendingPlan)
   const stops = pendingPlans.map(plan => plan.doctor)
   return {
     pendingPlans,

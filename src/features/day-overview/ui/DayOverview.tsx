@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { isPendingPlan } from '@/entities/call-plan'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import { formatDistanceTo, useCurrentPosition } from '@/shared/location'
-import { useAppNavigation } from '@/shared/navigation'
-import { QueryView, ScrollContent, Skeleton, TextButton, TwoColumns } from '@/shared/ui'
+import { QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { readDay, type Day } from '../api/readDay'
 import { summarizeDay } from '../model/summarizeDay'
 import { DayHero } from './DayHero'
-import { DoneSection, PlanSection } from './DaySections'
+import { DoneSection, LaterSection, MissedSection } from './DaySections'
 import { NextCallCard } from './NextCallCard'
 import { NoPendingPlansCard } from './NoPendingPlansCard'
 
@@ -22,33 +21,16 @@ interface DayOverviewProps {
 }
 
 function DayContent({ day, banner, alerts, onStartCall }: DayOverviewProps & { day: Day }) {
-  const { t } = useTranslation('home')
-  const navigation = useAppNavigation()
-  const hasPendingPlan = day.plans.some(plan => plan.status === 'planned')
+  const hasPendingPlan = day.plans.some(isPendingPlan)
   const { position } = useCurrentPosition({ canPrompt: false, isEnabled: hasPendingPlan })
   const summary = summarizeDay(day, position)
   const [nextPlan, ...laterPlans] = summary.pendingPlans
   const hasSections = day.plans.length > 0 || day.calls.length > 0
-  const plannerLink = <TextButton label={t('openPlanner')} onPress={() => navigation.navigate('Planner')} />
   const sections = (
     <>
-      {nextPlan && (
-        <PlanSection
-          title={t('sections.later')}
-          action={plannerLink}
-          plans={laterPlans}
-          position={position}
-        />
-      )}
+      {nextPlan && <LaterSection plans={laterPlans} position={position} />}
+      <MissedSection plans={summary.missedPlans} />
       <DoneSection calls={day.calls} />
-      {summary.missedPlans.length > 0 && (
-        <PlanSection
-          title={t('sections.missed')}
-          action={<TextButton label={t('replan')} onPress={() => navigation.navigate('Planner')} />}
-          plans={summary.missedPlans}
-          position={null}
-        />
-      )}
     </>
   )
   return (

@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { DayPlan } from '@/entities/call-plan'
+import { PlanRow, type DayPlan, type PendingPlan } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
 import type { Call } from '@/shared/database'
 import { formatTime } from '@/shared/i18n'
@@ -10,29 +9,47 @@ import { useAppNavigation } from '@/shared/navigation'
 import type { Coordinates } from '@/shared/services'
 import { Badge, ListRow, MenuRow, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
 
-interface PlanSectionProps {
-  title: string
-  action: ReactNode
-  plans: DayPlan[]
-  position: Coordinates | null
-}
-
-export function PlanSection({ title, action, plans, position }: PlanSectionProps) {
+export function LaterSection({ plans, position }: { plans: PendingPlan[]; position: Coordinates | null }) {
   const { t } = useTranslation('home')
   const navigation = useAppNavigation()
   return (
     <>
-      <SectionHeader title={title}>{action}</SectionHeader>
+      <SectionHeader title={t('sections.later')}>
+        <TextButton label={t('openPlanner')} onPress={() => navigation.navigate('Planner')} />
+      </SectionHeader>
       <RowGroup>
         {plans.length === 0 && <MenuRow icon='flag' tone='neutral' title={t('noLaterPlans')} />}
-        {plans.map(({ id, doctor }) => (
-          <ListRow
-            key={id}
-            title={doctor.name}
-            subtitle={joinDetails(doctor.specialty, formatDistanceTo(position, doctor))}
-            leading={<DoctorAvatar doctor={doctor} />}
-            hasChevron
-            onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
+        {plans.map(plan => (
+          <PlanRow
+            key={plan.id}
+            plan={plan}
+            subtitle={joinDetails(plan.doctor.specialty, formatDistanceTo(position, plan.doctor))}
+            leading={<DoctorAvatar doctor={plan.doctor} />}
+          />
+        ))}
+      </RowGroup>
+    </>
+  )
+}
+
+export function MissedSection({ plans }: { plans: DayPlan[] }) {
+  const { t } = useTranslation('home')
+  const navigation = useAppNavigation()
+  if (plans.length === 0) {
+    return null
+  }
+  return (
+    <>
+      <SectionHeader title={t('sections.missed')}>
+        <TextButton label={t('replan')} onPress={() => navigation.navigate('Planner')} />
+      </SectionHeader>
+      <RowGroup>
+        {plans.map(plan => (
+          <PlanRow
+            key={plan.id}
+            plan={plan}
+            subtitle={plan.doctor?.specialty}
+            leading={<DoctorAvatar doctor={plan.doctor} />}
           />
         ))}
       </RowGroup>

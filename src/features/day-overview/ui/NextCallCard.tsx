@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import type { DayPlan } from '@/entities/call-plan'
+import type { PlannedDoctor } from '@/entities/call-plan'
 import { ClassBadge, DoctorAvatar } from '@/entities/doctor'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
@@ -7,7 +7,7 @@ import { Badge, Button, Card, Column, Row, Text, Touchable } from '@/shared/ui'
 import { LastCallLine } from './LastCallLine'
 
 interface NextCallCardProps {
-  doctor: DayPlan['doctor']
+  doctor: PlannedDoctor
   distanceText: string | null
   onStartCall: () => unknown
 }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { listDayPlans } from '@/entities/call-plan'
+import { listPendingPlans } from '@/entities/call-plan'
 import { isDoctorDue, useHasCallHistory, useTaggedDoctors, type TaggedDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery } from '@/shared/database'
@@ -71,7 +71,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const today = useToday()
   const { data: hasCallHistory } = useHasCallHistory()
   const plans = useDatabaseQuery(['nearMePlans', userId, today], executor =>
-    listDayPlans(executor, userId, today),
+    listPendingPlans(executor, userId, today),
   ).data
   const nearbyDoctors = useMemo(
     () => listNearbyDoctors(doctors, position, radiusM),
@@ -80,7 +80,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const count = nearbyDoctors.length
 
   function getVisitStatus(doctor: TaggedDoctor): VisitStatus | null {
-    if (plans?.some(plan => plan.doctor.id === doctor.id && plan.status === 'planned')) {
+    if (plans?.some(plan => plan.doctorId === doctor.id)) {
       return 'planned'
     }
     if (doctor.lastCallDate === today) {

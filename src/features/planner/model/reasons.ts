@@ -1,4 +1,4 @@
-import type { DayPlan } from '@/entities/call-plan'
+import type { PendingPlan } from '@/entities/call-plan'
 import type { Doctor } from '@/shared/database'
 import { formatDate, formatDistance, i18n } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
@@ -25,7 +25,7 @@ export function formatDueReason({ pendingDates, lastCallDate, daysOverdue }: Due
 
 function formatProximity(
   { stop, distanceM }: NonNullable<Suggestion['nearest']>,
-  pendingPlans: DayPlan[],
+  pendingPlans: PendingPlan[],
 ): string {
   const distance = formatDistance(distanceM)
   const index = pendingPlans.findIndex(plan => plan.doctor.id === stop.id)
@@ -35,7 +35,7 @@ function formatProximity(
 }
 
 /** "Class A · 4 days overdue", with "300 m from stop 2" on a second line. */
-export function describeSuggestion({ doctor, nearest }: Suggestion, pendingPlans: DayPlan[]): string {
+export function describeSuggestion({ doctor, nearest }: Suggestion, pendingPlans: PendingPlan[]): string {
   const urgency = joinDetails(formatClass(doctor), formatDueReason(doctor))
   return nearest ? `${urgency}\n${formatProximity(nearest, pendingPlans)}` : urgency
 }

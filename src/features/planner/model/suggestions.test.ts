@@ -1,7 +1,7 @@
 import { buildDueDoctor, getCoordinates } from '@test/planFactories'
 import { fillDay } from './suggestions'
 
-const buildPlan = (doctor = buildDueDoctor(), status = 'planned') => ({ doctor, status })
+const buildPlan = (doctor = buildDueDoctor(), status = 'planned') => ({ doctor, doctorId: doctor.id, status })
 const buildDoctors = length => Array.from({ length }, () => buildDueDoctor())
 const selectDoctors = (doctors, plans = []) => fillDay(doctors, plans).map(suggestion => suggestion.doctor)
 
@@ -21,7 +21,7 @@ test.each([
 test('a remote class A doctor who is long overdue outranks a nearby class C doctor', () => {
   const remoteDoctor = buildDueDoctor({ class: 'A', daysOverdue: 30, ...getCoordinates(50) })
   const nearbyDoctor = buildDueDoctor({ class: 'C', ...getCoordinates(0) })
-  const plan = { status: 'planned', doctor: buildDueDoctor(getCoordinates(0)) }
+  const plan = buildPlan(buildDueDoctor(getCoordinates(0)))
 
   expect(fillDay([nearbyDoctor, remoteDoctor], [plan])[0].doctor).toBe(remoteDoctor)
 })

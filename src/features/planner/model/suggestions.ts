@@ -1,4 +1,4 @@
-import type { DayPlan } from '@/entities/call-plan'
+import { isPendingPlan, type DayPlan, type PlannedDoctor } from '@/entities/call-plan'
 import type { DoctorClass } from '@/shared/database'
 import { computeDistanceM, hasCoordinates } from '@/shared/lib'
 import type { DueDoctor } from './dueDoctors'
@@ -9,12 +9,12 @@ const DAILY_CALL_TARGET = 10
 const CLASS_POINTS: Record<DoctorClass, number> = { A: 40, B: 20, C: 0 }
 const MAX_OVERDUE_POINTS = 30
 const PENALTY_POINTS_PER_KM = 5
-/** Limits the penalty, so that a remote doctor is eventually proposed. */
+/** Caps the distance penalty, so that a remote doctor with enough days overdue is still proposed. */
 const MAX_SCORED_DISTANCE_M = 10_000
 /** The assumed distance of a doctor who is untagged or has no tagged stop to be compared with. */
 const DEFAULT_DISTANCE_M = 3_000
 
-type Stop = Pick<DayPlan['doctor'], 'id' | 'name' | 'lat' | 'lng'>
+type Stop = Pick<PlannedDoctor, 'id' | 'name' | 'lat' | 'lng'>
 
 export interface Suggestion {
   doctor: DueDoctor
@@ -41,8 +41,8 @@ function updateNearestStop(suggestion: Suggestion, stop: Stop): Suggestion {
 
 /** Ranks the due doctors that are not in `plans` by class, days overdue and distance to a pending plan. */
 export function rankSuggestions(dueDoctors: DueDoctor[], plans: DayPlan[]): Suggestion[] {
-  const plannedDoctorIds = new Set(plans.map(plan => plan.doctor.id))
-  const stops = plans.filter(plan => plan.status === 'planned').map(plan => plan.doctor)
+  const plannedDoctorIds = new Set(plans.map(plan => plan.doctorId))
+  const stops = plans.filter(isPendingPlan).map(plan => plan.doctor)
   return dueDoctors
     .filter(doctor => !plannedDoctorIds.has(doctor.id))
     .map(doctor => stops.reduce(updateNearestStop, { doctor, nearest: null }))

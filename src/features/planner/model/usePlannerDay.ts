@@ -1,5 +1,5 @@
 import { useMemo } from 'react'
-import type { DayPlan } from '@/entities/call-plan'
+import { isPendingPlan, type DayPlan, type PendingPlan } from '@/entities/call-plan'
 import { useCurrentUser } from '@/entities/session'
 import { useToday } from '@/shared/lib'
 import { useCurrentPosition } from '@/shared/location'
@@ -19,7 +19,7 @@ export interface DayRecords {
 export interface PlannerDay extends DayRecords {
   isPast: boolean
   isOwnPlan: boolean
-  pendingPlans: DayPlan[]
+  pendingPlans: PendingPlan[]
   dueDoctors: DueDoctor[]
   suggestions: Suggestion[]
   /** The start of the route. Only the user's own plan for today has one: the device's position. */
@@ -33,7 +33,7 @@ export function usePlannerDay(records: DayRecords): PlannerDay {
   const isOwnPlan = useCurrentUser().id === repId
   const hasOrigin = isOwnPlan && date === today
   const { position } = useCurrentPosition({ canPrompt: false, isEnabled: hasOrigin })
-  const pendingPlans = useMemo(() => plans.filter(plan => plan.status === 'planned'), [plans])
+  const pendingPlans = useMemo(() => plans.filter(isPendingPlan), [plans])
   const dueDoctors = useMemo(
     () => (isPast || !hasCallHistory ? [] : selectDueDoctors(doctors, repId, date)),
     [isPast, hasCallHistory, doctors, repId, date],

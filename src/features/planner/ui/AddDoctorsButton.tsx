@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { canReopenPlan } from '@/entities/call-plan'
 import { toDoctorOption } from '@/entities/doctor'
 import { formatDay } from '@/shared/i18n'
 import { Badge, Button, useSheet } from '@/shared/ui'
@@ -22,7 +23,7 @@ export function AddDoctorsButton({ day, isPrimary }: { day: PlannerDay; isPrimar
   const sheet = useSheet()
   const { mutateAsync: addPlans } = useAddPlans()
   const options = useMemo(() => {
-    const plannedIds = new Set(plans.filter(plan => plan.status !== 'missed').map(plan => plan.doctor.id))
+    const plannedIds = new Set(plans.filter(plan => !canReopenPlan(plan)).map(plan => plan.doctorId))
     const dueIds = new Set(dueDoctors.map(doctor => doctor.id))
     return doctors
       .filter(doctor => !plannedIds.has(doctor.id))

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
 import { joinDetails, useToday } from '@/shared/lib'
-import { useFocusedQuery } from '@/shared/navigation'
-import { useAppNavigation } from '@/shared/navigation'
+import { useAppNavigation, useFocusedQuery } from '@/shared/navigation'
 import { Banner } from '@/shared/ui'
 import { countDueDoctors } from '../api/countDueDoctors'
 

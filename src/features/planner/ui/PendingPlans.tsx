@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
-import { measureRouteM, movePlan, removePlan, savePlanOrder, type DayPlan } from '@/entities/call-plan'
+import { measureRouteM, movePlan, removePlan, savePlanOrder, type PendingPlan } from '@/entities/call-plan'
 import { useDatabaseMutation } from '@/shared/database'
 import { formatDistance } from '@/shared/i18n'
 import { addDays, hasCoordinates, joinDetails } from '@/shared/lib'
@@ -62,7 +62,11 @@ function RouteHeader({ day: { plans, pendingPlans, origin } }: { day: PlannerDay
   )
 }
 
-function MovePlanSheet({ day, plan, ...sheetProps }: SheetVisibility & { day: PlannerDay; plan: DayPlan }) {
+function MovePlanSheet({
+  day,
+  plan,
+  ...sheetProps
+}: SheetVisibility & { day: PlannerDay; plan: PendingPlan }) {
   const { t } = useTranslation('planner')
   const { mutateAsync: saveMove } = useDatabaseMutation(movePlan, {
     onSuccess(_result, { date }) {
@@ -86,13 +90,13 @@ function MovePlanSheet({ day, plan, ...sheetProps }: SheetVisibility & { day: Pl
 export function PendingPlans({ day, scrollRef }: { day: PlannerDay; scrollRef: SortableScrollRef }) {
   const { t } = useTranslation('planner')
   const navigation = useAppNavigation()
-  const moveSheet = useItemSheet<DayPlan>()
+  const moveSheet = useItemSheet<PendingPlan>()
   const { mutate: saveOrder } = useDatabaseMutation(savePlanOrder)
   const { mutate: saveRemoval } = useDatabaseMutation(removePlan, {
     onSuccess: () => showToast(t('toasts.removed')),
   })
 
-  const renderRow = (plan: DayPlan, moveActions: SheetAction[], index: number) => (
+  const renderRow = (plan: PendingPlan, moveActions: SheetAction[], index: number) => (
     <SortableRow
       title={plan.doctor.name}
       actions={[

@@ -1,18 +1,9 @@
 import { and, between, count, desc, eq, inArray, lte, sql } from 'drizzle-orm'
-import { getPlanStatus, isCountedPlan } from '@/entities/call-plan'
+import { getPlanStatus, isCountedPlan, isDonePlan, isVoidedPlan } from '@/entities/call-plan'
 import { countWhere } from '@/entities/report'
-import { callPlans, doctors, isCountedCall, users, type Executor } from '@/shared/database'
+import { callPlans, doctors, users, type Executor } from '@/shared/database'
 import { getToday } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
-
-/** Matches a plan whose every call was voided. Its stored status remains `done`. */
-const isVoidedPlan = sql`(call_plans.id in (
-  select voided.plan_id from call_voids cross join calls as voided on voided.id = call_voids.call_id
-  where voided.plan_id is not null and not exists (
-    select 1 from calls
-    where calls.doctor_id = voided.doctor_id and calls.plan_id = voided.plan_id and ${isCountedCall}
-  )
-))`
 
 /** The query must left-join `doctors` and `users`: a doctor who changed territory may have no row. */
 function isPlanInScope({ repIds, range }: ReportScope) {
@@ -29,7 +20,7 @@ export function countDuePlansByDate(executor: Executor, scope: ReportScope) {
     .select({
       date: callPlans.date,
       planCount: count(),
-      doneCount: countWhere(sql`${callPlans.status} = 'done' and not ${isVoidedPlan}`),
+      doneCount: countWhere(isDonePlan),
     })
     .from(callPlans)
     .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
@@ -57,5 +48,5 @@ export async function listDuePlans(executor: Executor, scope: ReportScope) {
     .where(isPlanInScope(scope))
     .orderBy(desc(date), users.name, callPlans.sortOrder)
   const today = getToday()
-  return plans.map(plan => ({ ...plan, status: plan.isVoided ? 'missed' : getPlanStatus(plan, today) }))
+  return plans.map(plan => ({ ...plan, status: getPlanStatus(plan, today) }))
 }

@@ -1,5 +1,5 @@
 import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm'
-import { isCountedPlan } from '@/entities/call-plan'
+import { isCountedPlan, isDonePlan } from '@/entities/call-plan'
 import { countWhere } from '@/entities/report'
 import {
   callPlans,
@@ -37,10 +37,10 @@ function listPlanCounts(executor: Executor, repIds: string[], date: string) {
     .select({
       repId: callPlans.repId,
       planCount: count(),
-      donePlanCount: countWhere(eq(callPlans.status, 'done')),
+      donePlanCount: countWhere(isDonePlan),
     })
     .from(callPlans)
-    .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
+    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(and(inArray(callPlans.repId, repIds), eq(callPlans.date, date), isCountedPlan()))
     .groupBy(callPlans.repId)
 }

@@ -1,20 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { CallRow, listCalls } from '@/entities/call'
-import { listDayPlans } from '@/entities/call-plan'
+import { listDayPlans, PlanRow } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import {
-  Badge,
-  ListRow,
-  MenuRow,
-  QueryView,
-  RowGroup,
-  SectionHeader,
-  Skeleton,
-  TextButton,
-} from '@/shared/ui'
+import { Badge, MenuRow, QueryView, RowGroup, SectionHeader, Skeleton, TextButton } from '@/shared/ui'
 
 const RECENT_CALL_COUNT = 5
 const PLAN_STATUS_TONES = { planned: 'neutral', done: 'primary', missed: 'error' } as const
@@ -38,14 +29,18 @@ export function MemberPlanSection({ repId }: { repId: string }) {
         {plans => (
           <RowGroup>
             {plans.length === 0 && <MenuRow icon='calendar' tone='neutral' title={t('member.noPlans')} />}
-            {plans.map(({ id, status, doctor }) => (
-              <ListRow
-                key={id}
-                title={doctor.name}
-                subtitle={doctor.specialty}
-                leading={<DoctorAvatar doctor={doctor} />}
-                trailing={<Badge label={t(`member.planStatus.${status}`)} tone={PLAN_STATUS_TONES[status]} />}
-                onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
+            {plans.map(plan => (
+              <PlanRow
+                key={plan.id}
+                plan={plan}
+                subtitle={plan.doctor?.specialty}
+                leading={<DoctorAvatar doctor={plan.doctor} />}
+                trailing={
+                  <Badge
+                    label={t(`member.planStatus.${plan.status}`)}
+                    tone={PLAN_STATUS_TONES[plan.status]}
+                  />
+                }
               />
             ))}
           </RowGroup>
