@@ -6,7 +6,7 @@ import { Glyph } from '../shell/Glyph'
 import { attachGestures } from './attachGestures'
 import { getScreenPoint, zoomCamera } from './camera'
 import { CameraController, type Viewport } from './CameraController'
-import { MapCanvas } from './MapCanvas'
+import { MapSurface } from './MapSurface'
 
 const MARKER_OVERSCAN_PIXELS = 48
 
@@ -17,7 +17,8 @@ function Marker({ marker, viewport: { camera, size } }: { marker: MapMarker; vie
   }
   const elementProps = {
     className: `map-marker map-marker-${marker.anchor}`,
-    style: { left: x, top: y },
+    // Unlike `left` and `top`, a transform needs no layout in each frame.
+    style: { transform: `translate(${x}px, ${y}px)` },
     'aria-label': marker.accessibilityLabel,
     children: marker.content,
   }
@@ -69,7 +70,7 @@ export function MapView(props: MapViewProps) {
   return (
     <div ref={containerRef} className='native-view map' role='group' aria-label='Street map'>
       {viewport && (
-        <MapCanvas viewport={viewport} colorScheme={colorScheme} circles={circles} onPress={onPress} />
+        <MapSurface viewport={viewport} colorScheme={colorScheme} circles={circles} onPress={onPress} />
       )}
       {viewport && markers.map(marker => <Marker key={marker.id} marker={marker} viewport={viewport} />)}
       <div className='map-zoom'>

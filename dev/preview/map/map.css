@@ -18,8 +18,14 @@
   cursor: pointer;
 }
 
+.map-surface * {
+  pointer-events: none;
+}
+
 .map-marker {
   position: absolute;
+  top: 0;
+  left: 0;
   display: flex;
   width: max-content;
 }
