@@ -10,6 +10,36 @@ test('the list omits inactive and deleted doctors', async () => {
   expect(await listDoctors(database.reader)).toMatchObject([{ id }])
 })
 
+test('a summary holds each column under its own name', async () => {
+  const database = await createTestDatabase()
+  const fields = {
+    id: 'doctor',
+    ownerId: 'owner',
+    territoryId: 'territory',
+    name: 'Dr. Mira Test',
+    specialty: 'Cardiology',
+    clinic: 'Hill Clinic',
+    class: 'B',
+    monthlyCallTarget: 4,
+    lat: 12.5,
+    lng: 77.5,
+  }
+  await createDoctor(database, fields)
+
+  expect(await listDoctors(database.reader)).toEqual([{ ...fields, lastCallDate: null }])
+})
+
+test('the list is sorted by name without the title', async () => {
+  const database = await createTestDatabase()
+  await createDoctor(database, { name: 'Bela Kapoor' })
+  await createDoctor(database, { name: 'Dr. Anita Rao' })
+
+  expect(await listDoctors(database.reader)).toMatchObject([
+    { name: 'Dr. Anita Rao' },
+    { name: 'Bela Kapoor' },
+  ])
+})
+
 test('the last call date is that of the newest submitted call', async () => {
   const database = await createTestDatabase()
   const { id: doctorId } = await createDoctor(database)

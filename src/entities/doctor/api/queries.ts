@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
 import { doctors, isCountedCall, syncMeta, type Doctor, type Executor } from '@/shared/database'
-import { sortByName } from '@/shared/lib'
+import { hasCoordinates, sortByName } from '@/shared/lib'
+import type { Coordinates } from '@/shared/services'
 
 export type DoctorSummary = Pick<
   Doctor,
@@ -16,33 +17,45 @@ export type DoctorSummary = Pick<
   | 'lng'
 > & { lastCallDate: string | null }
 
-const { id, ownerId, territoryId, name, specialty, clinic, monthlyCallTarget, lat, lng } =
-  getTableColumns(doctors)
+export type TaggedDoctor = DoctorSummary & Coordinates
 
 /** The date of the last counted call with the current row of `doctors`. */
 export const lastCallDate = sql<string | null>`(
   select call_date from calls where doctor_id = doctors.id and ${isCountedCall} order by call_date desc limit 1
 )`
 
+/** Maps the rows itself, because Drizzle's mapping of 2,000 rows takes as long as their query. */
+async function readSummaries(executor: Executor, condition: SQL | undefined): Promise<DoctorSummary[]> {
+  const rows = await executor.values<unknown[]>(sql`
+    select id, owner_id, territory_id, name, specialty, clinic, class, monthly_call_target, lat, lng, ${lastCallDate}
+    from doctors
+    where ${and(isNull(doctors.deletedAt), condition)}`)
+  return rows.map(
+    row =>
+      ({
+        id: row[0],
+        ownerId: row[1],
+        territoryId: row[2],
+        name: row[3],
+        specialty: row[4],
+        clinic: row[5],
+        class: row[6],
+        monthlyCallTarget: row[7],
+        lat: row[8],
+        lng: row[9],
+        lastCallDate: row[10],
+      }) as DoctorSummary,
+  )
+}
+
 /** Returns the active or the inactive doctors, sorted by name. */
 export async function listDoctors(executor: Executor, { active = true } = {}): Promise<DoctorSummary[]> {
-  const rows = await executor
-    .select({
-      id,
-      ownerId,
-      territoryId,
-      name,
-      specialty,
-      clinic,
-      class: doctors.class,
-      monthlyCallTarget,
-      lat,
-      lng,
-      lastCallDate,
-    })
-    .from(doctors)
-    .where(and(isNull(doctors.deletedAt), eq(doctors.active, active)))
-  return sortByName(rows)
+  return sortByName(await readSummaries(executor, eq(doctors.active, active)))
+}
+
+/** Returns the active doctors that have coordinates, in no particular order. */
+export async function listTaggedDoctors(executor: Executor): Promise<TaggedDoctor[]> {
+  return (await readSummaries(executor, eq(doctors.active, true))).filter(hasCoordinates)
 }
 
 /** False until the first transaction sync completes. Before that, a called doctor can appear to be due. */

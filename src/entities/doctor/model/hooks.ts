@@ -1,9 +1,13 @@
 import { useDatabaseQuery } from '@/shared/database'
 import { useFocusedQuery } from '@/shared/navigation'
-import { findDoctor, hasCallHistory, listDoctors } from '../api/queries'
+import { findDoctor, hasCallHistory, listDoctors, listTaggedDoctors } from '../api/queries'
 
 export function useDoctors({ active = true } = {}) {
   return useFocusedQuery(['doctors', active], executor => listDoctors(executor, { active }))
+}
+
+export function useTaggedDoctors() {
+  return useFocusedQuery(['taggedDoctors'], listTaggedDoctors)
 }
 
 export function useHasCallHistory() {

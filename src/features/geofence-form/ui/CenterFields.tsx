@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { toDoctorOption } from '@/entities/doctor'
 import { MIN_RADIUS_M } from '@/entities/geofence'
 import { useTerritories, useUsers } from '@/entities/user'
+import { sortByName } from '@/shared/lib'
 import { usePositionRequest } from '@/shared/map'
 import { useDeviceServices } from '@/shared/services'
 import {
@@ -24,7 +25,7 @@ export function DoctorField({
 }) {
   const { t } = useTranslation('geofences')
   const sheet = useSheet()
-  const options = useMemo(() => doctors.map(toDoctorOption), [doctors])
+  const options = useMemo(() => sortByName(doctors).map(toDoctorOption), [doctors])
   return (
     <>
       <FormField control={control} name='doctor'>
