@@ -1,11 +1,15 @@
 import smtplib
 import ssl
+from email import charset
 from typing import Protocol, cast
 
 from flask import current_app
 from flask_mail import Connection, Message
 
 SMTP_TIMEOUT_SECONDS = 20
+
+# Flask-Mail registers UTF-8 without a body encoding, and SMTP servers refuse lines above 998 bytes.
+charset.add_charset("utf-8", header_enc=charset.SHORTEST, body_enc=charset.QP)
 
 
 class MailTransport(Protocol):

@@ -1,8 +1,11 @@
 import socket
 
 import pytest
+from sqlalchemy import select
 
-from tests.accounts.support import FakeTransport
+from callora.extensions import db
+from callora.mail.models import OutgoingMail
+from tests.accounts.support import FakeTransport, invite_user
 from tests.factories import create_user
 
 
@@ -21,6 +24,12 @@ def admin():
 @pytest.fixture
 def admin_client(create_client, admin):
     return create_client(admin)
+
+
+@pytest.fixture
+def mail(admin_client):
+    invite_user(admin_client)
+    return db.session.scalars(select(OutgoingMail)).one()
 
 
 @pytest.fixture
