@@ -9,7 +9,8 @@ from callora.errors import ApiError, render_api_error
 from callora.imports.kinds import CHEMIST_IMPORT, DOCTOR_IMPORT, ImportKind
 from callora.imports.preview import MAX_FILE_BYTES
 from callora.imports.schemas import ImportPreview, ImportPreviewRequest, ImportRequest, ImportResult
-from callora.imports.service import Importer, run_in_thread
+from callora.imports.service import Importer
+from callora.imports.threads import run_in_thread
 from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
 from callora.users.models import Role
 

@@ -1,11 +1,7 @@
 """Previews and stores an import for one owner."""
 
-from collections.abc import Callable
-from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
-from gevent import get_hub
-from gevent.util import wrap_errors
 from sqlalchemy import func, select
 
 from callora.catalog.models import CatalogEntry
@@ -24,8 +20,8 @@ from callora.imports.schemas import (
     ImportRow,
     RowStatus,
 )
+from callora.imports.threads import run_in_thread
 from callora.schemas import normalize_instant
-from callora.spreadsheets.errors import SpreadsheetError
 from callora.sync.events import emit_sync_to_affected
 from callora.sync.lock import acquire_sync_lock
 from callora.sync.merge import Row, format_instant
@@ -36,18 +32,6 @@ from callora.users.models import User
 
 # A chunk holds the sync lock about as long as one full push.
 CHUNK_ROW_COUNT = 200
-EXPECTED_ERRORS = (ApiError, SpreadsheetError)
-
-Result = TypeVar("Result")
-
-
-def run_in_thread(function: Callable[[], Result]) -> Result:
-    """Run CPU-bound `function` in a native thread. In a greenlet it would block every other request."""
-    # gevent prints the traceback of any error that leaves a thread, so expected ones are returned.
-    result = get_hub().threadpool.apply(wrap_errors(EXPECTED_ERRORS, function))
-    if isinstance(result, EXPECTED_ERRORS):
-        raise result
-    return cast(Result, result)
 
 
 class Importer:

@@ -6,9 +6,11 @@ import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
+from xml.etree.ElementTree import iterparse
 from zipfile import ZipFile
 
 from openpyxl.reader.excel import ExcelReader
+from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
 from callora.spreadsheets.cells import MAX_COLUMN_COUNT, normalize_cell
 from callora.spreadsheets.errors import ErrorCode, SpreadsheetError
@@ -17,6 +19,7 @@ MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
 MAX_SHEET_ROW_COUNT = 1_048_576
 # A cell without a formula, in the XML of a sheet.
 CONSTANT_CELL = re.compile(rb"<c\b(?P<attributes>[^<>]*)>(?:<v>|<is><t>)(?P<value>[^<]+)")
+STRING_TAG, RUN_TAG, TEXT_TAG = (f"{{{SHEET_MAIN_NS}}}{name}" for name in ("si", "r", "t"))
 
 
 @contextmanager
@@ -57,11 +60,28 @@ def check_uncompressed_size(content: bytes) -> None:
         raise SpreadsheetError(ErrorCode.TOO_LARGE_UNCOMPRESSED, message)
 
 
+class PlainTextReader(ExcelReader):
+    def read_strings(self) -> None:
+        """Read only the text. openpyxl builds a validated object for each string, which dominates a read."""
+        part = self.package.find(SHARED_STRINGS)  # type: ignore[no-untyped-call]
+        if part is None:
+            return
+        with self.archive.open(part.PartName.lstrip("/")) as source:
+            for _, element in iterparse(source):
+                if element.tag == STRING_TAG:
+                    # A string with mixed formatting consists of runs.
+                    runs = [element, *element.findall(RUN_TAG)]
+                    self.shared_strings.append("".join(run.findtext(TEXT_TAG, "") for run in runs))
+                    element.clear()
+
+
 class XlsxReader:
     def __init__(self, content: bytes) -> None:
         check_uncompressed_size(content)
         with convert_parser_errors():
-            self.reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+            self.reader = PlainTextReader(
+                io.BytesIO(content), read_only=True, data_only=True, keep_links=False
+            )
             self.reader.read()
 
     def read_sheets(self) -> dict[str, Iterator[list[str]]]:

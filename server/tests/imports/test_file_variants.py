@@ -2,6 +2,8 @@ import csv
 import unicodedata
 
 import pytest
+from openpyxl.cell.rich_text import CellRichText, TextBlock
+from openpyxl.cell.text import InlineFont
 
 from tests.imports.files import (
     build_csv,
@@ -147,6 +149,13 @@ def test_keeps_the_leading_zero_of_a_number_format(preview_doctors):
     workbook["Doctors"]["D2"].number_format = "00000000000"
 
     assert list_records(preview_doctors(serialize_workbook(workbook)))[0]["phone"] == "04845550111"
+
+
+def test_joins_the_runs_of_a_shared_string_with_mixed_formatting(preview_doctors):
+    name = CellRichText("Dr. ", TextBlock(InlineFont(b=True), "Mira"), " Test")
+    content = build_shared_string_xlsx(Doctors=build_doctor_rows({"Name": name}))
+
+    assert list_records(preview_doctors(content))[0]["name"] == "Dr. Mira Test"
 
 
 def test_lists_the_visible_sheets_that_have_cells(preview_doctors):
