@@ -11,7 +11,7 @@ from callora.imports.schemas import DuplicateMatch
 from callora.registry.service import normalize_registry_id
 from callora.sync.merge import Row
 
-COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
+ACCENTS_AND_APOSTROPHES = re.compile("[\u0300-\u036f'\u2019]")
 DOCTOR_TITLE = re.compile(r"^dr(\.|\s|$)\s*")
 WORD = re.compile(r"[^\s.,-]+")
 PHONE_NUMBER = re.compile(r"\+?\d[\d\s().-]*")
@@ -22,9 +22,9 @@ Key = tuple[str, ...]
 
 
 def normalize_text(text: str) -> str:
-    """Remove case, accents, repeated spaces and a leading "Dr."."""
-    unaccented_text = COMBINING_ACCENTS.sub("", unicodedata.normalize("NFD", text))
-    return DOCTOR_TITLE.sub("", " ".join(unaccented_text.lower().split()))
+    """Remove case, accents, apostrophes, repeated spaces and a leading "Dr."."""
+    plain_text = ACCENTS_AND_APOSTROPHES.sub("", unicodedata.normalize("NFD", text))
+    return DOCTOR_TITLE.sub("", " ".join(plain_text.lower().split()))
 
 
 def split_words(text: str) -> list[str]:

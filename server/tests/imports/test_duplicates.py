@@ -11,6 +11,7 @@ MIRA_FILE = build_doctor_csv({"Name": "Dr. Mira Test"})
     ("first_doctor", "second_doctor", "expected_status"),
     [
         ({"Name": "Dr. Renée Faure"}, {"Name": "DR RENEE  FAURE"}, "duplicate"),
+        ({"Name": "Anita D'Souza"}, {"Name": "Anita D\u2019Souza"}, "duplicate"),
         ({"Name": "Mira Test"}, {"Name": "Test, Mira"}, "duplicate"),
         ({"Clinic": "Park Clinic"}, {"Name": "M. Test", "Clinic": "park clinic"}, "duplicate"),
         ({"Phone": "+91 98455 50122"}, {"Name": "M. Test", "Phone": "09845550122"}, "duplicate"),

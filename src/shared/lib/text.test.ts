@@ -11,6 +11,8 @@ test.each([
   ['  Dr. Hélène   MÜLLER ', 'helene muller'],
   ['dr rao', 'rao'],
   ['Dr.Rao', 'rao'],
+  ["D'Souza", 'dsouza'],
+  ['D’Souza', 'dsouza'],
   ['Drishti Sen', 'drishti sen'],
 ])('normalizeText(%j) is %j', (text, expected) => {
   expect(normalizeText(text)).toBe(expected)

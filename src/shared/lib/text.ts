@@ -1,11 +1,12 @@
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g
+// iOS and word processors type the apostrophe as U+2019.
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f]|['\u2019]/g
 const DOCTOR_TITLE = /^dr(\.|\s|$)\s*/i
 
-/** Removes case, accents, repeated spaces and a leading "Dr.", for searching, sorting and comparing names. */
+/** Removes case, accents, apostrophes, repeated spaces and a leading "Dr.", for searching and comparing. */
 export function normalizeText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(COMBINING_ACCENTS, '')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
     .toLowerCase()
     .trim()
     .replace(DOCTOR_TITLE, '')
