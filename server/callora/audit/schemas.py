@@ -36,6 +36,6 @@ class AuditEventRecord(ApiSchema):
 
 class AuditPage(ApiSchema):
     events: list[AuditEventRecord] = Field(description="Newest first")
-    names: dict[str, str] = Field(description="Names of the users and territories in the values, by ID")
+    names: dict[str, str] = Field(description="Names of the referenced users, territories and forms, by ID")
     next_cursor: int | None
     total_count: int | None = Field(description="Number of matching events. Only on the first page")

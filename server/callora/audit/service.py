@@ -1,12 +1,14 @@
 """Reads the audit trail."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, literal, or_, select, tuple_, union_all
 
 from callora.audit.models import AuditedType, AuditEvent
 from callora.audit.schemas import AuditEventRecord, AuditLogQuery, AuditPage, AuditPageQuery
+from callora.collateral.models import Collateral
 from callora.extensions import db
 from callora.territories.models import Territory
 from callora.users.models import User
@@ -14,17 +16,25 @@ from callora.users.models import User
 REFERENCE_FIELDS = ("managerId", "ownerId", "parentId", "repId", "territoryId")
 
 
+def list_referenced_ids(values: dict[str, Any]) -> Iterator[UUID]:
+    for field, value in values.items():
+        if value and field in REFERENCE_FIELDS:
+            yield UUID(value)
+        elif value and field.endswith(".hotspots"):
+            yield from (UUID(hotspot["formId"]) for hotspot in value if hotspot.get("formId"))
+
+
 def find_referenced_names(events: Sequence[AuditEvent]) -> dict[str, str]:
     ids = {
-        UUID(values[field])
+        referenced_id
         for event in events
         for values in (event.old_values, event.new_values)
-        for field in REFERENCE_FIELDS
-        if values.get(field)
+        for referenced_id in list_referenced_ids(values)
     }
     statement = union_all(
         select(User.id, User.name).where(User.id.in_(ids)),
         select(Territory.id, Territory.name).where(Territory.id.in_(ids)),
+        select(Collateral.id, Collateral.title).where(Collateral.id.in_(ids)),
     )
     return {str(row.id): row.name for row in db.session.execute(statement)}
 

@@ -2,6 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from callora.collateral import drafts
+from callora.collateral.content import SlideAnnotations
+from callora.collateral.publishing import publish_draft
+from callora.collateral.records import FormField
 from callora.database import get_current_time
 from tests.factories import create_doctor, create_territory
 from tests.sync.records import LATE, build_doctor, build_edit
@@ -53,6 +57,16 @@ def test_page_names_both_owners_of_a_reassigned_doctor(manager, rep, same_team_r
     page = manager.http.get(f"/audit/doctors/{doctor['id']}?limit=1").json
 
     assert page["names"] == {rep.user_id: rep.user.name, same_team_rep.user_id: same_team_rep.user.name}
+
+
+def test_page_names_the_form_of_a_hotspot(admin):
+    questions = [FormField(kind="text", question="Any comments?")]
+    form_id, deck_id = (drafts.create_form_draft(title, questions) for title in ("Survey", "Deck"))
+    publish_draft(form_id, "Leela Thomas")
+    hotspot = {"x": 0, "y": 0, "w": 1, "h": 1, "formId": form_id}
+    drafts.update_slide(deck_id, 1, SlideAnnotations(title="", topics=[], hotspots=[hotspot]))
+
+    assert get_page(admin, limit=1)["names"] == {str(form_id): "Survey"}
 
 
 def test_next_page_is_not_shifted_by_a_new_event(admin):
