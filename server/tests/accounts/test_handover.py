@@ -77,6 +77,14 @@ def test_only_upcoming_plans_move(send_handover, leaver, successor):
     assert list_plan_rep_ids() == [leaver.id, successor.id, successor.id]
 
 
+def test_completed_plan_of_today_stays_with_the_leaver(send_handover, leaver, successor):
+    create_plan(leaver, create_doctor(leaver), 0).status = "done"
+
+    send_handover(leaver, successor)
+
+    assert list_plan_rep_ids() == [leaver.id]
+
+
 def test_plan_that_the_successor_already_has_is_not_duplicated(send_handover, leaver, successor):
     doctor = create_doctor(leaver)
     for rep in (leaver, successor):

@@ -126,6 +126,14 @@ def test_link_stays_revoked_after_disabling_and_enabling(client, admin_client, i
     assert set_password(client, token).status_code == 410
 
 
+def test_enabled_invitee_receives_a_new_link(client, admin_client, transport, invitee):
+    admin_client.post(f"/users/{invitee.id}/disable")
+
+    admin_client.post(f"/users/{invitee.id}/enable")
+
+    assert set_password(client, transport.receive_token()).status_code == 200
+
+
 def test_duplicate_email_ignores_case_and_outer_spaces(admin_client, invitee):
     response = admin_client.post("/users", json=build_invitation(email=f" {invitee.email.upper()} "))
 

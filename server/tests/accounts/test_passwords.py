@@ -3,7 +3,16 @@ import logging
 import pytest
 
 from callora.database import get_current_time
-from tests.accounts.support import NEW_PASSWORD, PASSWORD, log_in, pull_scope, request_reset, set_password
+from callora.passwords.links import list_links
+from tests.accounts.support import (
+    NEW_PASSWORD,
+    PASSWORD,
+    log_in,
+    pull_scope,
+    request_reset,
+    set_password,
+    update_user,
+)
 from tests.factories import create_user
 
 
@@ -90,3 +99,19 @@ def test_change_refuses_a_short_password(create_client, user):
     response = change_password(create_client(user), new_password="x" * 9)
 
     assert list(response.json["fieldErrors"]) == ["newPassword"]
+
+
+def test_reset_link_expires_after_one_hour(client, user):
+    request_reset(client, user.email)
+
+    [link] = list_links(user)
+    assert (link.expires_at - get_current_time()).total_seconds() == pytest.approx(3600, abs=60)
+
+
+def test_email_change_revokes_a_reset_link(client, admin_client, transport, user):
+    request_reset(client, user.email)
+    token = transport.receive_token()
+
+    update_user(admin_client, user, email="new-address@example.com")
+
+    assert set_password(client, token).status_code == 410

@@ -1,7 +1,8 @@
 import pytest
 
+from callora.chemists.models import Chemist
 from tests.accounts.support import build_invitation, pull_scope, send_concurrently
-from tests.factories import create_doctor, create_territory, create_user
+from tests.factories import create_doctor, create_territory, create_user, save_row
 
 
 def test_new_territory_reaches_the_device_with_its_parent(admin_client):
@@ -51,8 +52,11 @@ def test_concurrent_moves_cannot_form_a_cycle(create_client, admin):
         lambda territory_id: create_territory(parent_id=territory_id),
         lambda territory_id: create_user(territory_id=territory_id),
         lambda territory_id: create_doctor(create_user(), territory_id=territory_id),
+        lambda territory_id: save_row(
+            Chemist, {"owner_id": create_user().id, "territory_id": territory_id}, {"name": "Medico"}
+        ),
     ],
-    ids=["child", "user", "doctor"],
+    ids=["child", "user", "doctor", "chemist"],
 )
 def test_territory_in_use_cannot_be_deleted(admin_client, create_dependent):
     territory = create_territory()

@@ -76,6 +76,16 @@ def test_manager_with_active_reports_keeps_the_role(admin_client):
     assert update_user(admin_client, manager, role="rep").json["code"] == "manager_has_reports"
 
 
+def test_disabled_reports_of_a_demoted_manager_move_up(admin_client):
+    director = create_user(role="manager")
+    manager = create_user(role="manager", manager_id=director.id)
+    report = create_user(manager_id=manager.id, active=False)
+
+    update_user(admin_client, manager, role="rep")
+
+    assert report.manager_id == director.id
+
+
 def test_last_admin_keeps_the_role(admin_client, admin):
     response = update_user(admin_client, admin, role="rep", territoryId=create_territory().id)
 

@@ -65,6 +65,15 @@ def test_refresh_token_expires_60_days_after_its_last_use(client):
     assert response.json["code"] == "session_expired"
 
 
+def test_refresh_restarts_the_idle_timeout(client):
+    session = create_session(create_user())
+    session.last_used_at = get_current_time() - timedelta(days=59)
+
+    post_with_token(client, "/auth/refresh", issue_refresh_token(session))
+
+    assert get_current_time() - session.last_used_at < timedelta(days=1)
+
+
 def test_logout_revokes_the_refresh_token(client):
     token = issue_refresh_token(create_session(create_user()))
     post_with_token(client, "/auth/logout", token)
