@@ -3,8 +3,8 @@ import { CollateralPresenter } from '@/features/presenter'
 import type { ScreenProps } from '@/shared/navigation'
 import { themes } from '@/shared/theme'
 
+/** Not a modal: on iOS a modal, and any screen that a link opens above it, would cover sheets and toasts. */
 export const PRESENTER_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'fullScreenModal',
   animation: 'fade',
   // iOS would treat a swipe to the previous slide as a back gesture.
   gestureEnabled: false,
