@@ -31,6 +31,7 @@ const clearToast = () => useToastStore.setState({ toast: null })
 
 export function ToastHost() {
   const toast = useToastStore(state => state.toast)
+  const isAtTop = useToastStore(state => state.openSheetCount > 0)
   const insets = useSafeAreaInsets()
 
   useEffect(() => clearToast, [])
@@ -44,7 +45,10 @@ export function ToastHost() {
 
   return (
     toast && (
-      <Anchor style={{ bottom: insets.bottom + FOOTER_CLEARANCE }}>
+      <Anchor
+        enabled={!isAtTop}
+        style={isAtTop ? { top: insets.top + spacing.lg } : { bottom: insets.bottom + FOOTER_CLEARANCE }}
+      >
         <Container accessible role='alert' gap='sm' paddingX='lg' paddingY='md' style={shadows.floating}>
           <Icon name={toast.isError ? 'alert-circle' : 'check-circle'} size={18} color='background' />
           <Text variant='label' color='background'>

@@ -12,6 +12,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { styled } from 'styled-components/native'
 import { radius, spacing } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
+import { registerOpenSheet } from '../feedback/toastStore'
 import { Column, Row } from '../layout/Stack'
 import { Text } from '../Text'
 
@@ -104,6 +105,8 @@ function SheetModal(props: SheetProps & { onOpened: () => void }) {
       }
     }
   }, [isOpen])
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen])
 
   const handleBackPress = useEffectEvent(() => {
     onClose()
