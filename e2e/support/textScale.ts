@@ -7,9 +7,12 @@ interface Fiber {
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null
 }
 
-/** The preview reports `fontScale` to the app from the next change of the viewport. */
+/** The preview reports `fontScale` to the app on a resize event. */
 export async function setRootFontScale(page: Page, fontScale: number) {
-  await page.evaluate(scale => (document.documentElement.style.fontSize = `${scale * 100}%`), fontScale)
+  await page.evaluate(scale => {
+    document.documentElement.style.fontSize = `${scale * 100}%`
+    window.visualViewport!.dispatchEvent(new Event('resize'))
+  }, fontScale)
 }
 
 /**
@@ -40,8 +43,6 @@ export async function scaleRenderedText(page: Page, fontScale: number) {
 }
 
 export async function resetTextScale(page: Page) {
-  await page.evaluate(() => {
-    document.documentElement.style.fontSize = ''
-    document.adoptedStyleSheets = []
-  })
+  await page.evaluate(() => (document.adoptedStyleSheets = []))
+  await setRootFontScale(page, 1)
 }

@@ -55,6 +55,7 @@ export function OpenCall({ call }: { call: Call }) {
   return (
     <Screen>
       <Header
+        isWide
         title={call.doctorName}
         actions={
           <HeaderActions>

@@ -38,6 +38,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   return (
     <Screen>
       <Header
+        isWide
         isTab
         caption={formatLongDate(today)}
         title={t('greeting', { firstName })}

@@ -38,7 +38,12 @@ export function LibraryScreen({ navigation }: TabScreenProps<'Library'>) {
 
   return (
     <Screen>
-      <Header isTab title={t('common:tabs.Library')} actions={<DownloadAllButton items={matchingItems} />}>
+      <Header
+        isWide
+        isTab
+        title={t('common:tabs.Library')}
+        actions={<DownloadAllButton items={matchingItems} />}
+      >
         {items.length > 0 && <LibraryFilterBar items={items} filters={filters} onChange={setFilters} />}
       </Header>
       <QueryView query={query} skeleton={<LibraryGridSkeleton />}>

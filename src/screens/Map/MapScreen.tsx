@@ -13,7 +13,7 @@ export function MapScreen() {
   const nearMe = useNearMe({ isEnabled: isNearMe })
   return (
     <Screen>
-      <Header isTab title={t('common:tabs.Map')}>
+      <Header isWide isTab title={t('common:tabs.Map')}>
         <SegmentedControl
           options={VIEW_NAMES.map(value => ({ value, label: t(`${value}.title`) }))}
           value={viewName}

@@ -49,6 +49,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
   return (
     <Screen>
       <Header
+        isWide
         isTab
         title={t('common:tabs.Reports')}
         actions={

@@ -1,6 +1,14 @@
+import { use } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { styled, useTheme } from 'styled-components/native'
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, radius, sizes, spacing, useIsLargeText } from '@/shared/theme'
+import {
+  MAX_BAR_FONT_SCALE,
+  MaxFontScaleContext,
+  radius,
+  sizes,
+  spacing,
+  useIsLargeText,
+} from '@/shared/theme'
 import { Icon, type IconName } from '../Icon'
 import { Text } from '../Text'
 import { Touchable } from './Touchable'
@@ -51,6 +59,7 @@ export function Button(props: ButtonProps) {
     accessibilityLabel = label,
   } = props
   const { colors } = useTheme()
+  const maxFontScale = use(MaxFontScaleContext)
   const { runAction, isPending } = useExclusiveAction(onPress)
   const isBusy = isPending || props.isLoading
   const { foreground } = VARIANTS[variant]
@@ -75,7 +84,7 @@ export function Button(props: ButtonProps) {
         variant={isCompact ? 'label' : 'rowTitle'}
         color={foreground}
         align='center'
-        maxFontSizeMultiplier={flex || isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={flex || isCompact ? MAX_BAR_FONT_SCALE : maxFontScale}
       >
         {label}
       </Text>

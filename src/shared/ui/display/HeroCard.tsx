@@ -2,7 +2,7 @@ import { useId } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 import { styled, useTheme } from 'styled-components/native'
-import { MAX_BAR_FONT_SCALE, radius } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, radius, useIsLargeText } from '@/shared/theme'
 import { Column, Row } from '../layout/Stack'
 import { Text } from '../Text'
 import { ProgressRing } from './ProgressRing'
@@ -17,12 +17,14 @@ interface HeroCardProps {
   caption: string
   headline: string
   detail: string
+  /** Repeats `headline` as a ring, unless the text is large. */
   fraction?: number
 }
 
 export function HeroCard({ caption, headline, detail, fraction }: HeroCardProps) {
   const { colors } = useTheme()
   const gradientId = useId()
+  const hasRing = !useIsLargeText() && fraction !== undefined
   return (
     <Container>
       <Svg aria-hidden width='100%' height='100%' style={StyleSheet.absoluteFill}>
@@ -42,7 +44,7 @@ export function HeroCard({ caption, headline, detail, fraction }: HeroCardProps)
           </Text>
           <Text color='onHero'>{detail}</Text>
         </Column>
-        {fraction !== undefined && <ProgressRing fraction={fraction} color='onHero' textColor='onHero' />}
+        {hasRing && <ProgressRing fraction={fraction} color='onHero' textColor='onHero' />}
       </Row>
     </Container>
   )

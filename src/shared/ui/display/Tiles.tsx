@@ -1,4 +1,5 @@
 import moment from 'moment'
+import { createContext, use } from 'react'
 import { styled } from 'styled-components/native'
 import { getInitials } from '@/shared/lib'
 import { radius, type Tone } from '@/shared/theme'
@@ -14,12 +15,18 @@ const Tile = styled.View<{ $tone: Tone; $size: number; $isRound?: boolean }>`
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
 `
 
+/** While true, `Avatar` and `IconTile` render nothing, which leaves their width to the adjacent text. */
+export const HidesDecorationContext = createContext(false)
+
 interface TileProps {
   tone?: Tone
   size?: number
 }
 
 export function Avatar({ name, tone = 'primary', size = 44 }: TileProps & { name: string }) {
+  if (use(HidesDecorationContext)) {
+    return null
+  }
   const fontStyle = { fontSize: size * 0.34, lineHeight: size * 0.5 }
   return (
     <Tile aria-hidden $tone={tone} $size={size} $isRound>
@@ -36,6 +43,9 @@ export function IconTile({
   size = 40,
   isRound,
 }: TileProps & { icon: IconName; isRound?: boolean }) {
+  if (use(HidesDecorationContext)) {
+    return null
+  }
   return (
     <Tile $tone={tone} $size={size} $isRound={isRound}>
       <Icon name={icon} size={Math.round(size * 0.46)} color={tone} />

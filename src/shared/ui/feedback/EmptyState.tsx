@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
 import { getErrorMessage } from '@/shared/i18n'
-import type { Tone } from '@/shared/theme'
+import { useIsLargeText, type Tone } from '@/shared/theme'
 import { Button } from '../buttons/Button'
 import { IconTile } from '../display/Tiles'
 import type { IconName } from '../Icon'
@@ -20,6 +21,8 @@ const Actions = styled(Column)`
   min-width: 220px;
 `
 
+const styles = StyleSheet.create({ scrollContent: { flexGrow: 1 } })
+
 interface EmptyStateProps {
   icon: IconName
   title: string
@@ -32,7 +35,8 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, tone, isCompact, children }: EmptyStateProps) {
-  return (
+  const isLargeText = useIsLargeText()
+  const content = (
     <Container
       align='center'
       justify='center'
@@ -40,7 +44,7 @@ export function EmptyState({ icon, title, message, tone, isCompact, children }: 
       paddingX='lg'
       paddingY={isCompact ? 'md' : 'xl'}
     >
-      <IconTile icon={icon} tone={tone} size={isCompact ? 64 : 96} isRound />
+      <IconTile icon={icon} tone={tone} size={isCompact || isLargeText ? 64 : 96} isRound />
       <Column gap='sm'>
         <Text role='heading' variant='heading' align='center'>
           {title}
@@ -53,6 +57,20 @@ export function EmptyState({ icon, title, message, tone, isCompact, children }: 
       </Column>
       {!!children && <Actions gap='md'>{children}</Actions>}
     </Container>
+  )
+  if (isCompact) {
+    return content
+  }
+  // Without a bounce, this view leaves the gesture to an enclosing list.
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps='handled'
+      tabIndex={0}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {content}
+    </ScrollView>
   )
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { styled } from 'styled-components/native'
 import { useIsLargeText, type ColorName } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
+import { HidesDecorationContext } from '../display/Tiles'
 import { Icon } from '../Icon'
 import { Text } from '../Text'
 import { Column, Row } from './Stack'
@@ -15,6 +16,7 @@ export interface ListRowProps {
   title: string
   titleColor?: ColorName
   subtitle?: string
+  /** An `Avatar` or `IconTile` is omitted when the text is large. */
   leading?: ReactNode
   /**
    * Moves below the subtitle when the text is large.
@@ -71,7 +73,7 @@ export function ListRow(props: ListRowProps) {
   const lineCount = isLargeText ? 4 : 2
   const content = (
     <Container gap='md' paddingX='lg' paddingY='md' $isHighlighted={isHighlighted}>
-      {leading}
+      <HidesDecorationContext value={isLargeText}>{leading}</HidesDecorationContext>
       <Column flex={1} gap='xxs'>
         <Text variant='rowTitle' color={titleColor} numberOfLines={lineCount}>
           {title}

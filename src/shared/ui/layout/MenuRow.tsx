@@ -1,4 +1,4 @@
-import { useIsLargeText, type Tone } from '@/shared/theme'
+import type { Tone } from '@/shared/theme'
 import { IconTile } from '../display/Tiles'
 import type { IconName } from '../Icon'
 import { Text } from '../Text'
@@ -11,13 +11,12 @@ interface MenuRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'traili
   valueText?: string
 }
 
-/** A row with an icon unless the text is large, and with a chevron if it has `onPress`. */
+/** A row with an icon, and with a chevron if it has `onPress`. */
 export function MenuRow({ icon, tone, valueText, trailing, ...rowProps }: MenuRowProps) {
-  const isLargeText = useIsLargeText()
   return (
     <ListRow
       {...rowProps}
-      leading={!isLargeText && <IconTile icon={icon} tone={tone} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       trailing={valueText ? <Text color='textSecondary'>{valueText}</Text> : trailing}
       hasChevron={rowProps.onPress !== undefined}
     />

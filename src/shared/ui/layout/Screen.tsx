@@ -47,15 +47,18 @@ interface HeaderProps {
   caption?: string
   /** A tab's header has a large title and no back button. */
   isTab?: boolean
+  /** Gives `children` the full width on a tablet, above content that also has it. */
+  isWide?: boolean
   actions?: ReactNode
   /** Search fields, filters and the like, below the title. */
   children?: ReactNode
 }
 
-export function Header({ title, caption, isTab = false, actions, children }: HeaderProps) {
+export function Header({ title, caption, isTab = false, isWide, actions, children }: HeaderProps) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const Container = isWide ? Column : ReadableColumn
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <HeaderBar style={{ paddingTop: insets.top }}>
@@ -78,9 +81,9 @@ export function Header({ title, caption, isTab = false, actions, children }: Hea
           {actions}
         </TitleRow>
         {!!children && (
-          <Column gap='md' paddingX='lg' style={{ paddingBottom: spacing.md }}>
+          <Container gap='md' paddingX='lg' style={{ paddingBottom: spacing.md }}>
             {children}
-          </Column>
+          </Container>
         )}
       </HeaderBar>
     </MaxFontScaleContext>
