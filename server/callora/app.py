@@ -6,10 +6,11 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from callora import models  # noqa: F401
 from callora.auth.guard import authenticate_request
 from callora.blueprints import BLUEPRINTS
+from callora.compression import compress_response
 from callora.config import Settings, build_flask_config, load_settings
 from callora.engine import register_database, release_connection
 from callora.errors import register_error_handlers
-from callora.extensions import compress, db, jwt, limiter, mail, migrate
+from callora.extensions import db, jwt, limiter, mail, migrate
 from callora.jobs import register_celery
 from callora.json_provider import JsonProvider
 from callora.logs.requests import register_request_logging
@@ -39,7 +40,7 @@ def create_app(
     app.json = JsonProvider(app)
 
     register_request_logging(app)
-    compress.init_app(app)
+    app.after_request(compress_response)
     register_database(app, settings)
     jwt.init_app(app)
     limiter.init_app(app)

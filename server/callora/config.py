@@ -80,9 +80,6 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "SQLALCHEMY_DATABASE_URI": make_url(settings.database_url).set(drivername="postgresql+psycopg"),
         "MAX_CONTENT_LENGTH": DEFAULT_MAX_BODY_BYTES,
-        # For a pull page, gzip's default level takes twice the time and saves a sixth of the bytes.
-        "COMPRESS_LEVEL": 1,
-        "COMPRESS_BR_LEVEL": 2,
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(minutes=15),
         # Every request carries a token, so it omits the unused csrf and nbf claims. No cookie is accepted.
         "JWT_TOKEN_LOCATION": ["headers"],

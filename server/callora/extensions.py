@@ -1,4 +1,3 @@
-from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
@@ -9,7 +8,6 @@ from flask_sqlalchemy import SQLAlchemy
 
 from callora.database import Base
 
-compress = Compress()
 db = SQLAlchemy(metadata=Base.metadata)
 jwt = JWTManager()
 limiter = Limiter(key_func=get_remote_address)
