@@ -1,5 +1,5 @@
 import { Database, hasUnsentRecords } from '@/shared/database'
-import { createId } from '@/shared/lib'
+import { createSecret } from '@/shared/lib'
 import type { DeviceServices } from '@/shared/services'
 
 const getDatabaseName = (userId: string) => `callora-${userId}.db`
@@ -11,7 +11,7 @@ export async function openUserDatabase(services: DeviceServices, userId: string)
   const { databaseDriver, secureStorage } = services
   let encryptionKey = await secureStorage.getItem(getEncryptionKeyName(userId))
   if (encryptionKey === null) {
-    encryptionKey = createId() + createId()
+    encryptionKey = createSecret()
     await secureStorage.setItem(getEncryptionKeyName(userId), encryptionKey)
   }
   return Database.open(await databaseDriver.openDatabase(getDatabaseName(userId), encryptionKey))
