@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { createMemoryDatabaseDriver } from '@test/createMemoryDatabaseDriver'
 import { createDoctor, createTestDatabase } from '@test/database'
 import { Database } from './Database'
@@ -53,4 +54,16 @@ test('waitUntilIdle lets a query of several statements finish', async () => {
   await database.waitUntilIdle()
 
   expect(rowCounts).toHaveLength(5)
+})
+
+test('a transaction is durable after a failed one that was not', async () => {
+  const database = await createTestDatabase()
+  await database
+    .runTransaction(() => Promise.reject(new Error('Failed')), { isDurable: false })
+    .catch(() => {})
+
+  const rows = await database.runTransaction(executor => executor.all(sql`pragma synchronous`))
+
+  // SQLite's value for FULL.
+  expect(rows).toEqual([[2]])
 })

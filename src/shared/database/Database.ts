@@ -3,7 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy'
 import { AppError } from '@/shared/lib'
 import type { DatabaseConnection, Unsubscribe } from '@/shared/services'
 import { applyMigrations } from './applyMigrations'
-import { configureConnection, runInTransaction } from './connection'
+import { configureConnection, runInTransaction, runInUnflushedTransaction } from './connection'
 import migrations from './migrations/statements.json'
 import { syncMeta } from './schema'
 import { findWrittenTable } from './tableNames'
@@ -61,8 +61,14 @@ export class Database {
     })
   }
 
-  /** Commits `operation` as one transaction, then announces the tables in which it changed rows. */
-  async runTransaction<Result>(operation: (executor: Executor) => PromiseLike<Result>): Promise<Result> {
+  /**
+   * Commits `operation` as one transaction, then announces the tables in which it changed rows.
+   * Set `isDurable` to false only for data that the server can send again.
+   */
+  async runTransaction<Result>(
+    operation: (executor: Executor) => PromiseLike<Result>,
+    { isDurable = true } = {},
+  ): Promise<Result> {
     const changedTables = new Set<string>()
     const executor = createExecutor(async (sql, params) => {
       const rows = await this.connection.executeQuery(sql, params)
@@ -72,8 +78,9 @@ export class Database {
       }
       return rows
     })
+    const commitOperation = isDurable ? runInTransaction : runInUnflushedTransaction
     const result = await this.runExclusive(() =>
-      runInTransaction(this.connection, async () => operation(executor)),
+      commitOperation(this.connection, async () => operation(executor)),
     )
     if (changedTables.size > 0) {
       this.changeListeners.forEach(listener => listener(changedTables))

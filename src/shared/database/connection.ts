@@ -8,6 +8,7 @@ const CHECKPOINT_PAGE_COUNT = 8000
 export async function configureConnection(connection: DatabaseConnection): Promise<void> {
   for (const pragma of [
     'journal_mode = wal',
+    'synchronous = full',
     'foreign_keys = on',
     'busy_timeout = 5000',
     'temp_store = memory',
@@ -31,5 +32,18 @@ export async function runInTransaction<Result>(
     // After some errors, such as SQLITE_FULL, SQLite has already rolled back and this statement fails.
     await connection.executeQuery('rollback', []).catch(() => undefined)
     throw error
+  }
+}
+
+/** Like `runInTransaction`, but the commit does not wait for the disk. A power loss can undo it, never corrupt it. */
+export async function runInUnflushedTransaction<Result>(
+  connection: DatabaseConnection,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await connection.executeQuery('pragma synchronous = normal', [])
+  try {
+    return await runInTransaction(connection, operation)
+  } finally {
+    await connection.executeQuery('pragma synchronous = full', [])
   }
 }
