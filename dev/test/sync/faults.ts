@@ -1,4 +1,5 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios'
+import type { SyncScope } from '@/shared/database'
 
 /** Handles a request of the sync runner. `sendRequest` passes it to the real server. */
 export type Fault = (
@@ -49,4 +50,11 @@ export function injectAt(requestIndex: number, fault: Fault): Fault {
   let requestCount = 0
   return (config, sendRequest) =>
     requestCount++ === requestIndex ? fault(config, sendRequest) : sendRequest()
+}
+
+/** Applies `fault` only to the pull at `pageIndex` among a run's pulls of `scope`. */
+export function injectAtPage(scope: SyncScope, pageIndex: number, fault: Fault): Fault {
+  const scopeFault = injectAt(pageIndex, fault)
+  return (config, sendRequest) =>
+    config.params?.scope === scope ? scopeFault(config, sendRequest) : sendRequest()
 }

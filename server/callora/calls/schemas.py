@@ -9,15 +9,12 @@ from callora.schemas import Count, Instant, Latitude, Longitude, Meters, Name, N
 
 
 class SampleLineRecord(Record):
-    call_id: UUID | None = None
     product: Name
     qty: int = Field(ge=1, le=999)
     lot_number: Name | None = None
 
 
-class ViewEventRecord(Record):
-    call_id: UUID | None = None
-    rep_id: UUID | None = None
+class CallViewEventRecord(Record):
     collateral_id: UUID
     collateral_version: Ordinal | None = None
     slide_index: Ordinal
@@ -26,8 +23,14 @@ class ViewEventRecord(Record):
     liked: bool = False
 
 
-class FormAnswerRecord(Record):
+class ViewEventRecord(CallViewEventRecord):
+    """A view outside a call."""
+
     call_id: UUID | None = None
+    rep_id: UUID | None = None
+
+
+class FormAnswerRecord(Record):
     collateral_id: UUID
     collateral_version: Ordinal
     question: Note
@@ -59,7 +62,7 @@ class CallRecord(Record):
     signature: str | None = Field(default=None, max_length=50_000, pattern=r"^[ML0-9 .,-]+$")
     status: Literal["submitted"] = "submitted"
     sample_lines: list[SampleLineRecord] = Field(default_factory=list)
-    view_events: list[ViewEventRecord] = Field(default_factory=list)
+    view_events: list[CallViewEventRecord] = Field(default_factory=list)
     form_answers: list[FormAnswerRecord] = Field(default_factory=list)
 
     @field_validator("check_out_at")

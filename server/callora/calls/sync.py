@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from callora.calls.models import Call, CallVoid, FormAnswer, SampleLine, ViewEvent
 from callora.calls.schemas import (
     CallRecord,
+    CallViewEventRecord,
     CallVoidRecord,
     FormAnswerRecord,
     SampleLineRecord,
@@ -80,7 +81,7 @@ CALLS = PushedType(
         ChildList(
             field="view_events",
             model=ViewEvent,
-            schema=ViewEventRecord,
+            schema=CallViewEventRecord,
             parent_key="call_id",
             order_by=("sort_order", "started_at", "id"),
         ),

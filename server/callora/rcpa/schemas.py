@@ -7,7 +7,6 @@ from callora.schemas import Count, EditableRecord, Name, Record
 
 
 class RcpaLineRecord(Record):
-    entry_id: UUID | None = None
     product: Name | None = None
     brand: Name
     is_own: bool

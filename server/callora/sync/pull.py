@@ -20,6 +20,8 @@ class Page:
     records: dict[str, list[Fragment]]
     cursor: Cursor
     is_reset: bool
+    # The `cursor` that the next page will have if its records do not change. None if that page is the last.
+    prefetch_cursor: Cursor | None = None
 
     @property
     def has_more(self) -> bool:
@@ -48,17 +50,21 @@ def read_page(visibility: Visibility, scope: Scope, since: str, limit: int) -> P
         record_type for record_type, version in latest_versions.items() if version > start.version
     ]
     key_queries = [select_keys(record_type, visibility, start.version) for record_type in record_types]
-    keys = list_first_keys(key_queries, limit + 1)
+    keys = list_first_keys(key_queries, 2 * limit + 1)
+    prefetch_cursor = None
     if len(keys) > limit:
-        keys = keys[:limit]
-        record_count = start.remaining_count if start.remaining_count > limit else count_keys(key_queries)
-        end = Cursor(visibility_hash, keys[-1].sync_version, remaining_count=record_count - limit)
+        record_count = (
+            start.remaining_count if start.remaining_count >= len(keys) else count_keys(key_queries)
+        )
+        end = Cursor(visibility_hash, keys[limit - 1].sync_version, record_count - limit)
+        if len(keys) > 2 * limit:
+            prefetch_cursor = Cursor(visibility_hash, keys[-2].sync_version, record_count - 2 * limit)
 
     records = {}
     for record_type in record_types:
-        if versions := [version for type_name, version in keys if type_name == record_type.name]:
+        if versions := [version for type_name, version in keys[:limit] if type_name == record_type.name]:
             records[record_type.name] = render_records_by_version(record_type, versions)
-    return Page(records, end, is_reset)
+    return Page(records, end, is_reset, prefetch_cursor)
 
 
 def list_record_types(scope: Scope) -> list[RecordType]:

@@ -103,6 +103,7 @@ def pull_changes(query: PullQuery) -> Response:
     body = {
         "records": page.records,
         "cursor": format_cursor(page.cursor),
+        "prefetchCursor": page.prefetch_cursor and format_cursor(page.prefetch_cursor),
         "hasMore": page.has_more,
         "isReset": page.is_reset,
         "remainingCount": page.cursor.remaining_count,

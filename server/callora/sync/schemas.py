@@ -75,6 +75,10 @@ class UserSyncTimeRecord(ApiSchema):
 class PullResponse(SyncResponse):
     records: PulledRecords  # type: ignore[valid-type]
     cursor: str
+    prefetch_cursor: str | None = Field(
+        description="The expected `cursor` of the next page, unless that page is the last. "
+        "A page requested with it is valid only if the next page has that `cursor`"
+    )
     has_more: bool
     is_reset: bool = Field(description="`since` is no longer valid, and this is the first page of the scope")
     remaining_count: int = Field(description="Estimated number of records after this page")

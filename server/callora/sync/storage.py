@@ -54,7 +54,7 @@ def attach_children(child_list: ChildList, parents: dict[UUID, Row]) -> None:
         parent[child_list.field] = []
     columns = child_list.table.c
     children = db.session.execute(
-        select(*(columns[field] for field in child_list.aliases))
+        select(*(columns[field] for field in [child_list.parent_key, *child_list.aliases]))
         .where(columns[child_list.parent_key].in_(list(parents)))
         .order_by(*(columns[field] for field in child_list.order_by))
     )

@@ -73,6 +73,14 @@ def test_remaining_count_falls_to_zero(rep):
     assert [page["remainingCount"] for page in pull_pages(rep, "tx", limit=2)] == [3, 1, 0]
 
 
+def test_prefetch_cursor_is_the_cursor_of_the_next_page(rep):
+    rep.push_records(calls=[build_call() for _ in range(7)])
+
+    pages = pull_pages(rep, "tx", limit=2)
+
+    assert [page["prefetchCursor"] for page in pages] == [pages[1]["cursor"], pages[2]["cursor"], None, None]
+
+
 def test_records_added_during_paging_are_pulled(rep):
     rep.push_records(calls=[build_call() for _ in range(3)])
     first_page = rep.pull_page("tx", limit=2)
@@ -147,6 +155,15 @@ def test_page_is_compressed_when_the_request_accepts_gzip(rep):
     response = rep.http.get("/sync/pull?scope=tx", headers={"Accept-Encoding": "gzip"})
 
     assert list_ids([json.loads(gzip.decompress(response.data))]) == [call["id"]]
+
+
+@pytest.mark.parametrize("headers", [{}, {"Accept-Encoding": "br"}, {"Accept-Encoding": "gzip;q=0"}])
+def test_page_is_plain_unless_the_request_accepts_gzip(rep, headers):
+    call = rep.store_record("calls", build_call())
+
+    response = rep.http.get("/sync/pull?scope=tx", headers=headers)
+
+    assert list_ids([json.loads(response.data)]) == [call["id"]]
 
 
 def test_unknown_scope_is_refused(rep):

@@ -13,10 +13,10 @@ import {
 const SYNC_FIELDS = ['isStale', 'syncState', 'revision', 'changedFields']
 
 /** Returns the columns of `table` that are fields in the API. */
-function getApiColumns(table: SQLiteTable, localFields: string[] = []): Record<string, SQLiteColumn> {
+function getApiColumns(table: SQLiteTable, omittedFields: string[] = []): Record<string, SQLiteColumn> {
   return Object.fromEntries(
     Object.entries(getTableColumns(table)).filter(
-      ([field]) => !SYNC_FIELDS.includes(field) && !localFields.includes(field),
+      ([field]) => !SYNC_FIELDS.includes(field) && !omittedFields.includes(field),
     ),
   )
 }
@@ -26,9 +26,8 @@ export function matchIds(column: SQLiteColumn, ids: string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`
 }
 
-/** Returns a select of `records` as rows of `table`, with one parameter. An absent field takes its default. */
-function selectRows(table: SQLiteTable, records: SyncRecord[]): SQL {
-  const fields = Object.keys(getApiColumns(table))
+/** Returns a select of the columns of `table`, with one parameter. Each of `rows` holds the values of `fields`. */
+function selectRows(table: SQLiteTable, fields: string[], rows: unknown[][]): SQL {
   const values = Object.entries(getTableColumns(table)).map(([field, column]) => {
     const defaultValue = sql`${column.default ?? null}`.inlineParams()
     const index = fields.indexOf(field)
@@ -36,7 +35,6 @@ function selectRows(table: SQLiteTable, records: SyncRecord[]): SQL {
     const path = sql.raw(`'$[${index}]'`)
     return index === -1 ? defaultValue : sql`coalesce(json_extract(record, ${path}), ${defaultValue})`
   })
-  const rows = records.map(record => fields.map(field => record[field]))
   // Without `materialized`, SQLite converts a record again for each of its fields.
   // Without a where clause, it parses the following `on conflict` as a join constraint.
   return sql`
@@ -44,10 +42,38 @@ function selectRows(table: SQLiteTable, records: SyncRecord[]): SQL {
     select ${sql.join(values, sql`, `)} from records where true`
 }
 
+function selectRecords(table: SQLiteTable, records: SyncRecord[]): SQL {
+  const fields = Object.keys(getApiColumns(table))
+  return selectRows(
+    table,
+    fields,
+    records.map(record => fields.map(field => record[field])),
+  )
+}
+
+function getParentColumn({ table, parentKey }: ChildType): SQLiteColumn {
+  return getTableColumns(table)[parentKey]!
+}
+
+/** Returns the columns of `child` that the items of its list hold. */
+function getItemColumns({ table, parentKey, inheritedFields = [] }: ChildType): Record<string, SQLiteColumn> {
+  return getApiColumns(table, [parentKey, ...inheritedFields])
+}
+
 async function insertChildren(executor: Executor, child: ChildType, parents: SyncRecord[]): Promise<void> {
-  const rows = parents.flatMap(parent => (parent[child.field] ?? []) as SyncRecord[])
+  const { table, parentKey, inheritedFields = [] } = child
+  const itemFields = Object.keys(getItemColumns(child))
+  const rows = parents.flatMap(parent => {
+    const parentValues = ['id', ...inheritedFields].map(field => parent[field])
+    const items = (parent[child.field] ?? []) as SyncRecord[]
+    return items.map(item => parentValues.concat(itemFields.map(field => item[field])))
+  })
   if (rows.length > 0) {
-    await executor.insert(child.table).select(selectRows(child.table, rows)).onConflictDoNothing()
+    const fields = [parentKey, ...inheritedFields, ...itemFields]
+    await executor
+      .insert(table)
+      .select(selectRows(table, fields, rows))
+      .onConflictDoNothing()
   }
 }
 
@@ -58,7 +84,7 @@ export async function replaceChildren(
   parents: SyncRecord[],
 ): Promise<void> {
   const parentIds = parents.map(parent => parent.id)
-  await executor.delete(child.table).where(matchIds(child.parentColumn, parentIds))
+  await executor.delete(child.table).where(matchIds(getParentColumn(child), parentIds))
   await insertChildren(executor, child, parents)
 }
 
@@ -77,7 +103,7 @@ export async function storeRecords(
   const excludedColumns = getApiColumns(alias(table, 'excluded'), ['id', ...(localFields ?? [])])
   const writtenRows = await executor
     .insert<SQLiteTable>(table)
-    .select(selectRows(table, records))
+    .select(selectRecords(table, records))
     .onConflictDoUpdate({
       target: table.id,
       set: { ...excludedColumns, isStale: false },
@@ -124,9 +150,9 @@ export async function loadRecords(
   const ids = rows.map(row => row.record.id)
   for (const child of children) {
     const childRows = await executor
-      .select({ parentId: child.parentColumn, record: getApiColumns(child.table) })
+      .select({ parentId: getParentColumn(child), record: getItemColumns(child) })
       .from(child.table)
-      .where(matchIds(child.parentColumn, ids))
+      .where(matchIds(getParentColumn(child), ids))
     const childRowsByParentId = groupBy(childRows, row => row.parentId)
     for (const row of rows) {
       row.record[child.field] = childRowsByParentId.get(row.record.id)?.map(childRow => childRow.record) ?? []

@@ -32,7 +32,10 @@ import {
 export interface ChildType {
   field: string
   table: SQLiteTable
-  parentColumn: SQLiteColumn
+  /** The field that holds the parent's ID. The list's items omit it. */
+  parentKey: string
+  /** Fields that equal the parent's field of the same name. The list's items omit them. */
+  inheritedFields?: string[]
 }
 
 export interface RecordType {
@@ -127,9 +130,9 @@ export const pushedTypes: PushedType[] = [
     scope: 'tx',
     table: calls,
     children: [
-      { field: 'sampleLines', table: sampleLines, parentColumn: sampleLines.callId },
-      { field: 'viewEvents', table: viewEvents, parentColumn: viewEvents.callId },
-      { field: 'formAnswers', table: formAnswers, parentColumn: formAnswers.callId },
+      { field: 'sampleLines', table: sampleLines, parentKey: 'callId' },
+      { field: 'viewEvents', table: viewEvents, parentKey: 'callId', inheritedFields: ['repId'] },
+      { field: 'formAnswers', table: formAnswers, parentKey: 'callId' },
     ],
     summary: { label: calls.doctorName, time: calls.checkInAt },
     pushCondition: eq(calls.status, 'submitted'),
@@ -139,7 +142,7 @@ export const pushedTypes: PushedType[] = [
     name: 'rcpaEntries',
     scope: 'tx',
     table: rcpaEntries,
-    children: [{ field: 'lines', table: rcpaLines, parentColumn: rcpaLines.entryId }],
+    children: [{ field: 'lines', table: rcpaLines, parentKey: 'entryId' }],
     summary: { label: rcpaEntries.chemistName, time: rcpaEntries.updatedAt },
     getWriteCondition: user => eq(rcpaEntries.repId, user.id),
   },
@@ -186,8 +189,8 @@ export const recordTypes: RecordType[] = [
     scope: 'master',
     table: collateral,
     children: [
-      { field: 'versions', table: collateralVersions, parentColumn: collateralVersions.collateralId },
-      { field: 'slides', table: slides, parentColumn: slides.collateralId },
+      { field: 'versions', table: collateralVersions, parentKey: 'collateralId' },
+      { field: 'slides', table: slides, parentKey: 'collateralId' },
     ],
   },
   { name: 'sampleFlags', scope: 'tx', table: sampleFlags },

@@ -34,15 +34,15 @@ export async function updateRejectedCopies(
   type: RecordType,
   records: SyncRecord[],
 ): Promise<void> {
-  const recordsById = new Map(records.map(record => [record.id, record]))
   const rejections = await executor
     .select({ id: syncRejections.recordId })
     .from(syncRejections)
-    .where(matchRejections(type, [...recordsById.keys()]))
-  for (const { id } of rejections) {
+    .where(eq(syncRejections.recordType, type.name))
+  const rejectedIds = new Set(rejections.map(rejection => rejection.id))
+  for (const serverRecord of records.filter(record => rejectedIds.has(record.id))) {
     await executor
       .update(syncRejections)
-      .set({ serverRecord: recordsById.get(id) })
-      .where(matchRejections(type, [id]))
+      .set({ serverRecord })
+      .where(matchRejections(type, [serverRecord.id]))
   }
 }

@@ -2,6 +2,12 @@ import { syncMeta, type Executor } from '@/shared/database'
 
 type SyncMeta = typeof syncMeta.$inferSelect
 
+export interface ServerState {
+  serverTime: string
+  databaseId: string
+  clockOffsetMs: number
+}
+
 export async function getSyncMeta(executor: Executor): Promise<SyncMeta> {
   return (await executor.select().from(syncMeta).get())!
 }
@@ -12,11 +18,7 @@ export async function updateSyncMeta(executor: Executor, values: Partial<SyncMet
 
 export function storeServerState(
   executor: Executor,
-  { serverTime, databaseId }: { serverTime: string; databaseId: string },
+  { serverTime, databaseId, clockOffsetMs }: ServerState,
 ): Promise<void> {
-  return updateSyncMeta(executor, {
-    serverTime,
-    databaseId,
-    clockOffsetMs: Date.parse(serverTime) - Date.now(),
-  })
+  return updateSyncMeta(executor, { serverTime, databaseId, clockOffsetMs })
 }

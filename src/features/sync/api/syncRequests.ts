@@ -3,12 +3,14 @@ import { z } from 'zod'
 import type { Session } from '@/entities/session'
 import type { SyncRecord, SyncScope } from '@/shared/database'
 import { AppError, sumBy } from '@/shared/lib'
-import { getSyncMeta } from './syncMeta'
+import { getSyncMeta, type ServerState } from './syncMeta'
 
-const BASE_TIMEOUT_MS = 30_000
+// Three full pages download at once, which takes this long at about 50 kbit/s.
+const PULL_TIMEOUT_MS = 90_000
+const PUSH_TIMEOUT_MS = 30_000
 const TIMEOUT_PER_PUSHED_RECORD_MS = 500
 // Parsing a page blocks the JavaScript thread, and a call brings about ten child rows.
-const PAGE_SIZES: Record<SyncScope, number> = { master: 1000, tx: 250 }
+const PAGE_SIZES: Record<SyncScope, number> = { master: 1000, tx: 500 }
 
 // The fields are not parsed, which would copy every record. The table constraints check them.
 const recordSchema = z.custom<SyncRecord>(value => typeof (value as SyncRecord | null)?.id === 'string')
@@ -32,6 +34,7 @@ const pushResponseSchema = envelopeSchema.extend({ results: z.array(pushResultSc
 const pullResponseSchema = envelopeSchema.extend({
   records: z.record(z.string(), z.array(recordSchema)),
   cursor: z.string(),
+  prefetchCursor: z.string().nullable(),
   hasMore: z.boolean(),
   isReset: z.boolean(),
   remainingCount: z.number(),
@@ -39,8 +42,8 @@ const pullResponseSchema = envelopeSchema.extend({
 })
 
 export type PushResult = z.infer<typeof pushResultSchema>
-export type PushResponse = z.infer<typeof pushResponseSchema>
-export type PullResponse = z.infer<typeof pullResponseSchema>
+export type PushResponse = z.infer<typeof pushResponseSchema> & ServerState
+export type PullResponse = z.infer<typeof pullResponseSchema> & ServerState
 
 /** The server's database was restored from a backup. */
 export class DatabaseChangedError extends AppError {
@@ -52,12 +55,12 @@ export class DatabaseChangedError extends AppError {
   }
 }
 
-async function sendRequest<Body>(
+async function sendRequest<Body extends z.infer<typeof envelopeSchema>>(
   { api }: Session,
   databaseId: string | null,
   config: AxiosRequestConfig,
   responseSchema: z.ZodType<Body>,
-): Promise<Body> {
+): Promise<Body & ServerState> {
   const response = await api.http.request({
     ...config,
     headers: { 'X-Database-Id': databaseId },
@@ -73,7 +76,8 @@ async function sendRequest<Body>(
       cause: error,
     })
   }
-  return data
+  // A prefetched page is stored later, so the offset is computed on arrival.
+  return { ...data, clockOffsetMs: Date.parse(data.serverTime) - Date.now() }
 }
 
 export async function requestPush(
@@ -82,7 +86,7 @@ export async function requestPush(
 ): Promise<PushResponse> {
   const { databaseId } = await getSyncMeta(session.database.reader)
   const recordCount = sumBy(Object.values(data), records => records.length)
-  const timeout = BASE_TIMEOUT_MS + recordCount * TIMEOUT_PER_PUSHED_RECORD_MS
+  const timeout = PUSH_TIMEOUT_MS + recordCount * TIMEOUT_PER_PUSHED_RECORD_MS
   return sendRequest(
     session,
     databaseId,
@@ -91,16 +95,17 @@ export async function requestPush(
   )
 }
 
-/** `databaseId` identifies the database that issued `cursor`. */
+/** `databaseId` identifies the database that issued the cursor `since`. */
 export function requestPull(
   session: Session,
   scope: SyncScope,
-  { cursor, databaseId }: { cursor?: string; databaseId: string | null },
+  since: string | undefined,
+  databaseId: string | null,
 ): Promise<PullResponse> {
   const config = {
     url: '/sync/pull',
-    params: { scope, since: cursor, limit: PAGE_SIZES[scope] },
-    timeout: BASE_TIMEOUT_MS,
+    params: { scope, since, limit: PAGE_SIZES[scope] },
+    timeout: PULL_TIMEOUT_MS,
   }
   return sendRequest(session, databaseId, config, pullResponseSchema)
 }

@@ -87,7 +87,6 @@ export class SyncRunner {
 
   private async pushAndPull(): Promise<void> {
     await pushChanges(this.session)
-    await pullChanges(this.session, 'master')
-    await pullChanges(this.session, 'tx')
+    await pullChanges(this.session)
   }
 }

@@ -3,6 +3,7 @@ import {
   dropRequest,
   editRow,
   injectAt,
+  injectAtPage,
   respondWithHtml,
   saveCall,
   saveDoctor,
@@ -14,6 +15,7 @@ import { calls, doctors, formAnswers, hasUnsentRecords, userSyncTimes, viewEvent
 const context = setUpServer()
 
 const queryRows = (sql, parameters?) => context.server.queryRows(sql, parameters)
+const listMasterRequests = device => device.requests.filter(request => request.params?.scope === 'master')
 const createDoctors = (owner, count) =>
   Promise.all(Array.from({ length: count }, () => context.server.createDoctor(owner)))
 
@@ -44,12 +46,21 @@ test('a pulled call brings its children', async () => {
   expect(await device.listRows(formAnswers)).toMatchObject(children.formAnswers)
 })
 
+test('a pulled view event takes the representative of its call', async () => {
+  const { server, rep } = context
+  const call = await server.createCall(rep, await server.createDoctor(rep), { viewEvents: [{}] })
+
+  const device = await context.openSyncedDevice(context.manager)
+
+  expect(await device.listRows(viewEvents)).toMatchObject([{ callId: call.id, repId: rep.id }])
+})
+
 test('a first sync that is cut off resumes after its last stored page', async () => {
   await createDoctors(context.rep, 7)
   const device = await TestDevice.signIn(context.server, context.rep)
   device.pageSize = 4
-  await device.runSync(injectAt(2, dropRequest))
-  const { since } = device.requests[2].params
+  await device.runSync(injectAtPage('master', 2, dropRequest))
+  const { since } = listMasterRequests(device)[2].params
 
   await device.runSync()
 
@@ -57,13 +68,38 @@ test('a first sync that is cut off resumes after its last stored page', async ()
   expect(await device.listRows(doctors)).toHaveLength(7)
 })
 
-test('the second page of a first sync is requested from the database that issued its cursor', async () => {
+test('the later pages of a first sync are requested from the database that issued the first', async () => {
   const device = await TestDevice.signIn(context.server, context.rep)
   device.pageSize = 1
 
   await device.runSync()
 
-  expect(device.requests[1].headers['X-Database-Id']).toBe((await device.getMeta()).databaseId)
+  const databaseIds = device.requests.slice(1).map(request => request.headers['X-Database-Id'])
+  expect(new Set(databaseIds)).toEqual(new Set([(await device.getMeta()).databaseId]))
+})
+
+test('a first sync requests each page once', async () => {
+  await createDoctors(context.rep, 7)
+  const device = await TestDevice.signIn(context.server, context.rep)
+  device.pageSize = 2
+
+  await device.runSync()
+
+  const cursors = listMasterRequests(device).map(request => request.params.since)
+  expect(cursors).toEqual([...new Set(cursors)])
+})
+
+test('a first sync stores every record when an edit shifts the prefetched pages', async () => {
+  await createDoctors(context.rep, 12)
+  const device = await TestDevice.signIn(context.server, context.rep)
+  device.pageSize = 4
+  const editEarliestDoctors = () =>
+    queryRows(`UPDATE doctors SET sync_version = next_sync_version()
+               WHERE id IN (SELECT id FROM doctors ORDER BY sync_version LIMIT 5)`)
+
+  await device.runSync(injectAt(0, delayResponse(editEarliestDoctors)))
+
+  expect(await device.listRows(doctors)).toHaveLength(12)
 })
 
 test("a proxy's HTML page does not complete the first sync", async () => {
@@ -165,13 +201,13 @@ describe('after a move to another territory', () => {
   })
 
   test('an interrupted reset deletes nothing', async () => {
-    await device.runSync(injectAt(1, dropRequest))
+    await device.runSync(injectAtPage('master', 1, dropRequest))
 
     expect(await listDoctorIds()).toContain(formerDoctor.id)
   })
 
   test('an interrupted reset finishes after a restart', async () => {
-    await device.runSync(injectAt(1, dropRequest))
+    await device.runSync(injectAtPage('master', 1, dropRequest))
     await device.restartApp()
 
     await device.runSync()
@@ -231,13 +267,13 @@ describe('after the server is restored from a backup', () => {
   test('the new databaseId is stored before the first push', async () => {
     const { databaseId } = await (await context.openSyncedDevice()).getMeta()
 
-    await device.runSync(injectAt(1, dropRequest))
+    await device.runSync(injectAtPage('master', 1, dropRequest))
 
     expect(await device.getMeta()).toMatchObject({ databaseId })
   })
 
   test('the call returns although the app restarts before the push', async () => {
-    await device.runSync(injectAt(1, dropRequest))
+    await device.runSync(injectAtPage('master', 1, dropRequest))
     await device.restartApp()
 
     await device.runSync()

@@ -84,30 +84,74 @@ async function commitPage(
   // The user's own time changes with every run, and would refresh the team's screens each time.
   page.userSyncTimes = page.userSyncTimes.filter(time => time.userId !== userId)
   await database.waitUntilIdle()
-  return database.runTransaction(async executor => {
-    // A discard can delete the cursor during the request. `page` would then pass for the whole scope.
-    if ((await findCursor(executor, scope))?.cursor !== since) {
-      return false
-    }
-    await storePage(executor, scope, page)
-    return true
-  })
+  return database.runTransaction(
+    async executor => {
+      // A discard can delete the cursor during the request. `page` would then pass for the whole scope.
+      if ((await findCursor(executor, scope))?.cursor !== since) {
+        return false
+      }
+      await storePage(executor, scope, page)
+      return true
+    },
+    { isDurable: false },
+  )
 }
 
-/** Pulls `scope` to its last page. Each page commits with its cursor, so an interrupted pull resumes. */
-export async function pullChanges(session: Session, scope: SyncScope): Promise<void> {
-  const { reader } = session.database
-  const { databaseId } = await getSyncMeta(reader)
-  let cursor = (await findCursor(reader, scope))?.cursor
-  let request: Promise<PullResponse> | undefined = requestPull(session, scope, { cursor, databaseId })
+interface PageRequest {
+  scope: SyncScope
+  since: string | undefined
+  response: Promise<PullResponse>
+}
+
+function requestPage(
+  session: Session,
+  scope: SyncScope,
+  since: string | undefined,
+  databaseId: string | null,
+): PageRequest {
+  const response = requestPull(session, scope, since, databaseId)
+  // The response is awaited only after the earlier pages are stored, which rethrows its error.
+  response.catch(() => undefined)
+  return { scope, since, response }
+}
+
+async function requestFirstPage(
+  session: Session,
+  scope: SyncScope,
+  databaseId: string | null,
+): Promise<PageRequest> {
+  const storedCursor = await findCursor(session.database.reader, scope)
+  return requestPage(session, scope, storedCursor?.cursor, databaseId)
+}
+
+/** Stores the page of `firstRequest` and the rest of its scope. The next two pages download meanwhile. */
+async function storePages(session: Session, firstRequest: PageRequest): Promise<void> {
+  const { scope } = firstRequest
+  let request: PageRequest | undefined = firstRequest
+  let prefetch: PageRequest | undefined
   while (request) {
-    const page: PullResponse = await request
-    // The next page downloads while this one is stored. The next iteration rethrows its error.
-    request = page.hasMore ? requestPull(session, scope, page) : undefined
-    request?.catch(() => undefined)
-    if (!(await commitPage(session, scope, cursor, page))) {
-      return pullChanges(session, scope)
+    const { since } = request
+    const page: PullResponse = await request.response
+    const { cursor, prefetchCursor, databaseId } = page
+    if (page.hasMore) {
+      request = prefetch?.since === cursor ? prefetch : requestPage(session, scope, cursor, databaseId)
+    } else {
+      request = undefined
     }
-    cursor = page.cursor
+    prefetch = prefetchCursor ? requestPage(session, scope, prefetchCursor, databaseId) : undefined
+    if (!(await commitPage(session, scope, since, page))) {
+      request = await requestFirstPage(session, scope, databaseId)
+    }
   }
+}
+
+/** Pulls `master`, then `tx`. Each page commits with its cursor, so an interrupted pull resumes. */
+export async function pullChanges(session: Session): Promise<void> {
+  const storedMeta = await getSyncMeta(session.database.reader)
+  const masterRequest = await requestFirstPage(session, 'master', storedMeta.databaseId)
+  // A new device has no databaseId yet, and both cursors must come from one database.
+  const { databaseId } = await masterRequest.response
+  const txRequest = await requestFirstPage(session, 'tx', databaseId)
+  await storePages(session, masterRequest)
+  await storePages(session, txRequest)
 }
