@@ -45,6 +45,12 @@ test('a doctor can be added while the catalog is empty', async () => {
   ])
 })
 
+test('a new doctor starts with the name from a search', async () => {
+  await app.renderScreen('DoctorForm', { name: 'Mira' })
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Mira')
+})
+
 test('the name, specialty and class are required', async () => {
   await app.renderScreen('DoctorForm')
 

@@ -14,14 +14,16 @@ function DoctorEditor({ doctorId, onClose }: { doctorId: string; onClose: () => 
 
 export function DoctorFormScreen({ navigation, route }: ScreenProps<'DoctorForm'>) {
   const { t } = useTranslation('doctors')
-  const editedDoctorId = route.params?.doctorId
+  const { doctorId: editedDoctorId, name, closesOnSave } = route.params ?? {}
+  const closeScreen = () => navigation.goBack()
+  const openDetail = (doctorId: string) => navigation.replace('DoctorDetail', { doctorId })
   return (
     <Screen>
       <Header title={t(editedDoctorId ? 'actions.edit' : 'actions.add')} />
       {editedDoctorId ? (
-        <DoctorEditor key={editedDoctorId} doctorId={editedDoctorId} onClose={() => navigation.goBack()} />
+        <DoctorEditor key={editedDoctorId} doctorId={editedDoctorId} onClose={closeScreen} />
       ) : (
-        <DoctorForm onSaved={doctorId => navigation.replace('DoctorDetail', { doctorId })} />
+        <DoctorForm initialName={name} onSaved={closesOnSave ? closeScreen : openDetail} />
       )}
     </Screen>
   )

@@ -93,6 +93,30 @@ test('removing a product keeps the units of the next product', async () => {
   ])
 })
 
+test('a new chemist takes the searched name', async () => {
+  await Promise.all(Array.from({ length: 9 }, () => createChemist(app.database)))
+  await app.renderScreen('RcpaEntry')
+  await pressButton('Chemist')
+  await fillField('Search', 'Corner Pharmacy')
+
+  await pressButton('Add chemist')
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Corner Pharmacy')
+})
+
+test('adding a doctor returns to the entry', async () => {
+  await app.renderScreen('RcpaEntry')
+  await pressButton('Doctor')
+  await pressButton('Add doctor')
+  await fillField('Name', 'Dr. New')
+  await fillField('Specialty', 'Neurology')
+  await userEvent.press(screen.getByRole('radio', { name: 'Class B' }))
+
+  await pressButton('Save doctor')
+
+  expect(await screen.findByRole('heading', { name: 'New RCPA entry' })).toBeVisible()
+})
+
 test('the chemist, the doctor and a line are required', async () => {
   await app.renderScreen('RcpaEntry')
 

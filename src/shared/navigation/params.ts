@@ -42,7 +42,8 @@ export type RootParamList = {
   CatalogEntry: { kind: CatalogEntry['kind']; entryId?: string }
 
   DoctorDetail: { doctorId: string }
-  DoctorForm: { doctorId?: string } | undefined
+  /** A new doctor starts with `name`. Saving opens the doctor's detail, unless `closesOnSave`. */
+  DoctorForm: { doctorId?: string; name?: string; closesOnSave?: boolean } | undefined
   Import: { kind: 'doctors' | 'chemists' }
 
   Call: undefined

@@ -14,7 +14,7 @@ const chemistSchema = z.object({
 export type ChemistValues = z.output<typeof chemistSchema>
 export type ChemistFormHandle = UseFormReturn<z.input<typeof chemistSchema>, unknown, ChemistValues>
 
-export function useChemistForm(chemist?: Chemist): ChemistFormHandle {
+export function useChemistForm(chemist?: Partial<Chemist>): ChemistFormHandle {
   return useForm({
     resolver: zodResolver(chemistSchema),
     defaultValues: {

@@ -1,5 +1,7 @@
 import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import type { User } from '@/shared/database'
+import { useAppNavigation } from '@/shared/navigation'
 import { OptionSheet, type SheetVisibility } from '@/shared/ui'
 import type { DoctorSummary } from '../api/queries'
 import { canReadDoctor } from '../model/canReadDoctor'
@@ -13,11 +15,13 @@ export interface DoctorPicker {
 
 interface DoctorPickerSheetProps extends SheetVisibility, DoctorPicker {
   emptyMessage: string
-  /** Restricts the options to the doctors that this user can read. */
+  /** Restricts the options to the doctors that this user can read. A new doctor would not be one of them. */
   rep?: User
 }
 
 export function DoctorPickerSheet({ isOpen, rep, onSelect, ...sheetProps }: DoctorPickerSheetProps) {
+  const { t } = useTranslation('doctors')
+  const navigation = useAppNavigation()
   const { data: doctors, isPending } = useDoctors()
   const options = useMemo(
     () => doctors?.filter(doctor => !rep || canReadDoctor(rep, doctor)).map(toDoctorOption) ?? [],
@@ -28,6 +32,11 @@ export function DoctorPickerSheet({ isOpen, rep, onSelect, ...sheetProps }: Doct
       {...sheetProps}
       isOpen={isOpen && !isPending}
       options={options}
+      addAction={
+        rep
+          ? undefined
+          : { label: t('actions.add'), onPress: name => navigation.navigate('DoctorForm', { name }) }
+      }
       value={null}
       onChange={(doctorId: string) => onSelect(doctors!.find(doctor => doctor.id === doctorId)!)}
     />

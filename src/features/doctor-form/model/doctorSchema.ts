@@ -19,15 +19,15 @@ export type DoctorInput = z.input<typeof doctorSchema>
 export type DoctorValues = z.output<typeof doctorSchema>
 export type DoctorFormHandle = UseFormReturn<DoctorInput, unknown, DoctorValues>
 
-export function toFormInput(doctor?: Doctor): DoctorInput {
+export function toFormInput(doctor: Partial<Doctor>): DoctorInput {
   return {
-    registryId: doctor?.registryId ?? '',
-    name: doctor?.name ?? '',
-    specialty: doctor?.specialty ?? '',
-    class: doctor?.class ?? '',
-    clinic: doctor?.clinic ?? '',
-    address: doctor?.address.trim() ?? '',
-    phone: doctor?.phone ?? '',
-    interests: doctor?.interests ?? [],
+    registryId: doctor.registryId ?? '',
+    name: doctor.name ?? '',
+    specialty: doctor.specialty ?? '',
+    class: doctor.class ?? '',
+    clinic: doctor.clinic ?? '',
+    address: doctor.address?.trim() ?? '',
+    phone: doctor.phone ?? '',
+    interests: doctor.interests ?? [],
   }
 }

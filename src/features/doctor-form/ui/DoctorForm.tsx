@@ -20,12 +20,17 @@ import { RegistryField } from './RegistryField'
 interface DoctorFormProps {
   /** The row at the start of an edit. It must not follow later changes. */
   initialDoctor?: Doctor
+  /** Prefills the name of a new doctor. */
+  initialName?: string
   onSaved: (doctorId: string) => void
 }
 
-export function DoctorForm({ initialDoctor, onSaved }: DoctorFormProps) {
+export function DoctorForm({ initialDoctor, initialName, onSaved }: DoctorFormProps) {
   const { t } = useTranslation('doctors')
-  const form = useForm({ resolver: zodResolver(doctorSchema), defaultValues: toFormInput(initialDoctor) })
+  const form = useForm({
+    resolver: zodResolver(doctorSchema),
+    defaultValues: toFormInput(initialDoctor ?? { name: initialName }),
+  })
   const { control } = form
   const { disableGuard } = useDiscardGuard(form.formState.isDirty)
   const submission = useDoctorSubmission(form, initialDoctor, doctorId => {

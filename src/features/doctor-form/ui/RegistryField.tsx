@@ -3,7 +3,8 @@ import { ActivityIndicator } from 'react-native'
 import { useTheme } from 'styled-components/native'
 import { getErrorMessage, i18n } from '@/shared/i18n'
 import { AppError } from '@/shared/lib'
-import { Banner, Column, FormField, TextButton, TextField } from '@/shared/ui'
+import { useIsLargeText } from '@/shared/theme'
+import { Banner, Column, FormField, IconButton, TextButton, TextField } from '@/shared/ui'
 import type { DoctorFormHandle } from '../model/doctorSchema'
 import { useRegistryLookup } from '../model/useRegistryLookup'
 
@@ -17,6 +18,7 @@ function getLookupErrorMessage(error: Error): string {
 export function RegistryField({ form }: { form: DoctorFormHandle }) {
   const { t } = useTranslation('doctors')
   const { colors } = useTheme()
+  const LookupButton = useIsLargeText() ? IconButton : TextButton
   const { lookUpRecord, resetLookup, status, error } = useRegistryLookup(form)
   return (
     <>
@@ -38,7 +40,8 @@ export function RegistryField({ form }: { form: DoctorFormHandle }) {
               status === 'pending' ? (
                 <ActivityIndicator aria-label={t('registry.pending')} color={colors.primary} />
               ) : (
-                <TextButton
+                <LookupButton
+                  color='primary'
                   label={t('registry.lookUp')}
                   icon='search'
                   isDisabled={!input.value.trim()}

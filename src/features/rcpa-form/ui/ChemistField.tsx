@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   ChemistFields,
@@ -10,10 +11,16 @@ import { useCurrentUser } from '@/entities/session'
 import { useDatabaseMutation, type RcpaEntry } from '@/shared/database'
 import { Button, OptionSheet, PickerField, Sheet, useSheet, type FieldInputProps } from '@/shared/ui'
 
-function NewChemistForm({ onSaved }: { onSaved: (chemistId: string) => void }) {
+function NewChemistForm({
+  initialName,
+  onSaved,
+}: {
+  initialName: string
+  onSaved: (chemistId: string) => void
+}) {
   const { t } = useTranslation('chemists')
   const user = useCurrentUser()
-  const { control, handleSubmit } = useChemistForm()
+  const { control, handleSubmit } = useChemistForm({ name: initialName })
   const { mutateAsync, isSuccess } = useDatabaseMutation((executor, values: ChemistValues) =>
     insertChemist(executor, user, values),
   )
@@ -35,11 +42,12 @@ export function ChemistField({
   const { t } = useTranslation(['rcpa', 'chemists'])
   const pickerSheet = useSheet()
   const formSheet = useSheet()
+  const [newChemistName, setNewChemistName] = useState('')
   const { data: chemists = [] } = useChemists()
   const storedName = value === initialEntry?.chemistId ? initialEntry.chemistName : ''
 
-  function openFormSheet() {
-    pickerSheet.close()
+  function openFormSheet(searchText: string) {
+    setNewChemistName(searchText)
     formSheet.open()
   }
 
@@ -61,20 +69,12 @@ export function ChemistField({
         title={t('fields.chemist')}
         options={chemists.map(({ id, name, address }) => ({ value: id, label: name, description: address }))}
         emptyMessage={t('form.noChemists')}
-        footer={
-          <Button
-            label={t('chemists:add')}
-            icon='plus'
-            variant='secondary'
-            flex={1}
-            onPress={openFormSheet}
-          />
-        }
+        addAction={{ label: t('chemists:add'), onPress: openFormSheet }}
         value={value}
         onChange={onChange}
       />
       <Sheet {...formSheet.props} title={t('chemists:add')}>
-        <NewChemistForm onSaved={selectNewChemist} />
+        <NewChemistForm initialName={newChemistName} onSaved={selectNewChemist} />
       </Sheet>
     </>
   )

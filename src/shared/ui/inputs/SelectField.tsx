@@ -1,4 +1,10 @@
-import { getSelectedValues, OptionSheet, type Option, type Selection } from '../sheets/OptionSheet'
+import {
+  getSelectedValues,
+  OptionSheet,
+  type Option,
+  type OptionSheetProps,
+  type Selection,
+} from '../sheets/OptionSheet'
 import { useSheet } from '../sheets/useSheet'
 import { Chip } from './Chip'
 import { PickerField } from './PickerField'
@@ -7,6 +13,7 @@ type SelectProps<Value extends string> = Selection<Value> & {
   label: string
   options: Option<Value>[]
   emptyMessage?: string
+  addAction?: OptionSheetProps<Value>['addAction']
 }
 
 function getSelectedLabels<Value extends string>(props: SelectProps<Value>): string[] {

@@ -37,15 +37,17 @@ export function toOptions(names: string[]): Option[] {
 interface SearchableOptionsProps<Value extends string> {
   options: Option<Value>[]
   renderOption: (option: Option<Value>) => ReactElement
+  searchText: string
+  onSearch: (searchText: string) => void
 }
 
-function SearchableOptions<Value extends string>({ options, renderOption }: SearchableOptionsProps<Value>) {
+function SearchableOptions<Value extends string>(props: SearchableOptionsProps<Value>) {
+  const { options, renderOption, searchText, onSearch } = props
   const { t } = useTranslation()
-  const [searchText, setSearchText] = useState('')
   return (
     <>
       <Column paddingX='lg' paddingY='xs'>
-        <SearchField placeholder={t('actions.search')} value={searchText} onChange={setSearchText} />
+        <SearchField placeholder={t('actions.search')} value={searchText} onChange={onSearch} />
       </Column>
       <BottomSheetFlatList
         data={filterBySearchText(options, searchText, option =>
@@ -69,14 +71,18 @@ export type OptionSheetProps<Value extends string> = SheetVisibility &
     emptyMessage?: string
     /** Replaces the Clear and Done buttons of a multiple selection. */
     footer?: ReactNode
+    /** A footer button that closes the sheet, for adding a record that `options` lacks. */
+    addAction?: { label: string; onPress: (searchText: string) => void }
   }
 
-/** A single selection closes the sheet. A multiple selection applies each change at once. */
-export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
-  const { isOpen, onClose, title, options, emptyMessage } = props
+const needsSearch = (options: Option[]) => options.length > MAX_OPTIONS_WITHOUT_SEARCH
+
+/** Unmounts with the sheet's content, which resets the search. */
+function OptionSheetContent<Value extends string>(props: OptionSheetProps<Value>) {
+  const { onClose, options, emptyMessage, addAction } = props
   const { t } = useTranslation()
+  const [searchText, setSearchText] = useState('')
   const selectedValues = getSelectedValues(props)
-  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH
 
   function selectValue(value: Value) {
     if (props.isMultiple) {
@@ -102,8 +108,21 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
     />
   )
 
+  const addButton = addAction && (
+    <Button
+      label={addAction.label}
+      icon='plus'
+      variant='secondary'
+      flex={1}
+      onPress={() => {
+        onClose()
+        addAction.onPress(searchText.trim())
+      }}
+    />
+  )
   const footer =
     props.footer ??
+    addButton ??
     (props.isMultiple && (
       <>
         <Button
@@ -118,9 +137,14 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
     ))
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title} layout={isSearchable ? 'tall' : 'rows'}>
-      {isSearchable ? (
-        <SearchableOptions options={options} renderOption={renderOption} />
+    <>
+      {needsSearch(options) ? (
+        <SearchableOptions
+          options={options}
+          renderOption={renderOption}
+          searchText={searchText}
+          onSearch={setSearchText}
+        />
       ) : (
         options.map(renderOption)
       )}
@@ -138,6 +162,16 @@ export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>
           {footer}
         </Row>
       )}
+    </>
+  )
+}
+
+/** A single selection closes the sheet. A multiple selection applies each change at once. */
+export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>) {
+  const { isOpen, onClose, title, options } = props
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} layout={needsSearch(options) ? 'tall' : 'rows'}>
+      <OptionSheetContent {...props} />
     </Sheet>
   )
 }
