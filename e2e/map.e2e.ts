@@ -1,5 +1,6 @@
 import { getCoordinatesAt, ORIGIN } from '@test/positions'
 import { expect, openTab, signIn, test } from './support'
+import { TABLET_VIEWPORT } from './support/browser'
 import { getButton, getDoctorRow, openDoctor } from './support/doctors'
 import { getMap, openExplore } from './support/map'
 
@@ -13,8 +14,9 @@ test('acceptance 02: a tagged doctor is saved and appears in Near me at 1 km', a
   await openDoctor(page)
 
   await getButton(page, 'Tag location').click()
-  await getButton(page, 'Done').click()
 
+  await expect(page.getByText('Location tagged, accurate to')).toBeVisible()
+  await expect(page.getByRole('dialog')).toBeHidden()
   await expect.poll(() => server.queryRows('select lat, lng from doctors')).toEqual([ORIGIN])
   await getButton(page, 'Back').click()
   await openTab(page, 'Map')
@@ -33,6 +35,20 @@ test('map: Near me follows the position in airplane mode', async ({ page, server
   await device.setPosition(getCoordinatesAt(2760))
 
   await expect(getDoctorRow(page)).toContainText('240 m')
+})
+
+test('map: on a tablet, the map beside Near me follows the radius', async ({ page, server, team }) => {
+  await server.createDoctor(team.rep, getCoordinatesAt(9000))
+  await page.setViewportSize(TABLET_VIEWPORT)
+  await signIn(page, team.rep)
+  await openTab(page, 'Map')
+  const marker = getMap(page).getByRole('button', { name: 'Dr. Mira Test' })
+  await expect(page.getByRole('img', { name: 'You are here' })).toBeVisible()
+  await expect(marker).toBeHidden()
+
+  await page.getByRole('radio', { name: '10 km' }).click()
+
+  await expect(marker).toBeVisible()
 })
 
 test('map: a marker opens Doctor detail', async ({ page, server, team }) => {

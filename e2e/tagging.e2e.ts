@@ -66,8 +66,41 @@ test('latitude and longitude 0 count as tagged', async ({ page, device, server }
   await device.setPosition({ lat: 0, lng: 0 })
 
   await getButton(page, 'Tag location').click()
-  await getButton(page, 'Done').click()
 
   await expect(getButton(page, 'Re-tag location')).toBeVisible()
   await expect.poll(() => server.queryRows(COORDINATES_QUERY)).toEqual([{ lat: 0, lng: 0 }])
+})
+
+test('each offline re-tag appears in the change history', async ({
+  page,
+  device,
+  server,
+  team,
+  openDevice,
+}) => {
+  await device.setPosition({ lat: 12, lng: 77 })
+  await getButton(page, 'Tag location').click()
+  await expect.poll(() => server.queryRows(COORDINATES_QUERY)).toEqual([{ lat: 12, lng: 77 }])
+  await device.setConnectionType('none')
+  // Distinct accuracies identify the toast of each re-tag.
+  for (const [index, lat] of [12.01, 12.03, 12.06].entries()) {
+    const accuracyM = 20 + index
+    await device.setPosition({ lat, lng: 77, accuracyM })
+    await getButton(page, 'Re-tag location').click()
+    await getButton(page, 'Replace location').click()
+    await page.getByText(`accurate to ${accuracyM} m`).waitFor()
+  }
+
+  await device.setConnectionType('wifi')
+
+  await expect.poll(() => server.queryRows(COORDINATES_QUERY)).toEqual([{ lat: 12.06, lng: 77 }])
+  const managerPage = await openDevice()
+  await signIn(managerPage, team.manager)
+  await openDoctor(managerPage)
+  await managerPage.getByRole('button', { name: /^Change history/ }).click()
+  await expect(managerPage.getByRole('button', { name: 're-tagged' })).toHaveText([
+    /Moved 3.3 km/,
+    /Moved 2.2 km/,
+    /Moved 1.1 km/,
+  ])
 })

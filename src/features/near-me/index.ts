@@ -1,3 +1,3 @@
-export { useNearMe } from './model/useNearMe'
+export { useNearMe, type NearMeState } from './model/useNearMe'
 export * from './ui/NearMeList'
 export * from './ui/RadiusChips'

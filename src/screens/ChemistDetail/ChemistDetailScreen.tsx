@@ -10,13 +10,26 @@ import {
   Column,
   Footer,
   Header,
+  IconTile,
   PhoneRow,
+  PROFILE_AVATAR_SIZE,
+  ProfileHeading,
   QueryView,
   RowGroup,
   Screen,
   SectionHeader,
   Skeleton,
+  Text,
 } from '@/shared/ui'
+
+function ChemistHeading({ name }: { name: string }) {
+  const { t } = useTranslation('rcpa')
+  return (
+    <ProfileHeading name={name} avatar={<IconTile icon='shopping-bag' size={PROFILE_AVATAR_SIZE} isRound />}>
+      <Text color='textSecondary'>{t('fields.chemist')}</Text>
+    </ProfileHeading>
+  )
+}
 
 function ChemistOverview({ chemist }: { chemist: Chemist }) {
   const { t } = useTranslation('chemists')
@@ -39,11 +52,9 @@ export function ChemistDetailScreen({ navigation, route }: ScreenProps<'ChemistD
   const closeScreen = () => navigation.goBack()
   return (
     <Screen key={chemistId}>
-      <Header
-        caption={query.data ? t('fields.chemist') : undefined}
-        title={query.data?.name}
-        actions={query.data && <ChemistActions chemist={query.data} onDeleted={closeScreen} />}
-      />
+      <Header actions={query.data && <ChemistActions chemist={query.data} onDeleted={closeScreen} />}>
+        {query.data && <ChemistHeading name={query.data.name} />}
+      </Header>
       <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
         {chemist =>
           chemist ? (

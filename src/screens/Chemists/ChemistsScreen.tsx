@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useChemistCount } from '@/entities/chemist'
 import { ChemistList } from '@/features/chemist-list'
 import { RcpaEntryList } from '@/features/rcpa-history'
 import type { ScreenProps } from '@/shared/navigation'
@@ -19,6 +20,7 @@ export function ChemistsScreen({ navigation }: ScreenProps<'Chemists'>) {
   const { t } = useTranslation(['chemists', 'rcpa', 'imports'])
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('chemists')
   const [searchText, setSearchText] = useState('')
+  const hasChemists = useChemistCount().data !== 0
   return (
     <Screen>
       <Header
@@ -39,7 +41,7 @@ export function ChemistsScreen({ navigation }: ScreenProps<'Chemists'>) {
             value={segment}
             onChange={setSegment}
           />
-          {segment === 'chemists' && (
+          {segment === 'chemists' && hasChemists && (
             <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
           )}
         </ReadableColumn>

@@ -1,6 +1,12 @@
 import { useCurrentUser } from '@/entities/session'
 import { DoctorAuditRow } from '@/features/audit-trail'
-import { DoctorFigures, DoctorInterests, DoctorProfile, InactiveDoctorBanner } from '@/features/doctor-detail'
+import {
+  DoctorFigures,
+  DoctorInterests,
+  DoctorProfile,
+  InactiveDoctorBanner,
+  NextPlanBanner,
+} from '@/features/doctor-detail'
 import { LocationRow } from '@/features/location-tagging'
 import { TargetingButtons } from '@/features/targeting'
 import { doctors, type Doctor } from '@/shared/database'
@@ -14,6 +20,7 @@ export function DoctorDetailContent({ doctor }: { doctor: Doctor }) {
     <ScrollContent>
       {!doctor.active && <InactiveDoctorBanner doctorId={doctor.id} />}
       <DoctorFigures doctor={doctor} />
+      <NextPlanBanner doctorId={doctor.id} />
       <DoctorProfile
         doctor={doctor}
         locationRow={<LocationRow table={doctors} record={doctor} title={doctor.clinic} />}

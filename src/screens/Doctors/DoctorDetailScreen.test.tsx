@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
-import { createDoctor } from '@test/database'
+import { createDoctor, createPlan } from '@test/database'
 import { findDoctor } from '@/entities/doctor'
 
 const createPosition = () => ({ lat: 12, lng: 77, accuracyM: 18, timestamp: Date.now() })
@@ -20,6 +20,14 @@ test('an unknown ID is not found', async () => {
   await renderScreen('DoctorDetail', { doctorId: 'unknown' })
 
   expect(await screen.findByText('Doctor not found')).toBeVisible()
+})
+
+test('a plan for today is announced', async () => {
+  const { database, doctorId } = await renderDetail()
+
+  await act(() => createPlan(database, { doctorId }))
+
+  expect(await screen.findByText('Planned for today')).toBeVisible()
 })
 
 test('the phone row opens the dialer', async () => {
@@ -76,7 +84,7 @@ test('a confirmed re-tag saves the position and shows its accuracy', async () =>
   await pressButton('Re-tag location')
   await pressButton('Replace location')
 
-  expect(await screen.findByText('Accurate to 18 m.')).toBeVisible()
+  expect(await screen.findByText('Location tagged, accurate to 18 m')).toBeOnTheScreen()
   expect(await readDoctor()).toMatchObject({ lat: 12, lng: 77, taggedAt: expect.any(String) })
 })
 

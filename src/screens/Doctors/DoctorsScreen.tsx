@@ -1,17 +1,10 @@
 import { useCallback, useState } from 'react'
-import { styled } from 'styled-components/native'
 import { useDoctors } from '@/entities/doctor'
 import { DoctorList } from '@/features/doctor-list'
 import type { TabScreenProps } from '@/shared/navigation'
 import { useIsTablet } from '@/shared/theme'
-import { Row } from '@/shared/ui'
+import { ListPane, Row } from '@/shared/ui'
 import { DoctorDetailPane } from './DoctorDetailPane'
-
-const ListPane = styled.View<{ $isSplit: boolean }>(({ theme, $isSplit }) =>
-  $isSplit
-    ? { width: '40%', minWidth: 320, maxWidth: 400, borderRightWidth: 1, borderColor: theme.colors.border }
-    : { flex: 1 },
-)
 
 export function DoctorsScreen({ navigation }: TabScreenProps<'Doctors'>) {
   const isTablet = useIsTablet()

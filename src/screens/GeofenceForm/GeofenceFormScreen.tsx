@@ -1,11 +1,10 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTaggedDoctors } from '@/entities/doctor'
 import { useGeofence, type GeofenceSummary } from '@/entities/geofence'
 import { DeleteGeofenceButton, GeofenceForm, useGeofenceEditor } from '@/features/geofence-form'
 import { MapSkeleton } from '@/shared/map'
 import type { ScreenProps } from '@/shared/navigation'
-import { Button, EmptyState, Header, QueryView, Screen, Skeleton } from '@/shared/ui'
+import { Button, EmptyState, Header, QueryView, Screen, Skeleton, useInitialData } from '@/shared/ui'
 import { GeofenceMap } from './GeofenceMap'
 
 function Editor({ initialGeofence }: { initialGeofence?: GeofenceSummary }) {
@@ -30,16 +29,12 @@ function Editor({ initialGeofence }: { initialGeofence?: GeofenceSummary }) {
   )
 }
 
-/** Keeps the first row that loads, so that a pull cannot reset or remove the form. */
 function GeofenceLoader({ geofenceId, onClose }: { geofenceId: string; onClose: () => void }) {
   const { t } = useTranslation('geofences')
   const query = useGeofence(geofenceId)
-  const [initialGeofence, setInitialGeofence] = useState<GeofenceSummary>()
+  const initialGeofence = useInitialData(query)
   if (initialGeofence) {
     return <Editor initialGeofence={initialGeofence} />
-  }
-  if (query.data && !query.isFetching) {
-    setInitialGeofence(query.data)
   }
   return (
     <Screen>

@@ -1,17 +1,13 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
 import { CLASS_TONES } from '@/entities/doctor'
 import { DoctorMap, MapUnavailableState } from '@/features/doctor-map'
 import type { GeofenceEditor } from '@/features/geofence-form'
 import { DotMarker, getBoundingRegion, getCircleRegion, PinMarker } from '@/shared/map'
 import type { MapMarker } from '@/shared/services'
 
-const FILL_ALPHA = '26'
-
 export function GeofenceMap({ editor }: { editor: GeofenceEditor }) {
   const { t } = useTranslation('geofences')
-  const { primary } = useTheme().colors
   const { circle, doctors, input } = editor
   const centerDoctor = input.centerKind === 'doctor' ? input.doctor : null
   const centerDoctorId = centerDoctor?.id
@@ -37,9 +33,7 @@ export function GeofenceMap({ editor }: { editor: GeofenceEditor }) {
       foregroundMarkers={
         circle ? [{ ...circle, ...centerAppearance, accessibilityLabel: t('form.center') }] : []
       }
-      circles={
-        circle ? [{ ...circle, id: 'geofence', strokeColor: primary, fillColor: primary + FILL_ALPHA }] : []
-      }
+      area={circle}
       onSelectDoctor={editor.selectDoctor}
       // An accidental tap must not replace a selected doctor.
       onPress={centerDoctor ? undefined : editor.selectPoint}

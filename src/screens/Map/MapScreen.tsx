@@ -1,8 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Explore } from '@/features/doctor-map'
-import { NearMeList, RadiusChips, useNearMe } from '@/features/near-me'
+import { RadiusChips, useNearMe } from '@/features/near-me'
 import { Header, Screen, SegmentedControl } from '@/shared/ui'
+import { NearMeView } from './NearMeView'
 
 const VIEW_NAMES = ['nearMe', 'explore'] as const
 
@@ -21,7 +22,7 @@ export function MapScreen() {
         />
         {isNearMe && <RadiusChips {...nearMe} />}
       </Header>
-      {isNearMe ? <NearMeList {...nearMe} /> : <Explore onOpenNearMe={() => setViewName('nearMe')} />}
+      {isNearMe ? <NearMeView nearMe={nearMe} /> : <Explore onOpenNearMe={() => setViewName('nearMe')} />}
     </Screen>
   )
 }

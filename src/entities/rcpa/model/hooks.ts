@@ -6,9 +6,7 @@ export function useRcpaEntries(filter: RcpaFilter, limit: number) {
   return useDatabaseQuery(
     ['rcpaEntries', filter, limit],
     executor => listRcpaEntries(executor, filter, limit),
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   )
 }
 

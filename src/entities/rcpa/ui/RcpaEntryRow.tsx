@@ -1,6 +1,6 @@
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import { Badge, DateTile, ListRow } from '@/shared/ui'
+import { Badge, DateTile, ListRow, Text } from '@/shared/ui'
 import type { RcpaEntrySummary } from '../api/queries'
 import { formatOwnShare, formatUnitTotals } from '../model/share'
 
@@ -13,16 +13,20 @@ interface RcpaEntryRowProps {
 /** Opens the entry's detail when pressed. */
 export function RcpaEntryRow({ entry, scope }: RcpaEntryRowProps) {
   const navigation = useAppNavigation()
-  const products = entry.products.join(', ')
+  const summary = joinDetails(entry.products.join(', '), formatUnitTotals(entry))
   return (
     <ListRow
       title={scope === 'doctor' ? entry.chemistName : entry.doctorName}
-      subtitle={
-        scope ? joinDetails(products, formatUnitTotals(entry)) : joinDetails(entry.chemistName, products)
-      }
+      subtitle={scope ? summary : entry.chemistName}
       leading={<DateTile date={entry.date} />}
       trailing={<Badge label={formatOwnShare(entry)} tone={entry.totalUnits > 0 ? 'primary' : 'neutral'} />}
       onPress={() => navigation.navigate('RcpaDetail', { entryId: entry.id })}
-    />
+    >
+      {!scope && (
+        <Text variant='caption' color='textSecondary'>
+          {summary}
+        </Text>
+      )}
+    </ListRow>
   )
 }

@@ -15,7 +15,6 @@ import {
   NoResultsState,
   QueryView,
   Text,
-  TrailingGroup,
 } from '@/shared/ui'
 
 const getSearchableText = ({ name, address }: ChemistSummary) => `${name} ${address}`
@@ -27,22 +26,18 @@ function ChemistRow({ chemist, distanceText }: { chemist: ChemistSummary; distan
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(distanceText, address)}
+      subtitle={address}
       leading={<IconTile icon='shopping-bag' />}
-      trailing={
-        <TrailingGroup>
-          <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={1.5}>
-            {t(lastAuditDate ? 'list.lastAudit' : 'list.noAudits')}
-          </Text>
-          {!!lastAuditDate && (
-            <Text variant='captionMedium' maxFontSizeMultiplier={1.5}>
-              {formatRelativeDay(lastAuditDate)}
-            </Text>
-          )}
-        </TrailingGroup>
-      }
+      hasChevron
       onPress={() => navigation.navigate('ChemistDetail', { chemistId })}
-    />
+    >
+      <Text variant='caption' color='textSecondary'>
+        {joinDetails(
+          distanceText && t('list.distance', { distance: distanceText }),
+          lastAuditDate ? t('list.lastAudit', { day: formatRelativeDay(lastAuditDate) }) : t('list.noAudits'),
+        )}
+      </Text>
+    </ListRow>
   )
 }
 

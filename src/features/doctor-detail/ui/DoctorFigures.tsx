@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { getMonthlyCallTarget } from '@/entities/doctor'
 import { formatOwnShare, useUnitTotals } from '@/entities/rcpa'
 import { useDatabaseQuery, type Doctor } from '@/shared/database'
-import { formatNumber } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import { Card, FigureRow, QueryView, SkeletonBlock } from '@/shared/ui'
 import { readCallStatistics } from '../api/readCallStatistics'
@@ -25,7 +24,7 @@ export function DoctorFigures({ doctor }: { doctor: Doctor }) {
                 label: t('figures.monthCalls'),
               },
               {
-                value: averageFeedback === null ? t('figures.noValue') : formatNumber(averageFeedback),
+                value: averageFeedback === null ? t('figures.noValue') : averageFeedback.toFixed(1),
                 label: t('figures.averageFeedback'),
               },
               {

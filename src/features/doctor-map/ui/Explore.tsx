@@ -55,8 +55,7 @@ function ExploreMap({ doctors }: { doctors: TaggedDoctor[] }) {
         mapRef={mapRef}
         initialRegion={initialRegion}
         doctors={visibleDoctors}
-        backgroundMarkers={myLocation.markers}
-        circles={myLocation.circles}
+        position={myLocation.position}
         onSelectDoctor={doctor => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}
       >
         {doctors.length === 0 ? (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useRef } from 'react'
+import { useMemo, useRef } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { TaggedDoctor } from '@/entities/doctor'
@@ -27,11 +27,13 @@ function getCircle(input: AreaInput): Circle | null {
   return center && { ...center, radiusM: input.radiusM }
 }
 
+function listEnclosedDoctors(doctors: TaggedDoctor[], circle: Circle): TaggedDoctor[] {
+  return doctors.filter(doctor => isInsideCircle(doctor, circle))
+}
+
 /** Returns the territory of the doctors inside `circle`, or null unless there is exactly one. */
 function inferTerritoryId(doctors: TaggedDoctor[], circle: Circle): string | null {
-  const territoryIds = doctors
-    .filter(doctor => isInsideCircle(doctor, circle))
-    .map(doctor => doctor.territoryId)
+  const territoryIds = listEnclosedDoctors(doctors, circle).map(doctor => doctor.territoryId)
   return new Set(territoryIds).size === 1 ? territoryIds[0]! : null
 }
 
@@ -57,6 +59,15 @@ export function useGeofenceEditor(doctors: TaggedDoctor[], initialGeofence?: Geo
     territoryId: selectedTerritoryId,
     radiusM,
   }
+  const circle = getCircle(input)
+  const { lat: centerLat, lng: centerLng } = circle ?? {}
+  const enclosedDoctors = useMemo(
+    () =>
+      centerLat === undefined || centerLng === undefined
+        ? []
+        : listEnclosedDoctors(doctors, { lat: centerLat, lng: centerLng, radiusM }),
+    [doctors, centerLat, centerLng, radiusM],
+  )
   const changeOptions = { shouldDirty: true, shouldValidate: isSubmitted }
 
   function closeEditor(message: string) {
@@ -72,9 +83,10 @@ export function useGeofenceEditor(doctors: TaggedDoctor[], initialGeofence?: Geo
   const submitValues = form.handleSubmit(values => mutation.mutate(values))
 
   function fitMapToCircle() {
-    const circle = getCircle(form.getValues())
-    if (circle) {
-      mapRef.current?.animateToRegion(getCircleRegion(circle))
+    // `circle` is one render behind a value that was just set.
+    const currentCircle = getCircle(form.getValues())
+    if (currentCircle) {
+      mapRef.current?.animateToRegion(getCircleRegion(currentCircle))
     }
   }
 
@@ -112,8 +124,9 @@ export function useGeofenceEditor(doctors: TaggedDoctor[], initialGeofence?: Geo
   return {
     control: form.control,
     input,
-    circle: getCircle(input),
+    circle,
     doctors,
+    enclosedDoctors,
     mapRef,
     isSaving: mutation.isPending || mutation.isSuccess,
     selectCenterKind,

@@ -4,11 +4,12 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
-import { shadows, spacing, useIsTablet } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext, shadows, spacing, useIsTablet } from '@/shared/theme'
 import { Button, Column, Divider, FormTextField, SegmentedControl } from '@/shared/ui'
 import { CENTER_KINDS } from '../model/geofenceSchema'
 import type { GeofenceEditor } from '../model/useGeofenceEditor'
 import { DoctorField, PointField, TerritoryField } from './CenterFields'
+import { EnclosedDoctorList } from './EnclosedDoctorList'
 import { RadiusField } from './RadiusField'
 
 const TABLET_PANEL_WIDTH = 400
@@ -66,10 +67,13 @@ export function GeofenceForm({ editor, map }: { editor: GeofenceEditor; map: Rea
             {centerKind === 'point' && <TerritoryField editor={editor} />}
             <RadiusField editor={editor} />
           </Column>
+          {isTablet && <EnclosedDoctorList doctors={editor.enclosedDoctors} />}
         </ScrollView>
         <Divider />
         <Column paddingX='lg' paddingY='md'>
-          <Button label={t('form.save')} isLoading={editor.isSaving} onPress={editor.submitForm} />
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            <Button label={t('form.save')} isLoading={editor.isSaving} onPress={editor.submitForm} />
+          </MaxFontScaleContext>
         </Column>
       </Panel>
     </KeyboardAvoidingView>

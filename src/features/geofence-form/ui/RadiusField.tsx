@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'styled-components/native'
-import { isInsideCircle, MAX_RADIUS_M, MIN_RADIUS_M } from '@/entities/geofence'
+import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/entities/geofence'
 import { formatDistance } from '@/shared/i18n'
 import { sizes } from '@/shared/theme'
 import { Banner, Column, Row, Text } from '@/shared/ui'
@@ -23,18 +23,10 @@ const styles = StyleSheet.create({ slider: { height: sizes.touchTarget } })
 export function RadiusField({ editor }: { editor: GeofenceEditor }) {
   const { t } = useTranslation('geofences')
   const { colors } = useTheme()
-  const { control, circle, doctors, input } = editor
+  const { control, circle, enclosedDoctors, input } = editor
   const { value: radiusM, onChange } = useController({ control, name: 'radiusM' }).field
   // The slider is uncontrolled, because a `value` that changes during a drag moves the thumb back.
   const [initialStepIndex] = useState(() => RADIUS_STEPS_M.findIndex(step => step >= radiusM))
-  const { lat, lng } = circle ?? {}
-  const enclosedDoctors = useMemo(
-    () =>
-      lat === undefined || lng === undefined
-        ? []
-        : doctors.filter(doctor => isInsideCircle(doctor, { lat, lng, radiusM })),
-    [doctors, lat, lng, radiusM],
-  )
   const territoryId = getTerritoryId(input)
   const otherTerritoryCount = enclosedDoctors.filter(doctor => doctor.territoryId !== territoryId).length
 

@@ -43,7 +43,7 @@ export function GeofenceList({
         renderRow={({ id, label, doctor, territoryName, radiusM }) => (
           <ListRow
             title={label}
-            subtitle={joinDetails(territoryName, doctor?.name)}
+            subtitle={joinDetails(doctor?.name, territoryName)}
             leading={
               <IconTile icon={doctor ? 'user' : 'map-pin'} tone={doctor ? 'accent' : 'primary'} isRound />
             }

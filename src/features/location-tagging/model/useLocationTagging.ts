@@ -8,11 +8,15 @@ export const REQUIRED_ACCURACY_M = 100
 
 export type TaggingState =
   | { status: 'locating'; accuracyM?: number }
-  | { status: 'tagged' | 'coarse'; accuracyM: number }
+  | { status: 'coarse'; accuracyM: number }
   | { status: 'unavailable'; reason: LocationFailure }
   | { status: 'failed'; error: unknown }
 
-export function useLocationTagging(table: TaggableTable, recordId: string) {
+export function useLocationTagging(
+  table: TaggableTable,
+  recordId: string,
+  onTagged: (position: Position) => void,
+) {
   const services = useDeviceServices()
   const [state, setState] = useState<TaggingState>({ status: 'locating' })
   const abortController = useRef<AbortController>(null)
@@ -40,7 +44,7 @@ export function useLocationTagging(table: TaggableTable, recordId: string) {
       setState({ status, accuracyM: position.accuracyM })
     } else {
       await saveTag(position)
-      setState({ status: 'tagged', accuracyM: position.accuracyM })
+      onTagged(position)
     }
   }
 

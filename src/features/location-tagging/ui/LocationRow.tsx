@@ -2,7 +2,18 @@ import { useTranslation } from 'react-i18next'
 import type { Doctor } from '@/shared/database'
 import { formatDate } from '@/shared/i18n'
 import { hasCoordinates } from '@/shared/lib'
-import { Column, IconTile, requestConfirmation, Row, Sheet, Text, TextButton, useSheet } from '@/shared/ui'
+import { useIsLargeText } from '@/shared/theme'
+import {
+  Column,
+  IconTile,
+  requestConfirmation,
+  Row,
+  Sheet,
+  showToast,
+  Text,
+  TextButton,
+  useSheet,
+} from '@/shared/ui'
 import type { TaggableTable } from '../api/saveLocationTag'
 import { useLocationTagging } from '../model/useLocationTagging'
 import { TaggingProgress } from './TaggingProgress'
@@ -18,7 +29,11 @@ interface LocationRowProps {
 export function LocationRow({ table, record, title }: LocationRowProps) {
   const { t } = useTranslation('location')
   const sheet = useSheet()
-  const { state, startTagging, cancelTagging } = useLocationTagging(table, record.id)
+  const isLargeText = useIsLargeText()
+  const { state, startTagging, cancelTagging } = useLocationTagging(table, record.id, ({ accuracyM }) => {
+    sheet.close()
+    showToast(t('tagging.done', { accuracy: Math.ceil(accuracyM) }))
+  })
   const isTagged = hasCoordinates(record)
   const taggedText = record.taggedAt
     ? t('tagging.taggedOn', { date: formatDate(record.taggedAt) })
@@ -44,10 +59,17 @@ export function LocationRow({ table, record, title }: LocationRowProps) {
     sheet.close()
   }
 
+  const tagButton = (
+    <TextButton
+      label={t(isTagged ? 'tagging.retag' : 'tagging.tag')}
+      accessibilityLabel={t(isTagged ? 'tagging.retagLocation' : 'tagging.tagLocation')}
+      onPress={openSheet}
+    />
+  )
   return (
     <>
       <Row gap='md' paddingX='lg' paddingY='md'>
-        <IconTile icon='map-pin' tone={isTagged ? 'primary' : 'neutral'} />
+        {!isLargeText && <IconTile icon='map-pin' tone={isTagged ? 'primary' : 'neutral'} />}
         <Column flex={1} gap='xxs'>
           <Text variant='rowTitle' selectable>
             {title || record.address || t('tagging.noAddress')}
@@ -60,12 +82,9 @@ export function LocationRow({ table, record, title }: LocationRowProps) {
           <Text variant='caption' color={isTagged ? 'textSecondary' : 'warning'}>
             {isTagged ? taggedText : t('tagging.notTagged')}
           </Text>
+          {isLargeText && <Row paddingY='xs'>{tagButton}</Row>}
         </Column>
-        <TextButton
-          label={t(isTagged ? 'tagging.retag' : 'tagging.tag')}
-          accessibilityLabel={t(isTagged ? 'tagging.retagLocation' : 'tagging.tagLocation')}
-          onPress={openSheet}
-        />
+        {!isLargeText && tagButton}
       </Row>
       <Sheet isOpen={sheet.props.isOpen} onClose={closeSheet} title={t('tagging.tagLocation')}>
         <TaggingProgress state={state} onRetry={startTagging} onClose={closeSheet} />

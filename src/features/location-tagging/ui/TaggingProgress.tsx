@@ -62,17 +62,6 @@ export function TaggingProgress({ state, onRetry, onClose }: TaggingProgressProp
           <Button label={t('common:actions.cancel')} variant='secondary' onPress={onClose} />
         </EmptyState>
       )
-    case 'tagged':
-      return (
-        <EmptyState
-          icon='check'
-          title={t('tagging.taggedTitle')}
-          message={t('tagging.taggedMessage', getAccuracyValues(state.accuracyM))}
-          isCompact
-        >
-          <Button label={t('common:actions.done')} onPress={onClose} />
-        </EmptyState>
-      )
     case 'coarse':
       return (
         <EmptyState

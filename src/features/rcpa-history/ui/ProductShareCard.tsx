@@ -22,6 +22,9 @@ export function ProductShareCard({ filter }: { filter: RcpaFilter }) {
   }
   return (
     <Card>
+      <Text variant='overline' color='textSecondary'>
+        {t('share.title')}
+      </Text>
       {productTotals.map(totals => (
         <ShareBar
           key={totals.product}
@@ -31,7 +34,10 @@ export function ProductShareCard({ filter }: { filter: RcpaFilter }) {
         />
       ))}
       <Text variant='caption' color='textSecondary'>
-        {t('history.lastAudit', { date: formatDate(lastEntry.date), chemistName: lastEntry.chemistName })}
+        {t('history.lastAudit', {
+          date: formatDate(lastEntry.date),
+          name: filter.chemistId ? lastEntry.doctorName : lastEntry.chemistName,
+        })}
       </Text>
     </Card>
   )
