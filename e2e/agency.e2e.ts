@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 import { expect, signIn, test } from './support'
 import {
   createOceDeck,
+  createOceSequences,
   createVaultDeck,
   DECK_WITH_FINDINGS,
   DECKS_BY_LAYOUT,
@@ -153,6 +154,71 @@ test('agency: a preloaded OCE slide appears and disappears with the screen', asy
   await clickInSlide(page, 2, 'Return')
 
   await expect(output).toHaveText('load context viewappearing viewdisappearing')
+})
+
+test('agency: goNextSequence skips the rest of the OCE sequence', async ({ page, server, team }) => {
+  const file = createOceSequences({
+    overview: { intro: '<button onclick="CLMPlayer.goNextSequence()">Continue</button>', dosing: '' },
+    study: { design: '' },
+  })
+  await presentFromLibrary({ page, server, team }, { file })
+
+  await clickInSlide(page, 1, 'Continue')
+
+  await expect(page.getByText('3 / 3')).toBeVisible()
+})
+
+test('agency: an OCE script navigates by the sequence in its template data', async ({
+  page,
+  server,
+  team,
+}) => {
+  const file = createOceDeck({
+    intro: `<button onclick="CLMPlayer.gotoSlide(sequence.id, sequence.slides[1].name)">Continue</button><script>
+      const data = {{{.}}}
+      const [sequence] = data.presentations[data.presentationIndex].sequences</script>`,
+    study: '',
+  })
+  await presentFromLibrary({ page, server, team }, { file })
+
+  await clickInSlide(page, 1, 'Continue')
+
+  await expect(page.getByText('2 / 2')).toBeVisible()
+})
+
+for (const [location, body] of Object.entries({
+  'its text': '<h1>{{#customers}}{{lastName}}{{/customers}}</h1>',
+  'an attribute':
+    '<h1 id="output" title="{{customers.0.lastName}}"></h1><script>output.append(output.title)</script>',
+  'an inline script': '<h1 id="output"></h1><script>output.append({{{.}}}.customers[0].lastName)</script>',
+})) {
+  test(`agency: an OCE page has the doctor's name in ${location}`, async ({ page, server, team }) => {
+    const lastName = `O'Neil"</script><b>`
+
+    await presentInCall(
+      { page, server, team },
+      { file: createOceDeck({ intro: body }) },
+      { name: `Dr. Zoë ${lastName}` },
+    )
+
+    await expect(getHtmlSlide(page, 1).getByRole('heading')).toHaveText(lastName)
+  })
+}
+
+test('agency: an OCE page has no customer outside a call', async ({ page, server, team }) => {
+  const intro = '<h1>{{#customers}}Dear {{name}}{{/customers}}{{^customers}}Welcome{{/customers}}</h1>'
+
+  await presentFromLibrary({ page, server, team }, { file: createOceDeck({ intro }) })
+
+  await expect(getHtmlSlide(page, 1).getByRole('heading')).toHaveText('Welcome')
+})
+
+test('agency: a page that is laid out in viewport units fills the screen', async ({ page, server, team }) => {
+  const file = createOceDeck({ intro: '<style>#stage { width: 100vw; height: 100vh }</style>' })
+
+  await presentFromLibrary({ page, server, team }, { file })
+
+  await expectStageToFillScreen(page, 1)
 })
 
 test('agency: the draft shows its layout and findings', async ({ page, team }) => {

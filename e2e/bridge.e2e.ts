@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises'
 import type { Page } from '@playwright/test'
-import { expect } from './support'
+import { expect, readDemoFile } from './support'
 import { dragTouch, getMessagesAfterReady, setContext, test } from './support/slidePage'
 
 const CALL_CONTEXT = {
@@ -118,6 +118,29 @@ test('bridge: a page in a subdirectory loads a file from the package root', asyn
   await page.getByRole('link').click()
 
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 8)
+})
+
+test.describe('a video that plays automatically', () => {
+  test.beforeEach(async ({ page, openSlide }) => {
+    await openSlide('<video src="video.mp4" autoplay muted onplay="document.title = `Started`"></video>', {
+      'video.mp4': readDemoFile('inhaler-technique.mp4').bytes,
+    })
+    await expect(page).toHaveTitle('Started')
+  })
+
+  for (const [description, visibilities, isPaused] of [
+    ['is paused while the page is preloaded', [], true],
+    ['plays once the page is visible', [true], false],
+    ['is paused when the page is hidden again', [true, false], true],
+  ] as const) {
+    test(`bridge: ${description}`, async ({ page }) => {
+      for (const isVisible of visibilities) {
+        await page.evaluate(`calloraHost.setVisibility(${isVisible})`)
+      }
+
+      await expect(page.locator('video')).toHaveJSProperty('paused', isPaused)
+    })
+  }
 })
 
 test('bridge: reports a tap', async ({ page, openSlide }) => {

@@ -65,6 +65,12 @@ export function createOceDeck(bodies: Record<string, string>) {
   return createPackage({ ...Object.fromEntries(slideEntries), 'css/theme.css': THEME, 'client.js': '' })
 }
 
+/** `sequences` maps the name of each inner zip to the argument of `createOceDeck`. */
+export function createOceSequences(sequences: Record<string, Record<string, string>>) {
+  const entries = Object.entries(sequences).map(([id, bodies]) => [`${id}.zip`, createOceDeck(bodies).bytes])
+  return createPackage(Object.fromEntries(entries))
+}
+
 const SHARED_ZIP = createPackage({ 'css/theme.css': THEME, 'client.js': createClientScript() }).bytes
 const VEEVA_INTRO = '<h1>Tensora</h1><a href="veeva:gotoSlide(study.zip, tensora_2027)">Continue</a>'
 const STUDY = '<h1>Study</h1>'
@@ -90,6 +96,11 @@ export const DECKS_BY_LAYOUT = {
     intro: `<button onclick="CLMPlayer.gotoSlide(null, '03_study.html', 'swipeleft')">Continue</button>`,
     safety: '',
     study: STUDY,
+  }),
+  'OCE zip of sequences': createOceSequences({
+    overview: { slide: `<button onclick="CLMPlayer.gotoSlide('study', '01_slide.html')">Continue</button>` },
+    safety: { slide: '' },
+    study: { slide: STUDY },
   }),
 }
 

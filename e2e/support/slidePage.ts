@@ -9,7 +9,7 @@ import { test as baseTest } from './fixtures'
 
 /** Opens a processed page from file:// in a touch browser, as the native web view does. */
 export const test = baseTest.extend<{
-  openSlide: (html: string, files?: Record<string, string>) => Promise<void>
+  openSlide: (html: string, files?: Record<string, string | Uint8Array>) => Promise<void>
 }>({
   openSlide: ({ page, server, team }, provide, testInfo) =>
     provide(async (html, files = {}) => {

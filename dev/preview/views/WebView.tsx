@@ -30,6 +30,22 @@ function confineLinkTarget(event: MouseEvent): void {
   }
 }
 
+/** A frame ignores the viewport tag. A web view lays the page out at the tag's width and scales it to fit. */
+function applyViewportTag(frame: HTMLIFrameElement): void {
+  const tag = frame.contentDocument?.querySelector<HTMLMetaElement>('meta[name="viewport"]')
+  const pageWidth = Number(tag?.content.match(/\bwidth=(\d+)/)?.[1])
+  const viewWidth = parseFloat(getComputedStyle(frame.parentElement!).width)
+  if (pageWidth > 0 && viewWidth > 0) {
+    const scale = viewWidth / pageWidth
+    Object.assign(frame.style, {
+      width: `${pageWidth}px`,
+      height: `${100 / scale}%`,
+      transform: `scale(${scale})`,
+      transformOrigin: '0 0',
+    })
+  }
+}
+
 export function WebView(props: WebViewProps) {
   const { ref, uri, readAccessUri, accessibilityLabel, onLoad, onError } = props
   const frameRef = useRef<HTMLIFrameElement>(null)
@@ -55,6 +71,9 @@ export function WebView(props: WebViewProps) {
         open: () => null,
       })
       restrictFileAccess(pageWindow.document, readAccessUri)
+      new MutationObserver(() => applyViewportTag(frame)).observe(pageWindow.document.head, {
+        childList: true,
+      })
       pageWindow.addEventListener('click', confineLinkTarget, { capture: true })
       pageWindow.navigation.addEventListener('navigate', event => {
         if (!event.destination.sameDocument && !shouldLoadUrl(event.destination.url)) {
@@ -66,6 +85,13 @@ export function WebView(props: WebViewProps) {
     frame.addEventListener('documentstart', connectPage)
     return () => frame.removeEventListener('documentstart', connectPage)
   }, [readAccessUri])
+
+  useLayoutEffect(() => {
+    const frame = frameRef.current!
+    const observer = new ResizeObserver(() => applyViewportTag(frame))
+    observer.observe(frame.parentElement!)
+    return () => observer.disconnect()
+  }, [])
 
   async function reportLoadResult() {
     if (await isStoredFileUri(frameRef.current?.contentDocument?.URL ?? '')) {

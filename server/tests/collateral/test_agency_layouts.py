@@ -59,6 +59,19 @@ LAYOUT_CASES = {
         "oce",
         ["02_intro.html", "10_end.html"],
     ),
+    "OCE with a zip per sequence": (
+        {
+            "main.zip": build_zip({"01_a.html": "", "02_b.html": "", "01_thumbnail.jpg": THUMBNAIL}),
+            "safety.zip": build_zip({"01_a.html": "", "01_thumbnail.jpg": THUMBNAIL}),
+        },
+        "oce",
+        ["main/01_a.html", "main/02_b.html", "safety/01_a.html"],
+    ),
+    "numbered resources of a root page": (
+        {"index.html": "", "gallery/01_chart.png": THUMBNAIL, "gallery/01_thumbnail.jpg": THUMBNAIL},
+        "htmlPages",
+        ["index.html"],
+    ),
     "OCE with media": (
         {"01_a.html": "", "01_chart.png": build_image(), "01_thumbnail.jpg": THUMBNAIL}
         | {"02_study.pdf": build_pdf(), "02_thumbnail.jpg": THUMBNAIL},
@@ -199,6 +212,8 @@ def test_shared_references_in_styles_and_scripts_resolve(admin, name, source, ex
         ('<meta name="viewport" content="width=2048, user-scalable=no">', (2048, 1536)),
         ('<body style="width: 768px; height: 1024px">', (768, 1024)),
         ('<link rel="stylesheet" href="./shared/brand/a.css">', (1366, 1024)),
+        ("<style>#background, .popup { width: 1112px; height: 834px }</style>", (1112, 834)),
+        ("<style>.sprite { width: 1200px; height: 900px }</style>", (1024, 768)),
         ("<style>.container { width: 900px; height: 600px }</style>", (1024, 768)),
         ("<style>#wrapper { width: 3072px; height: 768px }</style>", (1024, 768)),
     ],

@@ -99,6 +99,7 @@ def test_frame_is_reported(check_package):
         "<script>com.veeva.clm.getDataForCurrentObject('Account', 'Specialty_1_vod__c', done)</script>",
         "<script>com.veeva.clm.updateRecord('Call_Clickstream_vod__c', id, values, done)</script>",
         "<script>com.veeva.clm = { query() { com.veeva.clm.send('veeva:queryObject()') } }</script>",
+        "<script>/*! jQuery JavaScript Library v3.4.1 */ load = url => jQuery.ajax(url)</script>",
     ],
 )
 def test_working_page_has_no_findings(check_package, html):

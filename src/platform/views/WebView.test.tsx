@@ -18,6 +18,14 @@ test('loads the package without giving its scripts file access', () => {
   })
 })
 
+test('lets a page play video without a tap', () => {
+  expect(renderWebView().props.mediaPlaybackRequiresUserAction).toBe(false)
+})
+
+test('applies the viewport tag on an iPad', () => {
+  expect(renderWebView().props.contentMode).toBe('mobile')
+})
+
 test('lets shouldLoadUrl decide on every origin', () => {
   const { props } = renderWebView({ shouldLoadUrl: url => url.startsWith('file:') })
 

@@ -25,6 +25,10 @@ export function WebView(props: WebViewProps) {
       allowFileAccessFromFileURLs={false}
       allowUniversalAccessFromFileURLs={false}
       allowsInlineMediaPlayback
+      // Slides start their videos with `autoplay`. The bridge pauses those of a hidden slide.
+      mediaPlaybackRequiresUserAction={false}
+      // An iPad defaults to desktop mode, which can ignore the viewport tag that scales a slide.
+      contentMode='mobile'
       allowsLinkPreview={false}
       bounces={false}
       overScrollMode='never'

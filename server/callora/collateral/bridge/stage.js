@@ -21,7 +21,7 @@
     }
   }
 
-  // The transform's scale is 1 where the viewport tag applies. An iPad in desktop mode can ignore the tag.
+  // The transform's scale is 1 unless the web view ignores the viewport tag. It does not scale vw or vh.
   const fitStage = () => {
     updateViewportTags()
     const viewportElement = document.compatMode === 'BackCompat' ? document.body : document.documentElement

@@ -1,9 +1,12 @@
 """Puts the Content-Security-Policy and the bridge script first in every HTML file."""
 
+import json
 import re
+from html import escape
 from pathlib import Path
 
 from callora.collateral.content import PackageLayout
+from callora.collateral.processing.oce_templates import wrap_template
 from callora.collateral.processing.package import HTML_SUFFIXES, Deck, Package
 
 # 'self' does not match file: URLs in every web view, so the scheme is listed too.
@@ -13,7 +16,7 @@ CONTENT_SECURITY_POLICY = (
     "frame-src 'none'; worker-src 'none'; object-src 'none'; form-action 'none'"
 )
 BRIDGE_DIRECTORY = Path(__file__).parent.parent / "bridge"
-BRIDGE_SCRIPT_NAMES = ["fileAccess.js", "api.js", "stage.js", "gestures.js"]
+BRIDGE_SCRIPT_NAMES = ["fileAccess.js", "api.js", "stage.js", "gestures.js", "media.js"]
 VEEVA_SCRIPT_NAMES = ["veevaCommands.js", "veevaTransports.js"]
 OCE_SCRIPT_NAMES = ["oce.js"]
 DOCTYPE_PATTERN = re.compile(r"<!doctype[^<>]*>", re.IGNORECASE)
@@ -25,7 +28,7 @@ def list_vendor_script_names(layout: PackageLayout | None) -> list[str]:
         case PackageLayout.VEEVA_VAULT | PackageLayout.VEEVA_LEGACY | PackageLayout.VEEVA_MIXED:
             return VEEVA_SCRIPT_NAMES
         case PackageLayout.OCE:
-            return OCE_SCRIPT_NAMES
+            return [*OCE_SCRIPT_NAMES, "oceTemplates.js"]
         case _:
             return VEEVA_SCRIPT_NAMES + OCE_SCRIPT_NAMES
 
@@ -35,14 +38,19 @@ def read_bridge_script(layout: PackageLayout | None) -> str:
     return "".join((BRIDGE_DIRECTORY / name).read_text(encoding="utf-8") for name in script_names)
 
 
-def build_page_prefix(page_name: str, stage_size: tuple[int, int], script: str) -> str:
-    width, height = stage_size
-    package_root = "./" + "../" * page_name.count("/")
+def build_page_prefix(page_name: str, deck: Deck, script: str) -> str:
+    script_data = {
+        "stage-width": str(deck.stage_size[0]),
+        "stage-height": str(deck.stage_size[1]),
+        "package-root": "./" + "../" * page_name.count("/"),
+        "page-name": page_name,
+        "slide-files": json.dumps([slide.file for slide in deck.slides]),
+    }
+    attributes = " ".join(f'data-{name}="{escape(value)}"' for name, value in script_data.items())
     return (
         f'<meta http-equiv="Content-Security-Policy" content="{CONTENT_SECURITY_POLICY}">'
         '<meta charset="utf-8">'
-        f'<script data-stage-width="{width}" data-stage-height="{height}" data-package-root="{package_root}">'
-        f"{script}</script>"
+        f"<script {attributes}>{script}</script>"
     )
 
 
@@ -57,5 +65,6 @@ def inject_bridge(package: Package, deck: Deck) -> None:
         html = package.read_text(name)
         doctype_match = DOCTYPE_PATTERN.search(html)
         doctype = doctype_match.group() if doctype_match else ""
-        prefix = build_page_prefix(name, deck.stage_size, script)
-        package.files[name].write_bytes(f"{doctype}{prefix}{html}".encode())
+        prefix = build_page_prefix(name, deck, script)
+        body = wrap_template(html) if deck.layout == PackageLayout.OCE else html
+        package.files[name].write_bytes(f"{doctype}{prefix}{body}".encode())

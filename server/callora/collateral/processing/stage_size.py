@@ -16,25 +16,34 @@ from callora.collateral.processing.references import Page, remove_css_comments, 
 STAGE_RULE_PATTERN = re.compile(
     r"(?:(?<![\w.#-])(?:html|body)|[#.](?:container|wrapper|stage|slide))\s*\{([^{}]*)", re.IGNORECASE
 )
+ANY_RULE_PATTERN = re.compile(r"\{([^{}]*)")
 CSS_DIMENSION_PATTERN = re.compile(r"(?<![\w-])(width|height)\s*:\s*(\d{3,4})px")
 VIEWPORT_DIMENSION_PATTERN = re.compile(r"\b(width|height)\s*=\s*(\d{3,4})\b")
 # A more elongated element is a carousel or a scrolling column.
 MAX_ASPECT_RATIO = 1.8
+# In points, in landscape. An element of such a size is the stage, whatever its selector.
+IPAD_SCREEN_SIZES = {(1024, 768), (1080, 810), (1112, 834), (1180, 820), (1194, 834), (1366, 1024)}
+
+
+def iterate_rule_sizes(css: str, rule_pattern: re.Pattern[str]) -> Iterator[tuple[int, int]]:
+    for declarations in rule_pattern.findall(css):
+        dimensions = dict(CSS_DIMENSION_PATTERN.findall(declarations))
+        if len(dimensions) == 2:
+            yield int(dimensions["width"]), int(dimensions["height"])
 
 
 def iterate_declared_sizes(package: Package, page_name: str) -> Iterator[tuple[int, int]]:
+    """Yield the most reliable declaration first."""
     page = Page(package.read_text(page_name))
     paths = dict.fromkeys(filter(None, (resolve_local_url(page_name, url) for url in page.urls)))
     sheet_names = [path for path in paths if path in package.files and path.lower().endswith(".css")]
-    for css in chain(page.styles, map(package.read_source, sheet_names)):
-        for declarations in STAGE_RULE_PATTERN.findall(remove_css_comments(css)):
-            dimensions = dict(CSS_DIMENSION_PATTERN.findall(declarations))
-            if len(dimensions) == 2:
-                yield int(dimensions["width"]), int(dimensions["height"])
+    css = "\n".join(map(remove_css_comments, chain(page.styles, map(package.read_source, sheet_names))))
+    yield from iterate_rule_sizes(css, STAGE_RULE_PATTERN)
     dimensions = dict(VIEWPORT_DIMENSION_PATTERN.findall(page.viewport))
     if "width" in dimensions:
         width = int(dimensions["width"])
         yield width, int(dimensions.get("height", width * DEFAULT_STAGE_HEIGHT // DEFAULT_STAGE_WIDTH))
+    yield from (size for size in iterate_rule_sizes(css, ANY_RULE_PATTERN) if size in IPAD_SCREEN_SIZES)
 
 
 def is_stage_size(size: tuple[int, int]) -> bool:

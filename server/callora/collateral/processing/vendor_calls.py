@@ -22,8 +22,8 @@ OCE_CALLS = {
     "registerEventListener",
 }
 
-# A vendor's library mentions every call, whether or not the deck makes it.
-LIBRARY_PATTERN = re.compile(r"\b(?:com\.veeva\.clm|CLMPlayer)\s*=[^=]")
+# A library mentions every call, whether or not the deck makes it.
+LIBRARY_PATTERN = re.compile(r"\b(?:com\.veeva\.clm|CLMPlayer)\s*=[^=]|jQuery JavaScript Library v\d")
 COMMENT_PATTERN = re.compile(r"^[ \t]*(?://[^\n]*|/\*.*?(?:\*/|\Z))", re.MULTILINE | re.DOTALL)
 # Both capture the call's name and its first two literal arguments.
 VEEVA_METHOD_PATTERN = re.compile(
@@ -51,7 +51,7 @@ def list_veeva_calls(script: str) -> list[tuple[str, str, str]]:
 
 
 def extract_deck_code(script: str) -> str:
-    """Return `script` without its comment lines, or an empty string for a vendor's library."""
+    """Return `script` without its comment lines, or an empty string for a library."""
     return "" if LIBRARY_PATTERN.search(script) else COMMENT_PATTERN.sub("", script)
 
 
