@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { expect } from './support'
+import { createImage, expect } from './support'
 import { createClientScript, TRANSPORT_SCRIPTS } from './support/agencyDecks'
 import { dragTouch, getMessagesAfterReady, setContext, test } from './support/slidePage'
 
@@ -125,6 +125,26 @@ for (const [description, script, expectedSwipeCount] of [
     await expect.poll(() => getMessagesAfterReady(page)).toHaveLength(expectedSwipeCount)
   })
 }
+
+test.describe('an OCE template at a file URL', () => {
+  test.beforeEach(async ({ page, openSlide }) => {
+    await openSlide('<script src="greeting.js"></script><h1><script>greet({{{.}}})</script></h1>', {
+      'greeting.js': 'const greet = data => document.currentScript.before(data.customers[0].lastName)',
+      '01_intro.html': '',
+      '01_thumbnail.jpg': createImage().bytes,
+    })
+    await setContext(page, CONTEXT)
+    await page.getByRole('heading').waitFor()
+  })
+
+  test('agency: runs its scripts in order, with the data', async ({ page }) => {
+    await expect(page.getByRole('heading')).toHaveText('Rao')
+  })
+
+  test('agency: keeps its URL', async ({ page }) => {
+    await expect(page).toHaveURL(/slide\.html$/)
+  })
+})
 
 test('agency: a listener that registers late receives viewappearing', async ({ page, openSlide }) => {
   await openSlide('<p>Slide</p>')

@@ -24,6 +24,9 @@ class PackageLayout(StrEnum):
     OCE = "oce"
 
 
+VEEVA_LAYOUTS = {PackageLayout.VEEVA_VAULT, PackageLayout.VEEVA_LEGACY, PackageLayout.VEEVA_MIXED}
+
+
 class FindingKind(StrEnum):
     MISSING_FILE = "missingFile"
     REMOTE_RESOURCE = "remoteResource"

@@ -5,10 +5,10 @@ from uuid import UUID, uuid4
 from werkzeug.datastructures import FileStorage
 
 from callora.collateral import storage
+from callora.collateral.annotations import copy_annotations
 from callora.collateral.content import (
     CollateralDetails,
     Content,
-    PackageLayout,
     SlideAnnotations,
     check_target_indexes,
     serialize_schema,
@@ -70,20 +70,9 @@ def attach_upload(draft: CollateralDraft, upload: FileStorage, upload_key: str) 
     draft.attempt_started_at = None
 
 
-def can_keep_annotations(previous: Content, content: Content) -> bool:
-    if content.layout == PackageLayout.MANIFEST:
-        return previous.sha256 == content.sha256
-    return [slide.file for slide in previous.slides] == [slide.file for slide in content.slides]
-
-
 def attach_content(draft: CollateralDraft, content: Content) -> None:
-    """Replace the draft's content. A revision of the same slides keeps their annotations."""
-    previous = Content.model_validate(draft.content) if draft.content else None
-    if previous and can_keep_annotations(previous, content):
-        for previous_slide, slide in zip(previous.slides, content.slides, strict=True):
-            slide.title = previous_slide.title or slide.title
-            slide.topics = previous_slide.topics
-            slide.hotspots = previous_slide.hotspots
+    if draft.content:
+        copy_annotations(Content.model_validate(draft.content), content)
     draft.content = serialize_schema(content)
     draft.processing_state = ProcessingState.READY
 

@@ -2,9 +2,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.collateral.api import RATING_FIELD, build_hotspot, get_error, get_url
-from tests.collateral.files import build_image_deck, build_manifest_package, build_pdf
+from tests.collateral.api import RATING_FIELD, build_hotspot, get_error, get_url, list_slide_values
+from tests.collateral.files import build_image, build_image_deck, build_manifest_package, build_pdf, build_zip
 from tests.factories import create_user
+
+
+def build_veeva_deck(*slide_names):
+    slide_files = {"index.html": "", "thumb.png": build_image()}
+    return build_zip({f"{name}/{file}": data for name in slide_names for file, data in slide_files.items()})
 
 
 def test_upload_creates_a_processing_draft(admin, queued_jobs):
@@ -123,6 +128,28 @@ def test_file_with_other_slides_resets_the_annotations(admin):
     admin.put_file(item, build_pdf(2))
 
     assert admin.get_item(item)["slides"][0]["hotspots"] == []
+
+
+def test_veeva_slide_keeps_its_topics_when_another_is_inserted(admin):
+    item = admin.put_slide(admin.create_draft(build_veeva_deck("a", "c")), 2, topics=["Dosing"]).json
+
+    admin.put_file(item, build_veeva_deck("a", "b", "c"))
+
+    assert list_slide_values(admin.get_item(item), "topics") == [[], [], ["Dosing"]]
+
+
+@pytest.mark.parametrize(
+    ("slide_names", "expected_indexes"),
+    [pytest.param(["a", "b", "c"], [3], id="moved"), pytest.param(["a", "b"], [], id="removed")],
+)
+def test_hotspot_follows_the_veeva_slide_that_it_opens(admin, slide_names, expected_indexes):
+    item = admin.create_draft(build_veeva_deck("a", "c"))
+    admin.put_slide(item, 1, hotspots=[build_hotspot(targetIndex=2)])
+
+    admin.put_file(item, build_veeva_deck(*slide_names))
+
+    hotspots = admin.get_item(item)["slides"][0]["hotspots"]
+    assert [hotspot["targetIndex"] for hotspot in hotspots] == expected_indexes
 
 
 def test_revised_manifest_replaces_the_annotations(admin):

@@ -5,7 +5,7 @@ import re
 from html import escape
 from pathlib import Path
 
-from callora.collateral.content import PackageLayout
+from callora.collateral.content import VEEVA_LAYOUTS, PackageLayout
 from callora.collateral.processing.oce_templates import wrap_template
 from callora.collateral.processing.package import HTML_SUFFIXES, Deck, Package
 
@@ -24,13 +24,11 @@ DOCTYPE_PATTERN = re.compile(r"<!doctype[^<>]*>", re.IGNORECASE)
 
 def list_vendor_script_names(layout: PackageLayout | None) -> list[str]:
     """An agency deck receives only its vendor's API, because decks detect their host by its globals."""
-    match layout:
-        case PackageLayout.VEEVA_VAULT | PackageLayout.VEEVA_LEGACY | PackageLayout.VEEVA_MIXED:
-            return VEEVA_SCRIPT_NAMES
-        case PackageLayout.OCE:
-            return [*OCE_SCRIPT_NAMES, "oceTemplates.js"]
-        case _:
-            return VEEVA_SCRIPT_NAMES + OCE_SCRIPT_NAMES
+    if layout in VEEVA_LAYOUTS:
+        return VEEVA_SCRIPT_NAMES
+    if layout == PackageLayout.OCE:
+        return [*OCE_SCRIPT_NAMES, "oceTemplates.js"]
+    return VEEVA_SCRIPT_NAMES + OCE_SCRIPT_NAMES
 
 
 def read_bridge_script(layout: PackageLayout | None) -> str:
