@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { sizes, spacing } from '@/shared/theme'
 import { ReadableColumn } from '../layout/Screen'
+import { Column } from '../layout/Stack'
 
 const FOOTER_CLEARANCE = sizes.button + spacing.xxxl
 
@@ -10,8 +11,15 @@ export type ViewInstance = ComponentRef<typeof View>
 
 export const ScrollToFieldContext = createContext<((field: ViewInstance) => void) | null>(null)
 
+interface FormContentProps {
+  children: ReactNode
+  /** Uses the full width on a tablet. */
+  isWide?: boolean
+}
+
 /** The scrolling content of a form. It keeps the focused field above the keyboard and the `Footer`. */
-export function FormContent({ children }: { children: ReactNode }) {
+export function FormContent({ children, isWide }: FormContentProps) {
+  const Container = isWide ? Column : ReadableColumn
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
   const contentRef = useRef<ViewInstance>(null)
 
@@ -28,9 +36,9 @@ export function FormContent({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps='handled'
     >
       <View ref={contentRef} collapsable={false}>
-        <ReadableColumn padding='lg' gap='md'>
+        <Container padding='lg' gap='md'>
           <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
-        </ReadableColumn>
+        </Container>
       </View>
     </KeyboardAwareScrollView>
   )

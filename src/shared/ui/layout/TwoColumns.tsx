@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { useIsTablet } from '@/shared/theme'
-import { Column, Row } from './Stack'
+import { Column } from './Stack'
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'flex-start' } })
 
 interface TwoColumnsProps {
   children: ReactNode
@@ -12,7 +15,7 @@ interface TwoColumnsProps {
 /** Inside `ScrollContent`, displays `secondColumn` beside `children` on a tablet and below them on a phone. */
 export function TwoColumns({ children, secondColumn, isEnabled = true }: TwoColumnsProps) {
   const isTablet = useIsTablet()
-  if (!isTablet || !isEnabled) {
+  if (!isEnabled) {
     return (
       <>
         {children}
@@ -20,14 +23,16 @@ export function TwoColumns({ children, secondColumn, isEnabled = true }: TwoColu
       </>
     )
   }
+  // Both layouts have the same elements, so that a rotation does not remount the children.
+  const columnFlex = isTablet ? 1 : undefined
   return (
-    <Row gap='lg' align='flex-start'>
-      <Column flex={1} gap='md'>
+    <Column gap={isTablet ? 'lg' : 'md'} style={isTablet && styles.row}>
+      <Column flex={columnFlex} gap='md'>
         {children}
       </Column>
-      <Column flex={1} gap='md'>
+      <Column flex={columnFlex} gap='md'>
         {secondColumn}
       </Column>
-    </Row>
+    </Column>
   )
 }
