@@ -1,4 +1,13 @@
-import { captureScreen, captureState, createPackage, expect, readDemoFile, signIn, test } from '../support'
+import {
+  captureScreen,
+  captureState,
+  createPackage,
+  expect,
+  publishCollateral,
+  readDemoFile,
+  signIn,
+  test,
+} from '../support'
 import {
   deferUploads,
   dragOnSlide,
@@ -26,8 +35,18 @@ test('content list and item', async ({ page, demo }) => {
   await getRow(page, 'Withdraw it').click()
   await captureState(page, 'content/archive')
   await getButton(page, 'Cancel').click()
+  await getButton(page, 'More actions').click()
+  await getRow(page, 'Discard draft').click()
+  await captureState(page, 'content/discard')
+  await getButton(page, 'Cancel').click()
+  await getRow(page, 'Replace file').click()
+  await captureState(page, 'content/replace-file')
+  await getButton(page, 'Close').click()
   await getRow(page, 'Version history').click()
   await captureScreen(page, 'content/versions')
+  await getButton(page, 'Republish version 2').click()
+  await captureState(page, 'content/republish')
+  await getButton(page, 'Cancel').click()
   await getButton(page, 'Back').click()
   await getButton(page, 'Edit details').click()
   await captureScreen(page, 'content/details')
@@ -89,6 +108,29 @@ test('content upload', async ({ page, team, device }) => {
   await uploadFile(page, { ...createPackage({ 'a.html': '' }, { slides: [{ file: 'study.html' }] }), name })
   await getRow(page, 'File not accepted').click()
   await captureState(page, 'content/item-failed')
+})
+
+test('content that is expired, archived or processing', async ({ page, server, team }) => {
+  const title = 'Tensora and Glycora combined launch presentation for cardiologists and nephrologists'
+  await publishCollateral(server, team.admin, { title })
+  await server.queryRows('update collateral set expiry_date = current_date - 2')
+  const archivedItem = await publishCollateral(server, team.admin, { title: 'Winter campaign' })
+  const replacedItem = await publishCollateral(server, team.admin, { title: 'Dosing guide' })
+  const api = await server.createApiClient(team.admin)
+  await api.post(`/collateral/${archivedItem.id}/archive`)
+  await api.put(`/collateral/${replacedItem.id}/draft/details`, replacedItem)
+  await server.queryRows(
+    "update collateral_drafts set processing_state = 'processing', attempt_started_at = now()",
+  )
+  await signIn(page, team.admin)
+  await expect(getRow(page, title)).toBeVisible()
+  await captureScreen(page, 'content/list-states')
+  for (const state of ['Expired', 'Archived', 'Processing']) {
+    await getRow(page, state).click()
+    await expect(getButton(page, 'Preview')).toBeVisible()
+    await captureState(page, `content/item-${state.toLowerCase()}`)
+    await getButton(page, 'Back').click()
+  }
 })
 
 test('content form builder', async ({ page, demo }) => {

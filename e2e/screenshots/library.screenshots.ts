@@ -11,6 +11,9 @@ import {
 import { getButton, getItem, presentItem, runItemAction } from '../support/presenter'
 
 test('the library', async ({ page, context, server, demo, device }) => {
+  await server.queryRows(
+    "update collateral_versions set published_at = now() where collateral_id = (select id from collateral where title = 'Glycora in heart patients')",
+  )
   await device.setConnectionType('cellular')
   await signIn(page, demo.rep)
   await openTab(page, 'Library')
@@ -34,8 +37,13 @@ test('the library', async ({ page, context, server, demo, device }) => {
   await getItem(page).scrollIntoViewIfNeeded()
   await captureScreen(page, 'library/grid')
   await getButton(page, 'Options for Osteva fracture prevention').click()
-  await captureState(page, 'library/details-outdated')
+  await captureScreen(page, 'library/details-outdated')
   await getButton(page, 'Close').click()
+
+  await getItem(page, 'Osteva fracture prevention').click()
+  await expect(getButton(page, 'Cancel download')).toBeVisible()
+  await captureState(page, 'presenter/updating')
+  await getButton(page, 'Cancel download').click()
 
   await device.setFreeBytes(0)
   await runItemAction(page, 'Download', 'Glycora in heart patients')
@@ -56,6 +64,9 @@ test('an empty library and an unknown link', async ({ page, team, device }) => {
   await signIn(page, team.admin)
   await openTab(page, 'Library')
   await captureState(page, 'library/empty')
-  await device.openLink('callora://doctors/unknown')
+  await device.openLink('callora://unknown')
   await captureScreen(page, 'library/link-not-found')
+  await getButton(page, 'Back to Callora').click()
+  await device.openLink('callora://doctors/unknown')
+  await captureState(page, 'library/link-forbidden')
 })

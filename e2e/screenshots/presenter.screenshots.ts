@@ -1,5 +1,14 @@
 import type { Page } from '@playwright/test'
-import { captureState, expect, openTab, publishCollateral, readDemoFile, signIn, test } from '../support'
+import {
+  captureScreen,
+  captureState,
+  expect,
+  openTab,
+  publishCollateral,
+  readDemoFile,
+  signIn,
+  test,
+} from '../support'
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/browser'
 import { startCall } from '../support/calls'
 import { getButton, getItem, LANDSCAPE_VIEWPORT, presentFromLibrary, presentItem } from '../support/presenter'
@@ -52,7 +61,7 @@ test('a PDF, a video and a form from the library', async ({ page, demo }) => {
   await captureLayouts(page, 'video')
   await getButton(page, 'Exit presentation').click()
   await presentItem(page, 'Visit feedback')
-  await captureState(page, 'presenter/form-outside-call')
+  await captureScreen(page, 'presenter/form-outside-call')
   await getButton(page, 'Done').click()
   await captureState(page, 'presenter/form-complete')
 })

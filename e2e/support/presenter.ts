@@ -31,7 +31,7 @@ export const getHtmlSlide = (page: Page, slideIndex: number) =>
 
 export async function presentItem(page: Page, title = ITEM_TITLE) {
   await getItem(page, title).click()
-  await expect(page.getByRole('button', { name: /^Liked?$/ })).toBeVisible()
+  await expect(page.getByRole('button', { name: /^(Liked?|Done)$/ })).toBeVisible()
 }
 
 /** Presses `buttonName` in the library's sheet for the item. */

@@ -1,2 +1,3 @@
 export * from './model/useDraftFiles'
-export * from './ui/DraftFilesStatus'
+export * from './ui/DraftFilesBanner'
+export * from './ui/DraftFilesState'

@@ -1,2 +1,2 @@
 export * from './ui/SlideForm'
-export * from './ui/SlideList'
+export * from './ui/SlideGrid'

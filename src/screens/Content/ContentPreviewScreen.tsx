@@ -1,8 +1,7 @@
 import { WorkingCopyQueryView, useWorkingCopy, type WorkingCopy } from '@/entities/working-copy'
-import { DraftFilesStatus, useDraftFiles } from '@/features/content-files'
+import { DraftFilesState, useDraftFiles } from '@/features/content-files'
 import { DraftPresenter } from '@/features/presenter'
 import type { ScreenProps } from '@/shared/navigation'
-import { ReadableColumn } from '@/shared/ui'
 
 function DraftPreview({ item, onClose }: { item: WorkingCopy; onClose: () => void }) {
   const files = useDraftFiles(item)
@@ -10,11 +9,7 @@ function DraftPreview({ item, onClose }: { item: WorkingCopy; onClose: () => voi
   return (
     <DraftPresenter
       draft={files.isReady ? draft : undefined}
-      status={
-        <ReadableColumn padding='lg'>
-          <DraftFilesStatus files={files} />
-        </ReadableColumn>
-      }
+      status={<DraftFilesState files={files} />}
       onClose={onClose}
     />
   )

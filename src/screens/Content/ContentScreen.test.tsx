@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
-import { buildWorkingCopy, createAdminApp } from '@test/createAdminApp'
+import { buildWorkingCopy, buildWorkingCopySlide, createAdminApp } from '@test/createAdminApp'
 import { ApiError } from '@/shared/api'
 import { addDays, getToday } from '@/shared/lib'
 
@@ -11,9 +11,9 @@ async function renderList(items, device?) {
   return app
 }
 
-async function pickDocument({ services }, sizeBytes) {
+async function pickDocument({ services }, sizeBytes, name = 'dosing_guide.pdf') {
   services.filePicker.pickDocument.mockResolvedValue({
-    name: 'dosing_guide.pdf',
+    name,
     sizeBytes,
     appendToFormData: jest.fn(),
   })
@@ -62,6 +62,36 @@ test('a file over 200 MB is refused without a request', async () => {
 
   expect(await screen.findByText(/larger than 200 MB/)).toBeOnTheScreen()
   expect(app.sendRequest).not.toHaveBeenCalled()
+})
+
+test('a PowerPoint file is refused before the upload', async () => {
+  await pickDocument(await renderList([]), 1000, 'launch.PPTX')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Export the file as a PDF/)
+})
+
+test('a PDF cannot be uploaded as a video', async () => {
+  await pickDocument(await renderList([]), 1000)
+  await screen.findByRole('radio', { name: 'Brochure' })
+
+  expect(screen.queryByRole('radio', { name: 'Video' })).toBeNull()
+})
+
+test('replacing a file whose slides have topics asks first', async () => {
+  const item = buildWorkingCopy({ slides: [buildWorkingCopySlide({ topics: ['Dosing'] })] })
+  const { renderScreen, services, sendRequest } = await createAdminApp([item])
+  services.filePicker.pickDocument.mockResolvedValue({
+    name: 'deck.zip',
+    sizeBytes: 1000,
+    appendToFormData: jest.fn(),
+  })
+  await renderScreen('ContentItem', { collateralId: item.id })
+  await pressButton(/Replace file/)
+
+  await pressButton(/Document or package/)
+
+  expect(await screen.findByText('Replace the file?')).toBeOnTheScreen()
+  expect(sendRequest).not.toHaveBeenCalled()
 })
 
 test('the file name becomes the suggested title', async () => {

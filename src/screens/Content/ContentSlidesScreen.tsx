@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { WorkingCopy } from '@/entities/working-copy'
-import { DraftFilesStatus, useDraftFiles } from '@/features/content-files'
-import { SlideList } from '@/features/content-slides'
+import { DraftFilesBanner, useDraftFiles } from '@/features/content-files'
+import { SlideGrid } from '@/features/content-slides'
 import type { ScreenProps } from '@/shared/navigation'
 import { MissingSlidesState } from './MissingSlidesState'
 import { WorkingCopyLayout } from './WorkingCopyLayout'
@@ -9,10 +9,10 @@ import { WorkingCopyLayout } from './WorkingCopyLayout'
 function DraftSlides({ item, onRefresh }: { item: WorkingCopy; onRefresh: () => Promise<unknown> }) {
   const files = useDraftFiles(item)
   return (
-    <SlideList
+    <SlideGrid
       item={item}
       directory={files.directory}
-      header={files.isReady ? undefined : <DraftFilesStatus files={files} />}
+      header={files.isReady ? undefined : <DraftFilesBanner files={files} />}
       onRefresh={onRefresh}
     />
   )

@@ -1,7 +1,7 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
 import { useTranslation } from 'react-i18next'
 import type { WorkingCopy, WorkingCopySlide } from '@/entities/working-copy'
-import { DraftFilesStatus, useDraftFiles } from '@/features/content-files'
+import { DraftFilesBanner, useDraftFiles } from '@/features/content-files'
 import { SlideForm } from '@/features/content-slides'
 import { StaticSlide } from '@/features/presenter'
 import type { ScreenProps } from '@/shared/navigation'
@@ -18,7 +18,7 @@ function SlideEditor({ item, slide }: { item: WorkingCopy; slide: WorkingCopySli
       item={item}
       slide={slide}
       slideContent={!!files.directory && <StaticSlide slide={slide} directory={files.directory} />}
-      downloadStatus={!files.isReady && <DraftFilesStatus files={files} />}
+      downloadStatus={!files.isReady && <DraftFilesBanner files={files} />}
     />
   )
 }

@@ -17,6 +17,7 @@ async function renderLibrary(itemFieldsList, connectionType = 'wifi') {
     publishedFiles.set(id, { version: 1, content: CONTENT })
   }
   await renderScreen('Tabs', { screen: 'Library' })
+  return { services, collateralIds: [...publishedFiles.keys()] }
 }
 
 async function pressControl(name, role = 'button') {
@@ -87,6 +88,15 @@ test('a removed item reads as not downloaded', async () => {
   await pressControl('Remove download')
 
   expect(await screen.findByRole('button', { name: /Not downloaded/ })).toBeOnTheScreen()
+})
+
+test("an item's sheet shares its link", async () => {
+  const { services, collateralIds } = await renderLibrary([{ title: 'Story' }])
+  await pressControl('Options for Story')
+
+  await pressControl('Share link')
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(`callora://collateral/${collateralIds[0]}`)
 })
 
 test('offline, a tap on a missing item explains why it does not open', async () => {

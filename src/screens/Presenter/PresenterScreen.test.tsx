@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { addPublishedVersion, createPublishedCollateral, updateCollateral } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor } from '@test/database'
+import { installFakeContentServer } from '@test/installFakeContentServer'
 import { formAnswers, localCopies, playlistItems, viewEvents } from '@/shared/database'
 
 const HTML_SLIDES = [
@@ -9,8 +10,8 @@ const HTML_SLIDES = [
   { kind: 'html', file: 'second.html' },
 ]
 
-async function createPresenterApp({ user, doctor = {}, ...itemFields } = {}) {
-  const app = await createTestApp({ user })
+async function createPresenterApp({ user, device, doctor = {}, ...itemFields } = {}) {
+  const app = await createTestApp({ user, device })
   const { id: doctorId } = await createDoctor(app.database, doctor)
   const { id: callId } = await createCall(app.database, { doctorId, status: 'draft', note: 'Private' })
   const { id: collateralId } = await createPublishedCollateral(app.database, itemFields)
@@ -124,11 +125,17 @@ test('a broken video has no playback controls', async () => {
   expect(screen.queryByRole('button', { name: 'Pause' })).toBeNull()
 })
 
-test('the next item skips an archived one', async () => {
-  const { database, callId, collateralId, openPresenter } = await createPresenterApp()
-  const archivedItem = await createPublishedCollateral(database, { status: 'archived' })
+test.each([
+  ['skips an archived item', 'wifi', { status: 'archived' }, 'Renal study'],
+  ['skips an item without a local copy while offline', 'none', { isDownloaded: false }, 'Renal study'],
+  ['can be an item without a local copy while online', 'cellular', { isDownloaded: false }, 'Dosing guide'],
+])('the next item %s', async (_description, connectionType, secondItemFields, expectedTitle) => {
+  const { database, callId, collateralId, openPresenter } = await createPresenterApp({
+    device: { connectionType },
+  })
+  const secondItem = await createPublishedCollateral(database, { title: 'Dosing guide', ...secondItemFields })
   const lastItem = await createPublishedCollateral(database, { title: 'Renal study' })
-  const rows = [collateralId, archivedItem.id, lastItem.id].map((id, sortOrder) => ({
+  const rows = [collateralId, secondItem.id, lastItem.id].map((id, sortOrder) => ({
     collateralId: id,
     callId,
     sortOrder,
@@ -137,7 +144,7 @@ test('the next item skips an archived one', async () => {
 
   await openPresenter()
 
-  expect(await screen.findByRole('button', { name: 'Up next: Renal study' })).toBeOnTheScreen()
+  expect(await screen.findByRole('button', { name: `Up next: ${expectedTitle}` })).toBeOnTheScreen()
 })
 
 test('a version that arrives during a presentation does not replace its slides', async () => {
@@ -159,6 +166,47 @@ test('a version that arrives during a presentation does not replace its slides',
   await screen.findByRole('button', { name: /Up next/ })
 
   expect(getWebView(2).props.uri).toBe('file:///content/copy/files/second.html')
+})
+
+describe('an outdated item', () => {
+  /** The device has version 1, of two slides. Version 2 has three. */
+  async function createOutdatedApp(connectionType) {
+    const app = await createPresenterApp({ device: { connectionType }, slideFields: [{}, {}] })
+    const version = { version: 2, content: 'version 2', slideFields: [{}, {}, {}] }
+    await addPublishedVersion(app.database, app.collateralId, version)
+    installFakeContentServer(app.services).publishedFiles.set(app.collateralId, version)
+    return { ...app, downloadFile: app.services.fileSystem.downloadFile }
+  }
+
+  test.each([
+    ['cellular', '1 / 3'],
+    ['none', '1 / 2'],
+  ])('with the connection type %s starts at %s', async (connectionType, expectedCounter) => {
+    const { openPresenter } = await createOutdatedApp(connectionType)
+
+    await openPresenter()
+
+    expect(await screen.findByText(expectedCounter)).toBeOnTheScreen()
+  })
+
+  test('is presented from its local copy if the update fails', async () => {
+    const { openPresenter, downloadFile } = await createOutdatedApp('cellular')
+    downloadFile.mockRejectedValue(new Error('The connection was lost'))
+
+    await openPresenter()
+
+    expect(await screen.findByText('1 / 2')).toBeOnTheScreen()
+  })
+
+  test('can be presented without waiting for the update', async () => {
+    const { openPresenter, downloadFile } = await createOutdatedApp('cellular')
+    downloadFile.mockReturnValue(new Promise(() => {}))
+    await openPresenter()
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Present version 1 now' }))
+
+    expect(await screen.findByText('1 / 2')).toBeOnTheScreen()
+  })
 })
 
 test('an item that is archived during a presentation leaves the screen', async () => {

@@ -1,5 +1,6 @@
 import { addPublishedVersion, createCollateral, createPublishedCollateral } from '@test/collateralFactories'
 import { createDoctor, createTestDatabase } from '@test/database'
+import { collateralVersions } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { findAvailableCollateral, listSuggestedCollateral } from './queries'
 
@@ -57,6 +58,20 @@ test('the summary counts only the slides of the published version', async () => 
   await addPublishedVersion(database, id, { version: 2, slideFields: [{}, {}] })
 
   expect(await findAvailableCollateral(database.reader, id)).toMatchObject({ slideCount: 2 })
+})
+
+test.each([
+  [1, 6, true],
+  [1, 7, false],
+  [2, 0, false],
+])('version %i, published %i days ago, is new: %s', async (version, dayCount, isNew) => {
+  const database = await createTestDatabase()
+  const { id } = await createCollateral(database)
+  await addPublishedVersion(database, id, { version })
+  const publishedAt = new Date(`${addDays(getToday(), -dayCount)}T12:00`).toISOString()
+  await database.runTransaction(executor => executor.update(collateralVersions).set({ publishedAt }))
+
+  expect(await findAvailableCollateral(database.reader, id)).toMatchObject({ isNew })
 })
 
 test('a form is on the device without a download', async () => {

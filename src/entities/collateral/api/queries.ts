@@ -10,14 +10,18 @@ import {
   type Executor,
   type Slide,
 } from '@/shared/database'
-import { getToday, groupBy } from '@/shared/lib'
+import { countDaysBetween, getToday, groupBy, toDateString } from '@/shared/lib'
 import { suggestCollateral, type SuggestedCollateral } from '../model/suggestions'
+
+const NEW_ITEM_DAY_COUNT = 7
 
 export interface CollateralSummary extends Collateral {
   /** The version that can be presented offline. */
   localVersion: number | null
   /** The directory of the local copy. A form needs none, because its fields arrive with sync. */
   localPath: string | null
+  /** Whether the first version was published in the last `NEW_ITEM_DAY_COUNT` days. */
+  isNew: boolean
   slideCount: number
   /** Null unless the item is a video. */
   durationSeconds: number | null
@@ -41,6 +45,7 @@ export async function listAvailableCollateral(
     .select({
       ...getTableColumns(collateral),
       format: collateralVersions.format,
+      publishedAt: collateralVersions.publishedAt,
       localVersion: localCopies.version,
       localPath: localCopies.path,
     })
@@ -61,11 +66,15 @@ export async function listAvailableCollateral(
     .where(condition)
   const slidesByCollateralId = groupBy(slideRows, slide => slide.collateralId)
 
-  return rows.map(({ format, ...row }) => {
+  return rows.map(({ format, publishedAt, ...row }) => {
     const itemSlides = slidesByCollateralId.get(row.id) ?? []
     return {
       ...row,
       localVersion: format === 'form' ? row.version : row.localVersion,
+      isNew:
+        row.version === 1 &&
+        publishedAt !== null &&
+        countDaysBetween(toDateString(publishedAt), date) < NEW_ITEM_DAY_COUNT,
       slideCount: itemSlides.length,
       durationSeconds: format === 'video' ? (itemSlides[0]?.durationSeconds ?? null) : null,
       slideTitles: itemSlides.map(slide => slide.title),

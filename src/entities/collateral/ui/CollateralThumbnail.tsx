@@ -21,6 +21,9 @@ const Frame = styled.View<{ $width?: number }>(({ theme, $width }) => ({
   justifyContent: 'center',
   overflow: 'hidden',
   borderRadius: $width ? radius.badge : 0,
+  // Outlines a white slide on a white card.
+  borderWidth: $width ? StyleSheet.hairlineWidth : 0,
+  borderColor: theme.colors.border,
   backgroundColor: theme.colors.primaryTint,
 }))
 

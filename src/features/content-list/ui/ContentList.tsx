@@ -1,10 +1,19 @@
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { WorkingCopyQueryView, useUploads, useWorkingCopies } from '@/entities/working-copy'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import {
+  WorkingCopyQueryView,
+  useUploads,
+  useWorkingCopies,
+  type WorkingCopySummary,
+} from '@/entities/working-copy'
 import { useConnectionType } from '@/shared/services'
 import {
   Banner,
   Button,
+  Card,
+  CardGrid,
   CardList,
   EmptyState,
   FloatingButton,
@@ -14,8 +23,12 @@ import {
   SegmentedControl,
   type IconName,
 } from '@/shared/ui'
-import { listEntries, SEGMENTS, type Segment } from '../model/listEntries'
+import { listEntries, SEGMENTS, type ListEntry, type Segment } from '../model/listEntries'
 import { ContentRow } from './ContentRow'
+
+const MIN_TWO_COLUMN_WIDTH = 1000
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } })
 
 const SEGMENT_ICONS: Record<Segment, IconName> = {
   all: 'layers',
@@ -36,11 +49,19 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
   const query = useWorkingCopies()
   const uploads = useUploads()
   const isOffline = useConnectionType() === 'none'
+  const hasTwoColumns = useSafeAreaFrame().width >= MIN_TWO_COLUMN_WIDTH
   const [segment, setSegment] = useState<Segment>('all')
   const [searchText, setSearchText] = useState('')
 
+  function clearFilters() {
+    setSearchText('')
+    setSegment('all')
+  }
+
   const emptyState = searchText ? (
-    <NoResultsState />
+    <NoResultsState>
+      <Button label={t('list.clearFilters')} variant='secondary' onPress={clearFilters} />
+    </NoResultsState>
   ) : (
     <EmptyState
       icon={SEGMENT_ICONS[segment]}
@@ -51,9 +72,36 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
     </EmptyState>
   )
 
+  function renderItems(items: WorkingCopySummary[]) {
+    const listProps = {
+      items: listEntries(items, uploads, { segment, searchText }),
+      getKey: ({ item, upload }: ListEntry) => (item ? item.id : upload.id),
+      header: isOffline ? (
+        <Banner icon='wifi-off' title={t('offline.title')} message={t('offline.banner')} />
+      ) : undefined,
+      emptyState,
+      hasFloatingButton: true,
+      scrollResetKey: `${segment} ${searchText}`,
+      onRefresh: query.refetch,
+    }
+    return hasTwoColumns ? (
+      <CardGrid
+        {...listProps}
+        columnCount={2}
+        renderCard={entry => (
+          <Card padding='none' justify='center' style={styles.card}>
+            <ContentRow entry={entry} />
+          </Card>
+        )}
+      />
+    ) : (
+      <CardList {...listProps} renderRow={entry => <ContentRow entry={entry} />} />
+    )
+  }
+
   return (
     <>
-      <Header isTab title={t('common:tabs.Content')} actions={headerActions}>
+      <Header isTab isWide={hasTwoColumns} title={t('common:tabs.Content')} actions={headerActions}>
         <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
         <SegmentedControl
           options={SEGMENTS.map(value => ({ value, label: t(`list.segments.${value}`) }))}
@@ -62,24 +110,7 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
         />
         {banner}
       </Header>
-      <WorkingCopyQueryView query={query}>
-        {items => (
-          <CardList
-            items={listEntries(items, uploads, { segment, searchText })}
-            getKey={({ item, upload }) => (item ? item.id : upload.id)}
-            renderRow={entry => <ContentRow entry={entry} />}
-            header={
-              isOffline ? (
-                <Banner icon='wifi-off' title={t('offline.title')} message={t('offline.banner')} />
-              ) : undefined
-            }
-            emptyState={emptyState}
-            hasFloatingButton
-            scrollResetKey={`${segment} ${searchText}`}
-            onRefresh={query.refetch}
-          />
-        )}
-      </WorkingCopyQueryView>
+      <WorkingCopyQueryView query={query}>{renderItems}</WorkingCopyQueryView>
       {query.data && !isOffline && <FloatingButton label={t('add.title')} onPress={onAdd} />}
     </>
   )

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next'
-import { CollateralThumbnail } from '@/entities/collateral'
-import { StatusBadges, WorkingCopyFacts, type WorkingCopy } from '@/entities/working-copy'
-import { formatTimeAgo } from '@/shared/i18n'
+import type { WorkingCopy } from '@/entities/working-copy'
 import { useAppNavigation } from '@/shared/navigation'
-import { useIsTablet } from '@/shared/theme'
-import { Card, Column, Row, ScrollContent, SectionHeader, Text, TextButton } from '@/shared/ui'
+import { ScrollContent, SectionHeader, TextButton, TwoColumns } from '@/shared/ui'
 import { DetailsCard } from './DetailsCard'
 import { EditorLinks } from './EditorLinks'
 import { PackageFindings } from './PackageFindings'
 import { StatusBanner } from './StatusBanner'
+import { SummaryCard } from './SummaryCard'
 
 interface ContentOverviewProps {
   item: WorkingCopy
@@ -19,27 +17,10 @@ interface ContentOverviewProps {
 export function ContentOverview({ item, onReplaceFile, onRefresh }: ContentOverviewProps) {
   const { t } = useTranslation(['contentAdmin', 'common'])
   const navigation = useAppNavigation()
-  const thumbnailWidth = useIsTablet() ? 200 : 96
-  return (
-    <ScrollContent onRefresh={onRefresh}>
-      <Card>
-        <Row gap='md'>
-          <CollateralThumbnail item={item} width={thumbnailWidth} />
-          <Column flex={1} gap='xxs'>
-            <Text role='heading' variant='section'>
-              {item.title}
-            </Text>
-            <WorkingCopyFacts item={item} />
-            <Text variant='caption' color='textSecondary'>
-              {t('item.updated', { time: formatTimeAgo(item.updatedAt) })}
-            </Text>
-            <StatusBadges item={item} />
-          </Column>
-        </Row>
-      </Card>
-      <StatusBanner item={item} />
-      <EditorLinks item={item} onReplaceFile={onReplaceFile} />
-      <PackageFindings item={item} />
+  const hasFindings = item.findingGroups.length > 0
+  const secondColumn = (
+    <>
+      {hasFindings && <PackageFindings item={item} />}
       <SectionHeader title={t('details.heading')}>
         <TextButton
           icon='edit-2'
@@ -49,6 +30,16 @@ export function ContentOverview({ item, onReplaceFile, onRefresh }: ContentOverv
         />
       </SectionHeader>
       <DetailsCard item={item} />
+      {!hasFindings && <PackageFindings item={item} />}
+    </>
+  )
+  return (
+    <ScrollContent isWide onRefresh={onRefresh}>
+      <TwoColumns secondColumn={secondColumn}>
+        <SummaryCard item={item} />
+        <StatusBanner item={item} />
+        <EditorLinks item={item} onReplaceFile={onReplaceFile} />
+      </TwoColumns>
     </ScrollContent>
   )
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
+import { DetailRow } from '@/entities/collateral'
 import type { WorkingCopy } from '@/entities/working-copy'
 import { formatDate, formatNumber } from '@/shared/i18n'
-import { Card, Row, Text } from '@/shared/ui'
+import { Card } from '@/shared/ui'
 
 export function DetailsCard({ item }: { item: WorkingCopy }) {
   const { t } = useTranslation('contentAdmin')
@@ -15,15 +16,8 @@ export function DetailsCard({ item }: { item: WorkingCopy }) {
   ]
   return (
     <Card>
-      {details.map(({ label, value }) => (
-        <Row key={label} accessible gap='md' align='flex-start'>
-          <Text color='textSecondary' flex={2}>
-            {label}
-          </Text>
-          <Text variant={value ? 'label' : 'body'} color={value ? 'text' : 'textSecondary'} flex={3}>
-            {value || t('item.notSet')}
-          </Text>
-        </Row>
+      {details.map(detail => (
+        <DetailRow key={detail.label} {...detail} />
       ))}
     </Card>
   )

@@ -19,7 +19,7 @@ export function StatusBanner({ item }: { item: WorkingCopy }) {
       <Banner
         icon='alert-circle'
         tone='error'
-        title={t('status.failed')}
+        title={t('item.failureTitle')}
         message={formatFailure(item.failure)}
       />
     )

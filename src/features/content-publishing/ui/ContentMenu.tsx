@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { useShareLink } from '@/entities/collateral'
 import {
   buildArchiveRequest,
   removeUpload,
@@ -10,11 +11,12 @@ import {
 import { ActionSheet, IconButton, requestConfirmation, showToast, useSheet } from '@/shared/ui'
 
 export function ContentMenu({ item, onDeleted }: { item: WorkingCopy; onDeleted: () => void }) {
-  const { t } = useTranslation(['contentAdmin', 'common'])
+  const { t } = useTranslation(['contentAdmin', 'common', 'library'])
   const sheet = useSheet()
   const uploads = useUploads()
   const sendRequest = useWorkingCopyRequest()
   const discardDraft = useDiscardDraft(item)
+  const shareLink = useShareLink(item.id)
   const { id, title, version, hasDraft } = item
   const isPublished = item.status === 'published'
 
@@ -62,9 +64,16 @@ export function ContentMenu({ item, onDeleted }: { item: WorkingCopy; onDeleted:
         {...sheet.props}
         title={title}
         actions={[
+          isPublished && {
+            icon: 'share-2',
+            label: t('library:shareLink'),
+            description: t('item.shareDescription'),
+            onPress: shareLink,
+          },
           hasDraft && {
             icon: 'trash-2',
             label: t('discard.action'),
+            description: t('discard.description'),
             isDestructive: true,
             onPress: confirmDiscard,
           },

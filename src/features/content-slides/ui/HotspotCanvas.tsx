@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 import type { WorkingCopySlide } from '@/entities/working-copy'
-import { radius, shadows, sizes, spacing } from '@/shared/theme'
+import { radius, shadows } from '@/shared/theme'
 import { Column } from '@/shared/ui'
 import { useHotspotGestures, type HotspotGestureOptions } from '../model/useHotspotGestures'
 import { HotspotOutline } from './HotspotOutline'
@@ -29,7 +29,7 @@ interface HotspotCanvasProps extends HotspotGestureOptions {
 export function HotspotCanvas({ slide, children, ...options }: HotspotCanvasProps) {
   const { t } = useTranslation('presenter')
   const frame = useSafeAreaFrame()
-  const maxWidth = Math.min(frame.width, sizes.readableWidth) - 2 * spacing.lg
+  const [maxWidth, setMaxWidth] = useState(0)
   const scale = Math.min(maxWidth / slide.width, (frame.height * MAX_HEIGHT_FRACTION) / slide.height)
   const size = { width: slide.width * scale, height: slide.height * scale }
   const { gesture, preview } = useHotspotGestures(options, size)
@@ -37,7 +37,7 @@ export function HotspotCanvas({ slide, children, ...options }: HotspotCanvasProp
   const outlines = [...options.rectangles, undefined]
 
   return (
-    <Column align='center'>
+    <Column align='center' onLayout={event => setMaxWidth(event.nativeEvent.layout.width)}>
       <View style={size}>
         <SlideSurface aria-hidden style={[StyleSheet.absoluteFill, shadows.card]}>
           {children}

@@ -15,6 +15,7 @@ import {
   SectionHeader,
   Text,
   TextButton,
+  TwoColumns,
   useSheet,
 } from '@/shared/ui'
 import type { Rectangle } from '../model/hotspotGeometry'
@@ -31,9 +32,11 @@ interface HotspotEditorProps {
   slide: WorkingCopySlide
   slides: WorkingCopySlide[]
   slideContent: ReactNode
+  /** Displayed above the slide. */
+  children: ReactNode
 }
 
-export function HotspotEditor({ form, slide, slides, slideContent }: HotspotEditorProps) {
+export function HotspotEditor({ form, slide, slides, slideContent, children }: HotspotEditorProps) {
   const { t } = useTranslation(['contentAdmin', 'common'])
   const hotspots = useWatch({ control: form.control, name: 'hotspots' })
   const [selectedIndex, setSelectedIndex] = useState(NO_SELECTION)
@@ -102,23 +105,8 @@ export function HotspotEditor({ form, slide, slides, slideContent }: HotspotEdit
     )
   }
 
-  return (
+  const hotspotList = (
     <>
-      <FormField control={form.control} name='hotspots' hint={t('hotspots.hint')}>
-        {() => (
-          <HotspotCanvas
-            slide={slide}
-            rectangles={hotspots}
-            selectedIndex={selectedIndex}
-            onSelect={setSelectedIndex}
-            onDragEnd={(index, rectangle) =>
-              index < hotspots.length ? updateHotspot(index, rectangle) : addHotspot(rectangle)
-            }
-          >
-            {slideContent}
-          </HotspotCanvas>
-        )}
-      </FormField>
       <SectionHeader title={t('hotspots.title')}>
         <TextButton
           icon='plus'
@@ -134,6 +122,29 @@ export function HotspotEditor({ form, slide, slides, slideContent }: HotspotEdit
           <Text color='textSecondary'>{t('hotspots.empty')}</Text>
         </Card>
       )}
+    </>
+  )
+
+  return (
+    <>
+      <TwoColumns secondColumn={hotspotList}>
+        {children}
+        <FormField control={form.control} name='hotspots' hint={t('hotspots.hint')}>
+          {() => (
+            <HotspotCanvas
+              slide={slide}
+              rectangles={hotspots}
+              selectedIndex={selectedIndex}
+              onSelect={setSelectedIndex}
+              onDragEnd={(index, rectangle) =>
+                index < hotspots.length ? updateHotspot(index, rectangle) : addHotspot(rectangle)
+              }
+            >
+              {slideContent}
+            </HotspotCanvas>
+          )}
+        </FormField>
+      </TwoColumns>
       <OptionSheet
         {...targetSheet.props}
         title={t('hotspots.noTarget')}

@@ -28,7 +28,7 @@ export function HotspotFields({
 }: HotspotFieldsProps) {
   const { t } = useTranslation('contentAdmin')
   return (
-    <Column gap='md' paddingX='md' paddingY='xs'>
+    <Column gap='md' paddingX='md' paddingY='sm'>
       <PickerField label={t('hotspots.target')} valueText={targetLabel} onPress={onChooseTarget} />
       <Row gap='xs' wrap>
         {BOUND_NAMES.map(name => (

@@ -27,22 +27,31 @@ export function SlideForm({ item, slide, slideContent, downloadStatus }: SlideFo
   const { title, topics, hotspots } = slide
   const form = useForm({ resolver: zodResolver(slideSchema), defaultValues: { title, topics, hotspots } })
   const { control } = form
+  const canHaveHotspots = slide.kind !== 'form'
+  const fields = (
+    <>
+      <FormTextField
+        control={control}
+        name='title'
+        label={t('slides.slideTitle')}
+        autoComplete='off'
+        returnKeyType='done'
+      />
+      <FormField control={control} name='topics' hint={t('slides.topicsHint')}>
+        {input => <CatalogField {...input} kind='topic' label={t('slides.topics')} />}
+      </FormField>
+      {downloadStatus}
+    </>
+  )
   return (
     <>
-      <FormContent>
-        <FormTextField
-          control={control}
-          name='title'
-          label={t('slides.slideTitle')}
-          autoComplete='off'
-          returnKeyType='done'
-        />
-        <FormField control={control} name='topics' hint={t('slides.topicsHint')}>
-          {input => <CatalogField {...input} kind='topic' label={t('slides.topics')} />}
-        </FormField>
-        {downloadStatus}
-        {slide.kind !== 'form' && (
-          <HotspotEditor form={form} slide={slide} slides={item.slides} slideContent={slideContent} />
+      <FormContent isWide={canHaveHotspots}>
+        {canHaveHotspots ? (
+          <HotspotEditor form={form} slide={slide} slides={item.slides} slideContent={slideContent}>
+            {fields}
+          </HotspotEditor>
+        ) : (
+          fields
         )}
       </FormContent>
       <SaveDraftFooter

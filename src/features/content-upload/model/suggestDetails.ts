@@ -1,19 +1,24 @@
 import type { WorkingCopy } from '@/entities/working-copy'
 
-const TYPE_PATTERNS = [
-  { type: 'presentation', pattern: /\.zip$/i },
-  { type: 'picture', pattern: /\.(jpe?g|png|webp)$/i },
-  { type: 'video', pattern: /\.(mp4|mov)$/i },
-] as const
+type CollateralType = WorkingCopy['type']
 
-/** Derives the initial title and type of an upload from `fileName`. */
-export function suggestDetails(fileName: string): Pick<WorkingCopy, 'title' | 'type'> {
+/** Returns the types that suit `fileName`, the most likely first. */
+export function suggestTypes(fileName: string): [CollateralType, ...CollateralType[]] {
+  if (/\.(mp4|mov)$/i.test(fileName)) {
+    return ['video']
+  }
+  if (/\.(jpe?g|png|webp)$/i.test(fileName)) {
+    return ['picture', 'brochure']
+  }
+  return /\.zip$/i.test(fileName)
+    ? ['presentation', 'brochure', 'document']
+    : ['document', 'brochure', 'presentation']
+}
+
+export function suggestTitle(fileName: string): string {
   const words = fileName
     .replace(/\.\w+$/, '')
     .replace(/[-_\s]+/g, ' ')
     .trim()
-  return {
-    title: words.charAt(0).toUpperCase() + words.slice(1),
-    type: TYPE_PATTERNS.find(({ pattern }) => pattern.test(fileName))?.type ?? 'document',
-  }
+  return words.charAt(0).toUpperCase() + words.slice(1)
 }

@@ -6,6 +6,8 @@ import type { SheetAction } from '@/shared/ui'
 
 // The server enforces the same limit.
 const MAX_UPLOAD_BYTES = 200 * MEGABYTE
+// The server refuses these too, but only after the upload.
+const OFFICE_FILE_PATTERN = /\.(pptx?|ppsx?|docx?|key|pages|od[pt])$/i
 
 const FILE_SOURCES = [
   { source: 'document', icon: 'file-text' },
@@ -13,7 +15,7 @@ const FILE_SOURCES = [
   { source: 'video', icon: 'video' },
 ] as const
 
-/** Returns one sheet action per picker. An action rejects a file above the upload limit. */
+/** Returns one sheet action per picker. An action rejects an office document or a file above the upload limit. */
 export function useFileActions(onPick: (file: PickedFile) => void): SheetAction[] {
   const { t } = useTranslation('contentAdmin')
   const { filePicker } = useDeviceServices()
@@ -28,6 +30,9 @@ export function useFileActions(onPick: (file: PickedFile) => void): SheetAction[
         'upload_too_large',
         `sizeBytes is ${file.sizeBytes}; the limit is ${MAX_UPLOAD_BYTES}`,
       )
+    }
+    if (OFFICE_FILE_PATTERN.test(file.name)) {
+      throw new AppError('office_document', `${file.name} is an office document; expected a PDF`)
     }
     onPick(file)
   }

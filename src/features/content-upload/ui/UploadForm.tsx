@@ -8,17 +8,17 @@ import { COLLATERAL_TYPES } from '@/shared/database'
 import { formatFileSize } from '@/shared/i18n'
 import type { PickedFile } from '@/shared/services'
 import { Button, Chip, ChipGroup, Column, FormField, FormTextField, IconTile, Row, Text } from '@/shared/ui'
-import { suggestDetails } from '../model/suggestDetails'
+import { suggestTitle, suggestTypes } from '../model/suggestDetails'
 
 const uploadSchema = z.object({ title: titleSchema, type: z.enum(COLLATERAL_TYPES) })
-const FILE_TYPES = COLLATERAL_TYPES.filter(type => type !== 'form')
 
 export function UploadForm({ file, onStart }: { file: PickedFile; onStart: () => void }) {
   const { t } = useTranslation('contentAdmin')
   const startUpload = useStartUpload()
+  const types = suggestTypes(file.name)
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(uploadSchema),
-    defaultValues: suggestDetails(file.name),
+    defaultValues: { title: suggestTitle(file.name), type: types[0] },
   })
   const submitForm = handleSubmit(details => {
     void startUpload({ ...details, file })
@@ -44,22 +44,24 @@ export function UploadForm({ file, onStart }: { file: PickedFile; onStart: () =>
         autoComplete='off'
         returnKeyType='done'
       />
-      <FormField control={control} name='type'>
-        {({ value, onChange }) => (
-          <ChipGroup role='radiogroup' aria-label={t('details.type')}>
-            {FILE_TYPES.map(type => (
-              <Chip
-                key={type}
-                role='radio'
-                label={formatCollateralType(type)}
-                trailingIcon={value === type ? 'check' : undefined}
-                isSelected={value === type}
-                onPress={() => onChange(type)}
-              />
-            ))}
-          </ChipGroup>
-        )}
-      </FormField>
+      {types.length > 1 && (
+        <FormField control={control} name='type'>
+          {({ value, onChange }) => (
+            <ChipGroup role='radiogroup' aria-label={t('details.type')}>
+              {types.map(type => (
+                <Chip
+                  key={type}
+                  role='radio'
+                  label={formatCollateralType(type)}
+                  trailingIcon={value === type ? 'check' : undefined}
+                  isSelected={value === type}
+                  onPress={() => onChange(type)}
+                />
+              ))}
+            </ChipGroup>
+          )}
+        </FormField>
+      )}
       <Button
         icon='upload'
         label={t('upload.start')}

@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next'
 import {
   CollateralThumbnail,
+  DetailRow,
   DownloadBadge,
   formatCollateralType,
   useDownloadManager,
   useDownloadState,
   useOpenCollateral,
+  useShareLink,
   type CollateralSummary,
 } from '@/entities/collateral'
 import { formatDate, formatFileSize, formatTimer, getErrorMessage } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
+import { useIsLargeText } from '@/shared/theme'
 import {
   Banner,
   Button,
   Column,
   Divider,
+  IconButton,
   Row,
   Sheet,
   showErrorToast,
@@ -27,7 +31,10 @@ function DetailList({ item }: { item: CollateralSummary }) {
   const { t } = useTranslation('library')
   const isOutdated = item.localVersion !== null && item.localVersion !== item.version
   const details = [
-    { label: t('details.localVersion'), value: isOutdated && t('version', { version: item.localVersion }) },
+    {
+      label: t('details.localVersion'),
+      value: isOutdated ? t('version', { version: item.localVersion }) : null,
+    },
     { label: t('details.products'), value: item.products.join(', ') },
     { label: t('details.specialties'), value: item.specialties.join(', ') },
     { label: t('details.tags'), value: [...new Set([...item.tags, ...item.slideTopics])].join(', ') },
@@ -39,12 +46,7 @@ function DetailList({ item }: { item: CollateralSummary }) {
     .map(({ label, value }) => (
       <Column key={label} gap='md'>
         <Divider />
-        <Row gap='lg' align='flex-start'>
-          <Text color='textSecondary'>{label}</Text>
-          <Text variant='label' align='right' flex={1}>
-            {value}
-          </Text>
-        </Row>
+        <DetailRow label={label} value={value} />
       </Column>
     ))
 }
@@ -54,6 +56,8 @@ export function CollateralSheet({ item, isOpen, onClose }: SheetVisibility & { i
   const { t } = useTranslation('library')
   const manager = useDownloadManager()
   const openCollateral = useOpenCollateral()
+  const shareLink = useShareLink(item.id)
+  const isLargeText = useIsLargeText()
   const { status, error } = useDownloadState(item)
   const isTransferring = status === 'queued' || status === 'downloading'
 
@@ -75,7 +79,7 @@ export function CollateralSheet({ item, isOpen, onClose }: SheetVisibility & { i
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={item.title}>
       <Row gap='md'>
-        <CollateralThumbnail item={item} width={104} />
+        {!isLargeText && <CollateralThumbnail item={item} width={104} />}
         <Column flex={1} gap='xs'>
           <Text variant='rowTitle'>{formatCollateralType(item.type)}</Text>
           <Text color='textSecondary'>
@@ -90,6 +94,7 @@ export function CollateralSheet({ item, isOpen, onClose }: SheetVisibility & { i
             <DownloadBadge item={item} />
           </Row>
         </Column>
+        <IconButton icon='share-2' size={20} color='primary' label={t('shareLink')} onPress={shareLink} />
       </Row>
       <DetailList item={item} />
       {!!error && (

@@ -1,41 +1,22 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
-import { styled } from 'styled-components/native'
 import { useOpenCollateral, useStorageUsage, type CollateralSummary } from '@/entities/collateral'
 import { formatFileSize } from '@/shared/i18n'
-import { spacing, useIsLargeText, useIsTablet } from '@/shared/theme'
 import {
   Card,
+  CardGrid,
+  Column,
   Icon,
   Row,
   SkeletonBlock,
   Text,
-  useBottomClearance,
-  useRefreshControl,
   useSheet,
+  useThumbnailColumnCount,
 } from '@/shared/ui'
 import { CollateralCard } from './CollateralCard'
 import { CollateralSheet } from './CollateralSheet'
 
-const CELL_PADDING = spacing.md / 2
-const TABLET_COLUMN_WIDTH = 256
-
-const Cell = styled.View<{ $columnCount: number }>`
-  width: ${({ $columnCount }) => 100 / $columnCount}%;
-  padding: ${CELL_PADDING}px;
-`
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: spacing.lg - CELL_PADDING, alignContent: 'flex-start' },
-})
-
-function useColumnCount(): number {
-  const { width } = useSafeAreaFrame()
-  const columnCount = useIsTablet() ? Math.floor(width / TABLET_COLUMN_WIDTH) : 2
-  return useIsLargeText() ? columnCount - 1 : columnCount
-}
+const SKELETON_ROW_INDEXES = [0, 1]
 
 function StorageSummary() {
   const { t } = useTranslation('library')
@@ -54,26 +35,26 @@ function StorageSummary() {
 
 export function LibraryGridSkeleton() {
   const { t } = useTranslation()
-  const columnCount = useColumnCount()
+  const columnIndexes = [...Array(useThumbnailColumnCount()).keys()]
   return (
-    <Row accessible role='progressbar' aria-label={t('states.loading')} wrap style={styles.content}>
-      {[...Array(columnCount * 2).keys()].map(index => (
-        <Cell key={index} $columnCount={columnCount}>
-          <Card padding='md'>
-            <SkeletonBlock $height={112} />
-            <SkeletonBlock $height={14} $width='80%' />
-            <SkeletonBlock $height={12} $width='50%' />
-          </Card>
-        </Cell>
+    <Column accessible role='progressbar' aria-label={t('states.loading')} gap='md' padding='lg'>
+      {SKELETON_ROW_INDEXES.map(rowIndex => (
+        <Row key={rowIndex} gap='md'>
+          {columnIndexes.map(columnIndex => (
+            <Card key={columnIndex} flex={1} padding='md'>
+              <SkeletonBlock $height={112} />
+              <SkeletonBlock $height={14} $width='80%' />
+              <SkeletonBlock $height={12} $width='50%' />
+            </Card>
+          ))}
+        </Row>
       ))}
-    </Row>
+    </Column>
   )
 }
 
 export function LibraryGrid({ items, emptyState }: { items: CollateralSummary[]; emptyState: ReactElement }) {
-  const columnCount = useColumnCount()
-  const paddingBottom = useBottomClearance() + spacing.sm
-  const refreshControl = useRefreshControl()
+  const columnCount = useThumbnailColumnCount()
   const openCollateral = useOpenCollateral()
   const sheet = useSheet()
   const [selectedId, setSelectedId] = useState<string>()
@@ -86,28 +67,19 @@ export function LibraryGrid({ items, emptyState }: { items: CollateralSummary[];
 
   return (
     <>
-      <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={columnCount}
-        numColumns={columnCount}
-        data={items}
-        renderItem={({ item }) => (
-          <Cell $columnCount={columnCount}>
-            <CollateralCard
-              item={item}
-              onOpen={() => openCollateral(item.id)}
-              onShowDetails={() => showDetails(item.id)}
-            />
-          </Cell>
+      <CardGrid
+        items={items}
+        columnCount={columnCount}
+        getKey={item => item.id}
+        renderCard={item => (
+          <CollateralCard
+            item={item}
+            onOpen={() => openCollateral(item.id)}
+            onShowDetails={() => showDetails(item.id)}
+          />
         )}
-        ListEmptyComponent={emptyState}
-        ListFooterComponent={items.length > 0 ? <StorageSummary /> : undefined}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        keyboardDismissMode='on-drag'
-        keyboardShouldPersistTaps='handled'
-        initialNumToRender={4}
-        windowSize={7}
-        refreshControl={refreshControl}
+        emptyState={emptyState}
+        footer={items.length > 0 ? <StorageSummary /> : undefined}
       />
       {selectedItem && <CollateralSheet {...sheet.props} item={selectedItem} />}
     </>

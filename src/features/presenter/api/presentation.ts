@@ -2,28 +2,24 @@ import { and, eq } from 'drizzle-orm'
 import { findAvailableCollateral, listSlides, type CollateralSummary } from '@/entities/collateral'
 import {
   calls,
-  collateral,
   doctors,
   formAnswers,
-  isAvailableCollateral,
   playlistItems,
   users,
   viewEvents,
-  type Collateral,
   type Executor,
   type Slide,
 } from '@/shared/database'
 import { ANONYMOUS_CONTEXT, type SlideContext } from '../model/bridge'
 import type { AnswersByQuestion } from '../model/viewer'
 
-export type NextItem = Pick<Collateral, 'id' | 'title' | 'type' | 'thumbnail'>
-
 /** The part of a presentation that comes from its call. */
 interface CallState {
   context: SlideContext
   likedIndexes: number[]
   answers: AnswersByQuestion
-  nextItem?: NextItem
+  /** The available items that follow this one in the playlist. */
+  laterItems: CollateralSummary[]
 }
 
 export interface Presentation extends CallState {
@@ -56,6 +52,25 @@ async function getSlideContext(executor: Executor, callId: string): Promise<Slid
   }
 }
 
+async function listLaterItems(
+  executor: Executor,
+  callId: string,
+  collateralId: string,
+  date: string,
+): Promise<CollateralSummary[]> {
+  const playlist = await executor
+    .select()
+    .from(playlistItems)
+    .where(eq(playlistItems.callId, callId))
+    .orderBy(playlistItems.sortOrder)
+  const currentIndex = playlist.findIndex(row => row.collateralId === collateralId)
+  const laterRows = currentIndex === -1 ? [] : playlist.slice(currentIndex + 1)
+  const items = await Promise.all(
+    laterRows.map(row => findAvailableCollateral(executor, row.collateralId, date)),
+  )
+  return items.filter(item => item !== undefined)
+}
+
 async function getCallState(
   executor: Executor,
   callId: string,
@@ -72,23 +87,11 @@ async function getCallState(
     .select()
     .from(formAnswers)
     .where(and(eq(formAnswers.callId, callId), eq(formAnswers.collateralId, item.id)))
-  const playlist = await executor
-    .select({
-      id: collateral.id,
-      title: collateral.title,
-      type: collateral.type,
-      thumbnail: collateral.thumbnail,
-    })
-    .from(playlistItems)
-    .innerJoin(collateral, eq(collateral.id, playlistItems.collateralId))
-    .where(and(eq(playlistItems.callId, callId), isAvailableCollateral(date)))
-    .orderBy(playlistItems.sortOrder)
-  const playlistIndex = playlist.findIndex(({ id }) => id === item.id)
   return {
     context: await getSlideContext(executor, callId),
     likedIndexes: likes.filter(like => like.version === item.localVersion).map(like => like.slideIndex),
     answers: new Map(answers.map(answer => [answer.question, answer.answers])),
-    nextItem: playlistIndex === -1 ? undefined : playlist[playlistIndex + 1],
+    laterItems: await listLaterItems(executor, callId, item.id, date),
   }
 }
 
@@ -104,6 +107,6 @@ export async function findPresentation(
   const slides = item.localVersion === null ? [] : await listSlides(executor, item.id, item.localVersion)
   const callState = callId
     ? await getCallState(executor, callId, item, date)
-    : { context: ANONYMOUS_CONTEXT, likedIndexes: [], answers: new Map() }
+    : { context: ANONYMOUS_CONTEXT, likedIndexes: [], answers: new Map(), laterItems: [] }
   return { item, slides, ...callState }
 }

@@ -1,16 +1,16 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useId, useState, useSyncExternalStore, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { useDownloadManager } from '@/entities/collateral'
+import { useDownloadManager, useDownloadState } from '@/entities/collateral'
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
-import { useDeviceServices } from '@/shared/services'
+import { useConnectionType, useDeviceServices } from '@/shared/services'
 import { Column, ErrorState, Screen } from '@/shared/ui'
 import { findPresentation } from '../api/presentation'
 import type { Viewer } from '../model/viewer'
 import { PresenterFrame } from './PresenterFrame'
 import { DownloadStatus, NotFoundStatus, StatusLayout } from './StatusViews'
-import { TrackedViewer } from './TrackedViewer'
+import { TrackedViewer, type TrackedViewerProps } from './TrackedViewer'
 
 interface CollateralPresenterProps {
   collateralId: string
@@ -22,6 +22,24 @@ interface CollateralPresenterProps {
 
 type ItemPresenterProps = CollateralPresenterProps &
   Pick<Viewer, 'isPaused' | 'onOpenForm' | 'onFormComplete'>
+
+/** Downloads a newer version before it presents, unless the device is offline, that fails or the user skips it. */
+function LatestViewer(props: TrackedViewerProps) {
+  const { item } = props.presentation
+  const { error } = useDownloadState(item)
+  const isOffline = useConnectionType() === 'none'
+  const [isPresenting, setIsPresenting] = useState(false)
+  if (!isPresenting && (item.localVersion === item.version || isOffline || error)) {
+    setIsPresenting(true)
+  }
+  return isPresenting ? (
+    <TrackedViewer {...props} />
+  ) : (
+    <StatusLayout onClose={props.onClose}>
+      <DownloadStatus item={item} onClose={props.onClose} onSkip={() => setIsPresenting(true)} />
+    </StatusLayout>
+  )
+}
 
 function ItemPresenter({ collateralId, ...props }: ItemPresenterProps) {
   const { callId, onClose } = props
@@ -35,7 +53,7 @@ function ItemPresenter({ collateralId, ...props }: ItemPresenterProps) {
   const presentation = query.data
 
   if (presentation && presentation.slides.length > 0) {
-    return <TrackedViewer {...props} presentation={presentation} />
+    return <LatestViewer {...props} presentation={presentation} />
   }
   return (
     <StatusLayout onClose={onClose}>

@@ -18,10 +18,7 @@ function SafeArea({ children }: { children: ReactNode }) {
   )
 }
 
-/**
- * The dark surface of the presenter, which keeps the screen on. On iOS it is a native modal that covers
- * the app's root view, so it measures its own safe area, and its content must not use sheets or toasts.
- */
+/** The dark surface of the presenter. It keeps the screen on, and measures the safe area of its own screen. */
 export function PresenterFrame({ children }: { children: ReactNode }) {
   const { display, views } = useDeviceServices()
   useEffect(() => display.acquireWakeLock(), [display])

@@ -50,8 +50,15 @@ export function NotFoundStatus({ onClose }: { onClose: () => void }) {
   )
 }
 
+interface DownloadStatusProps {
+  item: CollateralSummary
+  onClose: () => void
+  /** Presents the older version on the device. The download continues. */
+  onSkip?: () => void
+}
+
 /** Downloads `item` on mount, and again when the connection changes. */
-export function DownloadStatus({ item, onClose }: { item: CollateralSummary; onClose: () => void }) {
+export function DownloadStatus({ item, onClose, onSkip }: DownloadStatusProps) {
   const { t } = useTranslation(['presenter', 'library', 'common'])
   const manager = useDownloadManager()
   const connectionType = useConnectionType()
@@ -79,7 +86,7 @@ export function DownloadStatus({ item, onClose }: { item: CollateralSummary; onC
         icon='cloud-off'
         tone='warning'
         title={t('library:status.unavailableOffline')}
-        message={getErrorMessage(error)}
+        message={connectionType === 'none' ? t('offlineMessage') : getErrorMessage(error)}
       >
         <Button label={t('common:actions.retry')} icon='refresh-cw' onPress={startDownload} />
       </EmptyState>
@@ -96,12 +103,20 @@ export function DownloadStatus({ item, onClose }: { item: CollateralSummary; onC
       <Column gap='sm'>
         <ProgressBar fraction={fraction} color='primary' accessibilityLabel={t('library:downloading')} />
         <Text variant='caption' color='textSecondary' align='center'>
-          {t('downloadProgress', {
+          {t(onSkip ? 'updateProgress' : 'downloadProgress', {
+            version: item.version,
             received: formatFileSize(fraction * item.sizeBytes),
             total: formatFileSize(item.sizeBytes),
           })}
         </Text>
       </Column>
+      {onSkip && (
+        <Button
+          label={t('presentLocalVersion', { version: item.localVersion })}
+          icon='play'
+          onPress={onSkip}
+        />
+      )}
       <Button label={t('library:details.cancel')} variant='secondary' onPress={cancelDownload} />
     </ProgressColumn>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
 import { useDatabaseMutation } from '@/shared/database'
 import { toggleItem } from '@/shared/lib'
+import { useIsOnline } from '@/shared/services'
 import { sizes, spacing } from '@/shared/theme'
 import { Banner, ReadableColumn } from '@/shared/ui'
 import { saveFormAnswer } from '../api/formAnswers'
@@ -18,7 +19,10 @@ const NoticeArea = styled(ReadableColumn)`
   pointer-events: none;
 `
 
-interface TrackedViewerProps extends Pick<Viewer, 'isPaused' | 'onOpenForm' | 'onFormComplete' | 'onClose'> {
+export interface TrackedViewerProps extends Pick<
+  Viewer,
+  'isPaused' | 'onOpenForm' | 'onFormComplete' | 'onClose'
+> {
   presentation: Presentation
   callId?: string
   onOpenItem?: (collateralId: string) => void
@@ -29,7 +33,8 @@ export function TrackedViewer({ presentation, callId, onOpenItem, ...viewerProps
   const { t } = useTranslation('errors')
   // A version that finishes downloading later must not replace the slides on screen.
   const [{ item, slides, context }] = useState(presentation)
-  const { nextItem } = presentation
+  const isOnline = useIsOnline()
+  const nextItem = presentation.laterItems.find(({ localVersion }) => isOnline || localVersion !== null)
   const [slideIndex, setSlideIndex] = useState(1)
   const [likedIndexes, setLikedIndexes] = useState(presentation.likedIndexes)
   const [answers, setAnswers] = useState(presentation.answers)

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import Svg, { Path } from 'react-native-svg'
 import { styled } from 'styled-components/native'
-import { CollateralThumbnail } from '@/entities/collateral'
+import { CollateralThumbnail, type CollateralSummary } from '@/entities/collateral'
 import { radius, sizes, spacing, themes } from '@/shared/theme'
 import { Column, Icon, IconButton, Text, Touchable, type IconName } from '@/shared/ui'
-import type { NextItem } from '../../api/presentation'
 
 const LIKED_COLORS = themes.light.colors
 const HEART_PATH = 'M12 21 3.6 12.6a5.3 5.3 0 0 1 7.5-7.5l.9.9.9-.9a5.3 5.3 0 0 1 7.5 7.5Z'
@@ -76,7 +75,7 @@ export function LikeButton({ isLiked, onPress }: { isLiked: boolean; onPress: ()
   )
 }
 
-export function NextItemButton({ item, onPress }: { item: NextItem; onPress: () => void }) {
+export function NextItemButton({ item, onPress }: { item: CollateralSummary; onPress: () => void }) {
   const { t } = useTranslation('presenter')
   return (
     <NextItemContainer aria-label={`${t('upNext')}: ${item.title}`} onPress={onPress}>

@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'box-none' },
   counter: { paddingHorizontal: spacing.lg },
   nextItem: { width: 272 },
+  spacer: { width: SIDE_WIDTH },
 })
 
 const isLandscape = (stage: Size) => stage.width > stage.height
@@ -75,8 +76,12 @@ export function ViewerControls(props: ViewerControlsProps) {
   const videoControls = playback && (
     <VideoControls playback={playback} durationSeconds={slide.durationSeconds ?? 0} />
   )
-  const likeButton = <LikeButton isLiked={likedIndexes.includes(slide.index)} onPress={onToggleLike} />
+  const likeButton = slide.kind !== 'form' && (
+    <LikeButton isLiked={likedIndexes.includes(slide.index)} onPress={onToggleLike} />
+  )
   const nextItemButton = isLastSlide && props.nextItemButton
+  // A spacer opposite the like button centers the strip below the slide.
+  const isStripCentered = hasPages && !nextItemButton
 
   return (
     <>
@@ -122,6 +127,7 @@ export function ViewerControls(props: ViewerControlsProps) {
       >
         {isWide ? (
           <Row gap='md'>
+            {isStripCentered && <Column style={styles.spacer} />}
             <Column flex={1} gap='sm'>
               {videoControls}
               {strip}
@@ -134,11 +140,13 @@ export function ViewerControls(props: ViewerControlsProps) {
             {nextItemButton}
             {videoControls}
             {strip}
-            <Row justify={hasPages ? 'space-between' : 'center'}>
-              {previousButton}
-              {likeButton}
-              {nextButton}
-            </Row>
+            {likeButton && (
+              <Row justify={hasPages ? 'space-between' : 'center'}>
+                {previousButton}
+                {likeButton}
+                {nextButton}
+              </Row>
+            )}
           </Column>
         )}
       </Column>

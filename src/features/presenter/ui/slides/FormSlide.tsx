@@ -34,6 +34,7 @@ export function FormSlide({ viewer, slide, insets }: FormSlideProps) {
         <Surface flex={1}>
           {isComplete ? (
             <EmptyState icon='check' title={t('form.thanks')} isCompact>
+              <Button label={t('form.close')} onPress={viewer.onClose} />
               <Button label={t('form.edit')} variant='secondary' onPress={() => setIsComplete(false)} />
             </EmptyState>
           ) : (

@@ -4,7 +4,7 @@ import { Banner, Card, ProgressBar, Text, TextButton } from '@/shared/ui'
 import type { DraftFiles } from '../model/useDraftFiles'
 
 /** The progress or the failure of `files` that are not ready. */
-export function DraftFilesStatus({ files }: { files: DraftFiles }) {
+export function DraftFilesBanner({ files }: { files: DraftFiles }) {
   const { t } = useTranslation(['contentAdmin', 'common'])
   if (files.error) {
     return (

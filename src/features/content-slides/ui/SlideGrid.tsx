@@ -1,50 +1,53 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CollateralThumbnail, getThumbnailPath } from '@/entities/collateral'
+import { getThumbnailPath, ThumbnailCard } from '@/entities/collateral'
 import type { WorkingCopy, WorkingCopySlide } from '@/entities/working-copy'
 import { useAppNavigation } from '@/shared/navigation'
 import { useDeviceServices } from '@/shared/services'
-import { useIsLargeText } from '@/shared/theme'
-import { Badge, CardList, ListRow, Row } from '@/shared/ui'
+import { Badge, CardGrid, Row, Text, useThumbnailColumnCount } from '@/shared/ui'
 
-interface SlideListProps {
+interface SlideGridProps {
   item: WorkingCopy
-  /** The downloaded files. The rows have placeholders without it. */
+  /** The downloaded files. The cards have placeholders without it. */
   directory?: string
   header?: ReactElement
   onRefresh: () => Promise<unknown>
 }
 
-export function SlideList({ item, directory, header, onRefresh }: SlideListProps) {
+export function SlideGrid({ item, directory, header, onRefresh }: SlideGridProps) {
   const { t } = useTranslation(['contentAdmin', 'presenter'])
   const navigation = useAppNavigation()
   const { fileSystem } = useDeviceServices()
-  const isLargeText = useIsLargeText()
+  const columnCount = useThumbnailColumnCount()
 
-  function renderRow({ index, title, topics, hotspots }: WorkingCopySlide) {
+  function renderCard({ index, title, topics, hotspots }: WorkingCopySlide) {
     const thumbnail = directory ? fileSystem.getFileUri(getThumbnailPath(directory, index)) : null
     return (
-      <ListRow
-        title={title ? t('slides.numberedTitle', { index, title }) : t('presenter:slide', { index })}
-        subtitle={topics.join(', ') || t('slides.noTopics')}
-        leading={<CollateralThumbnail item={{ type: item.type, thumbnail }} width={isLargeText ? 64 : 88} />}
-        hasChevron={!isLargeText}
+      <ThumbnailCard
+        item={{ type: item.type, thumbnail }}
         onPress={() => navigation.navigate('SlideEditor', { collateralId: item.id, slideIndex: index })}
       >
+        <Text variant='label' numberOfLines={2}>
+          {title ? t('slides.numberedTitle', { index, title }) : t('presenter:slide', { index })}
+        </Text>
+        <Text variant='caption' color='textSecondary' numberOfLines={2}>
+          {topics.join(', ') || t('slides.noTopics')}
+        </Text>
         {hotspots.length > 0 && (
           <Row>
             <Badge tone='info' icon='crosshair' label={t('hotspots.count', { count: hotspots.length })} />
           </Row>
         )}
-      </ListRow>
+      </ThumbnailCard>
     )
   }
 
   return (
-    <CardList
+    <CardGrid
+      columnCount={columnCount}
       items={item.slides}
       getKey={slide => String(slide.index)}
-      renderRow={renderRow}
+      renderCard={renderCard}
       header={header}
       onRefresh={onRefresh}
     />
