@@ -2,14 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import Connection, event, func, select
+from sqlalchemy import Connection, event, text
 from sqlalchemy.orm import Session, SessionTransaction
 
 from callora.extensions import db
 
+SET_ACTOR_STATEMENT = text("SELECT set_config('callora.actor_id', :actor_id, true)")
+
 
 def write_actor_setting(connection: Connection, actor_id: UUID) -> None:
-    connection.execute(select(func.set_config("callora.actor_id", str(actor_id), True)))
+    connection.execute(SET_ACTOR_STATEMENT, {"actor_id": str(actor_id)})
 
 
 def set_audit_actor(actor_id: UUID) -> None:

@@ -3,14 +3,18 @@
 from collections.abc import Collection, Sequence
 from datetime import timedelta
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 import orjson
 from sqlalchemy import (
+    ARRAY,
     JSON,
     Insert,
+    Select,
     Table,
     Text,
+    any_,
     bindparam,
     cast,
     column,
@@ -28,10 +32,14 @@ from callora.sync.record_type import Change, ChildList, PushedType
 from callora.sync.visibility import Visibility
 
 
+@cache
+def select_by_ids(table: Table) -> Select[*tuple[Any, ...]]:
+    return select(table).where(table.c.id == any_(bindparam("ids", type_=ARRAY(table.c.id.type))))
+
+
 def load_rows(record_type: PushedType, ids: Collection[UUID]) -> dict[UUID, Row]:
     """Load the stored rows among `ids`. Those of an editable type include their child lists."""
-    table = record_type.table
-    result = db.session.execute(select(table).where(table.c.id.in_(ids)))
+    result = db.session.execute(select_by_ids(record_type.table), {"ids": list(ids)})
     rows = {row["id"]: dict(row) for row in result.mappings()}
     if record_type.is_editable:
         for child_list in record_type.children:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from callora.database import get_current_time
@@ -9,15 +9,15 @@ from callora.sync.merge import format_instant
 from callora.sync.models import UserSyncTime
 from callora.sync.visibility import Visibility
 
+INSERT_STATEMENT = insert(UserSyncTime).values(user_id=bindparam("user_id"), last_sync_at=bindparam("time"))
+UPSERT_STATEMENT = INSERT_STATEMENT.on_conflict_do_update(
+    index_elements=[UserSyncTime.user_id], set_={"last_sync_at": INSERT_STATEMENT.excluded.last_sync_at}
+)
+
 
 def record_sync_time(user_id: UUID) -> None:
     """The caller commits."""
-    values = {"last_sync_at": get_current_time()}
-    db.session.execute(
-        insert(UserSyncTime)
-        .values(user_id=user_id, **values)
-        .on_conflict_do_update(index_elements=[UserSyncTime.user_id], set_=values)
-    )
+    db.session.connection().execute(UPSERT_STATEMENT, {"user_id": user_id, "time": get_current_time()})
 
 
 def list_team_sync_times(visibility: Visibility) -> list[dict[str, str]]:
