@@ -1,10 +1,14 @@
-"""Limits the concurrent pulls of a process.
+"""Limits the concurrent pulls of a process, and gives pushes priority over them.
 
 A publish makes every connected device pull at once. Without a limit, each push would wait behind those
 pulls for a database connection, and then share the CPU with them while it holds the sync lock.
 """
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 from flask import Flask, g, request
+from gevent.event import Event
 from gevent.lock import BoundedSemaphore
 
 from callora.errors import ApiError
@@ -13,9 +17,27 @@ from callora.sync.pull import begin_snapshot
 MAX_CONCURRENT_PULL_COUNT = 2
 # Shorter than the devices' request timeout.
 QUEUE_TIMEOUT_SECONDS = 25
+# Bounds the wait for pushes, which may themselves be waiting for another writer.
+PUSH_WAIT_TIMEOUT_SECONDS = 0.1
 
 # threading's semaphore moves an overtaken waiter to the end of its queue. gevent's keeps the order.
 pull_semaphore = BoundedSemaphore(MAX_CONCURRENT_PULL_COUNT)
+running_pushes: set[object] = set()
+pushes_finished = Event()
+
+
+@contextmanager
+def delay_pulls() -> Iterator[None]:
+    """Keep queued pulls from starting, for at most PUSH_WAIT_TIMEOUT_SECONDS each."""
+    push = object()
+    running_pushes.add(push)
+    pushes_finished.clear()
+    try:
+        yield
+    finally:
+        running_pushes.remove(push)
+        if not running_pushes:
+            pushes_finished.set()
 
 
 def start_pull() -> None:
@@ -24,6 +46,8 @@ def start_pull() -> None:
     g.holds_pull_semaphore = pull_semaphore.acquire(timeout=QUEUE_TIMEOUT_SECONDS)
     if not g.holds_pull_semaphore:
         raise ApiError(503, "service_unavailable", f"The pull was queued for {QUEUE_TIMEOUT_SECONDS} s")
+    if running_pushes:
+        pushes_finished.wait(PUSH_WAIT_TIMEOUT_SECONDS)
     begin_snapshot()
 
 

@@ -14,6 +14,7 @@ from callora.sync.cursor import format_cursor
 from callora.sync.database_id import read_database_id, rotate_database_id
 from callora.sync.merge import format_instant
 from callora.sync.pull import read_page
+from callora.sync.pull_queue import delay_pulls
 from callora.sync.push import push_records
 from callora.sync.registry import PUSHED_TYPES
 from callora.sync.schemas import DatabaseChangedResponse, PullQuery, PullResponse, PushRequest, PushResponse
@@ -77,8 +78,9 @@ def push_changes(body: ApiSchema) -> Response:
     if record_count > MAX_PUSH_RECORD_COUNT:
         message = f"The request holds {record_count} records; the limit is {MAX_PUSH_RECORD_COUNT}"
         raise ApiError(422, "invalid_request", message)
-    database_id = verify_database_id()
-    results = push_records(load_visibility(get_current_user().id), items)
+    with delay_pulls():
+        database_id = verify_database_id()
+        results = push_records(load_visibility(get_current_user().id), items)
     return render_response({"results": results}, database_id)
 
 
