@@ -3,6 +3,7 @@ import { captureScreen, captureState, expect, signIn, test, waitForSyncStatus } 
 import { addSample, closeSubmittedSheet, openDoctorCalls, startCall } from '../support/calls'
 
 const NARROW_VIEWPORT = { width: 320, height: 640 }
+const THREE_HOURS_MS = 3 * 3_600_000
 const TALL_VIEWPORT = { width: 390, height: 1500 }
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -50,11 +51,14 @@ test('closing a call without a report', async ({ page, demo, device }) => {
   await page.setViewportSize(NARROW_VIEWPORT)
   await signIn(page, demo.rep)
   await waitForSyncStatus(page)
+  await page.getByText(/^Download \d+ items/).scrollIntoViewIfNeeded()
+  await captureState(page, 'home/missing-content')
   await device.setConnectionType('none')
   await startCall(page)
   await captureState(page, 'calls/call-offline-without-location')
+  await captureSheet(page, 'Add to playlist', 'calls/playlist-add-offline')
   await pressButton(page, 'Back')
-  await captureState(page, 'calls/open-call-banner')
+  await captureScreen(page, 'home/open-call')
   await pressButton(page, /Dr. Daniel Thomas/)
   await pressButton(page, 'Start call')
   await captureState(page, 'calls/another-call-open')
@@ -65,9 +69,14 @@ test('closing a call without a report', async ({ page, demo, device }) => {
   await pressButton(page, /^Discard call/)
   await captureState(page, 'calls/discard')
   await pressButton(page, 'Keep the call')
-  await pressButton(page, 'More actions')
-  await pressButton(page, /^Doctor not available/)
+  await pressButton(page, /Doctor not available$/)
   await captureState(page, 'calls/doctor-not-available')
+  await pressButton(page, 'Close the call')
+  await captureState(page, 'calls/replan')
+  await pressButton(page, 'Plan for tomorrow')
+  await page.getByText('Missed · 1').scrollIntoViewIfNeeded()
+  await page.mouse.wheel(0, 200)
+  await captureState(page, 'home/missed')
 })
 
 test('a first call with a long name on a narrow phone', async ({ page, server, team }) => {
@@ -75,12 +84,24 @@ test('a first call with a long name on a narrow phone', async ({ page, server, t
   await server.createPlan(team.rep, await server.createDoctor(team.rep, { name, lat: 12.99, lng: 77.64 }))
   await page.setViewportSize(NARROW_VIEWPORT)
   await signIn(page, team.rep)
+  await captureScreen(page, 'home/long-name')
   await startCall(page)
   await captureState(page, 'calls/call-first-off-location')
   await pressButton(page, 'End call')
   await addSample(page, '1000')
   await pressButton(page, 'Submit report')
   await captureState(page, 'calls/report-errors')
+})
+
+test('a call that was left open', async ({ page, server, team }) => {
+  await server.createPlan(team.rep, await server.createDoctor(team.rep))
+  await signIn(page, team.rep)
+  await startCall(page)
+  await page.clock.setSystemTime(Date.now() + THREE_HOURS_MS)
+  await pressButton(page, 'End call')
+  await captureState(page, 'calls/report-left-open')
+  await pressButton(page, 'Choose a date')
+  await captureState(page, 'calls/report-next-visit')
 })
 
 test('the call list and a late call', async ({ page, demo }) => {

@@ -1,4 +1,5 @@
 export { downloadContent, type DownloadDependencies } from './api/downloadContent'
+export { listAutomaticDownloadIds } from './api/localCopies'
 export * from './api/queries'
 export { getFilesDirectory, getThumbnailPath } from './model/contentPaths'
 export * from './model/DownloadProvider'

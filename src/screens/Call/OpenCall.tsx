@@ -6,7 +6,13 @@ import { useOpenCollateral } from '@/entities/collateral'
 import { CallAdverseEvents } from '@/features/adverse-events'
 import { findNextEntry, Playlist, usePlaylist } from '@/features/call-playlist'
 import { useContinueCall, useEndCall } from '@/features/call-report'
-import { CallBrief, CallTimer, CheckInStatus, CloseCallButton } from '@/features/call-session'
+import {
+  CallBrief,
+  CallTimer,
+  CheckInStatus,
+  CloseCallButton,
+  DoctorUnavailableRow,
+} from '@/features/call-session'
 import type { Call } from '@/shared/database'
 import { useConnectionType } from '@/shared/services'
 import { spacing, useIsTablet } from '@/shared/theme'
@@ -51,7 +57,7 @@ export function OpenCall({ call }: { call: Call }) {
       onToggle={() => setBriefOverride(!isBriefExpanded)}
     />
   )
-  const isPlaylistEmpty = entries?.length === 0
+  const hasNothingToPresent = entries !== undefined && !nextEntry
   return (
     <Screen>
       <Header
@@ -79,7 +85,12 @@ export function OpenCall({ call }: { call: Call }) {
           <Playlist
             call={call}
             header={!isTablet && brief}
-            footer={<CallAdverseEvents callId={call.id} />}
+            footer={
+              <>
+                <DoctorUnavailableRow call={call} />
+                <CallAdverseEvents callId={call.id} />
+              </>
+            }
             onPresent={presentCollateral}
           />
         </Column>
@@ -87,11 +98,11 @@ export function OpenCall({ call }: { call: Call }) {
       <Footer>
         <Button
           label={t(call.checkOutAt ? 'open.openReport' : 'open.end')}
-          variant={isPlaylistEmpty ? 'primary' : 'secondary'}
+          variant={hasNothingToPresent ? 'primary' : 'secondary'}
           flex={1}
           onPress={endCall}
         />
-        {!isPlaylistEmpty && (
+        {!hasNothingToPresent && (
           <Button
             icon='play'
             label={t('open.present')}

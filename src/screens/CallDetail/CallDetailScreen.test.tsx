@@ -37,6 +37,17 @@ test('lists the slide times of collateral that the device no longer has', async 
   expect(screen.getByText('1:15')).toBeOnTheScreen()
 })
 
+test('a call that ended on a later day states that date', async () => {
+  const { database, renderScreen } = await createTestApp()
+  const checkInAt = new Date(2020, 2, 9, 18).toISOString()
+  const checkOutAt = new Date(2020, 2, 10, 9).toISOString()
+  const { id: callId } = await createCall(database, { callDate: '2020-03-09', checkInAt, checkOutAt })
+
+  await renderScreen('CallDetail', { callId })
+
+  expect(await screen.findByText('9 Mar 2020, 18:00 to 10 Mar 2020, 9:00')).toBeOnTheScreen()
+})
+
 test('lists the form answers', async () => {
   const { database, renderScreen } = await createTestApp()
   const { id: callId } = await createCall(database)

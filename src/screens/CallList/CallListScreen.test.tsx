@@ -23,6 +23,15 @@ test("a doctor's history includes the calls of colleagues", async () => {
   expect(await screen.findByText('2 calls')).toBeOnTheScreen()
 })
 
+test("a colleague's call names its representative", async () => {
+  const { database, renderScreen } = await createTestApp()
+  await createCall(database, { doctorId: 'a', repId: (await createUser(database, { name: 'Sara Khan' })).id })
+
+  await renderScreen('CallList', { doctorId: 'a' })
+
+  expect(await screen.findByText(/^Sara Khan/)).toBeOnTheScreen()
+})
+
 test('a manager filters by person', async () => {
   const { database, renderScreen } = await createTestApp({ user: { role: 'manager' } })
   for (const name of ['Ravi Kumar', 'Sara Khan']) {

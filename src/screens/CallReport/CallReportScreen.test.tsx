@@ -38,6 +38,19 @@ test('an ordinary report takes three taps', async () => {
   expect(await screen.findByRole('heading', { name: 'Call submitted' })).toBeOnTheScreen()
 })
 
+test('a call that was left open overnight takes the entered duration', async () => {
+  await createOpenCall(app.database, { checkInAt: new Date(Date.now() - 20 * 3_600_000).toISOString() })
+  await app.renderScreen('Call')
+  await pressControl('button', 'End call')
+
+  await fireEventAsync.changeText(await screen.findByLabelText('Minutes with the doctor'), '12')
+  await pressControl('checkbox', 'Tensora')
+  await pressControl('radio', 'Feedback 4 of 5')
+  await pressControl('button', 'Submit report')
+
+  expect(await screen.findByText('12 min')).toBeOnTheScreen()
+})
+
 test('a quantity above 999 is blocked with a field error', async () => {
   await openReportWithSample()
 
@@ -64,11 +77,11 @@ test('a removed sample stays removed', async () => {
   expect(await screen.findByText('No samples given')).toBeOnTheScreen()
 })
 
-test('the banner of an ended call opens its report', async () => {
+test('the card of an ended call on Home opens its report', async () => {
   await createOpenCall(app.database, { checkOutAt: new Date().toISOString() })
   await app.renderScreen('Tabs')
 
-  await pressControl('button', /Finish your report for Dr. Mira Test/)
+  await pressControl('button', 'Finish your report')
 
   expect(await screen.findByRole('button', { name: 'Submit report' })).toBeOnTheScreen()
 })

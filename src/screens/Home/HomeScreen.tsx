@@ -1,11 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useOpenCall } from '@/entities/call'
 import { useHasCallHistory } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { CallSubmittedSheet } from '@/features/call-report'
-import { OpenCallBanner, useStartCall } from '@/features/call-session'
+import { OpenCallCard, useStartCall } from '@/features/call-session'
 import { DayOverview } from '@/features/day-overview'
-import { DueDoctorsBanner } from '@/features/planner'
+import { DueDoctorsBanner, MissedPlansBanner, TodayMissedPlans } from '@/features/planner'
 import { RemindersOffBanner } from '@/features/geofence-reminders'
 import { SampleFlagsBanner } from '@/features/sample-flags'
 import { SyncIndicator } from '@/features/sync'
@@ -15,6 +16,7 @@ import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
 import { Header, Screen, SegmentedControl } from '@/shared/ui'
 import { AddRecordButton } from './AddRecordButton'
+import { UnavailableDoctorSheet } from './UnavailableDoctorSheet'
 
 const MANAGER_SEGMENTS = ['team', 'own'] as const
 
@@ -28,9 +30,10 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const [segment, setSegment] = useState<(typeof MANAGER_SEGMENTS)[number]>('team')
   const hasSegments = useHasOwnActivity() && user.role === 'manager'
   const showsTeam = hasSegments ? segment === 'team' : user.role === 'manager'
+  const { data: openCall } = useOpenCall()
+  const openCallCard = openCall && <OpenCallCard call={openCall} />
   const banner = (
     <>
-      <OpenCallBanner />
       <RemindersOffBanner />
       {user.role === 'manager' && <SampleFlagsBanner />}
     </>
@@ -53,11 +56,27 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         )}
       </Header>
       {showsTeam ? (
-        <TeamOverview banner={banner} />
+        <TeamOverview
+          banner={
+            <>
+              {openCallCard}
+              {banner}
+            </>
+          }
+        />
       ) : (
         <DayOverview
           banner={banner}
-          alerts={hasCallHistory && <DueDoctorsBanner />}
+          openCallCard={openCallCard}
+          alerts={
+            hasCallHistory && (
+              <>
+                <MissedPlansBanner />
+                <DueDoctorsBanner />
+              </>
+            )
+          }
+          renderMissedPlans={plans => <TodayMissedPlans plans={plans} />}
           onStartCall={startCall}
         />
       )}
@@ -65,6 +84,10 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
       <CallSubmittedSheet
         callId={route.params?.submittedCallId}
         onClose={() => navigation.setParams({ submittedCallId: undefined })}
+      />
+      <UnavailableDoctorSheet
+        doctorId={route.params?.replanDoctorId}
+        onClose={() => navigation.setParams({ replanDoctorId: undefined })}
       />
     </Screen>
   )

@@ -14,7 +14,7 @@ export interface ReportScope {
 }
 
 export type TabParamList = {
-  Home: { submittedCallId?: string } | undefined
+  Home: { submittedCallId?: string; replanDoctorId?: string } | undefined
   Doctors: undefined
   Library: undefined
   Map: undefined

@@ -74,7 +74,7 @@ export async function listPendingPlans(
   return (await listDayPlans(executor, repId, date)).filter(isPendingPlan)
 }
 
-/** Returns one row for each date of `range` that has a plan. */
+/** Returns one row for each date of `range` that has a plan, earliest first. */
 export function countPlansByDate(executor: Executor, repId: string, range: DateRange): Promise<PlanCounts[]> {
   return executor
     .select({
@@ -92,4 +92,5 @@ export function countPlansByDate(executor: Executor, repId: string, range: DateR
       ),
     )
     .groupBy(callPlans.date)
+    .orderBy(callPlans.date)
 }

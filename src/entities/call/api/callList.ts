@@ -23,6 +23,7 @@ const isVoided = sql`calls.id in (select call_id from call_voids)`
 
 const summaryColumns = {
   id: calls.id,
+  repId: calls.repId,
   doctorName: calls.doctorName,
   doctorClass: calls.doctorClass,
   doctorSpecialty: calls.doctorSpecialty,

@@ -6,6 +6,7 @@ import type { Tone } from '@/shared/theme'
 import type { IconName } from '@/shared/ui'
 
 const MAX_CHECK_IN_DISTANCE_M = 300
+const MIN_DISPLAYED_DISTANCE_M = 20
 
 type CheckIn = Pick<Call, 'lat' | 'lng' | 'accuracyM' | 'distanceM' | 'offLocation'>
 
@@ -36,6 +37,9 @@ export function describeCheckIn(checkIn: CheckIn): { label: string; icon: IconNa
   }
   if (checkIn.offLocation === null) {
     return { label: i18n.t('calls:checkIn.notConfirmed'), icon: 'help-circle', tone: 'neutral' }
+  }
+  if (checkIn.distanceM < MIN_DISPLAYED_DISTANCE_M) {
+    return { label: i18n.t('calls:checkIn.atClinic'), icon: 'check-circle', tone: 'primary' }
   }
   const distance = formatDistance(checkIn.distanceM)
   return checkIn.offLocation

@@ -4,7 +4,7 @@ import { useCurrentUser } from '@/entities/session'
 import { useTeamMembers } from '@/entities/user'
 import { useDatabaseQuery } from '@/shared/database'
 import { formatDate } from '@/shared/i18n'
-import { Banner, EmptyState, QueryView, ScrollContent, Skeleton } from '@/shared/ui'
+import { Banner, EmptyState, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { findCallDetail, type CallDetailData } from '../api/callDetail'
 import { CallOverview } from './CallOverview'
 import { AnswersSection, DiscussionSection, SamplesSection } from './ReportSections'
@@ -24,8 +24,17 @@ function CallDetailContent({ detail, notices, children }: CallDetailSlots & { de
   const user = useCurrentUser()
   const { data: members = [] } = useTeamMembers(user.id)
   const canVoid = user.role === 'manager' && [user, ...members].some(member => member.id === call.repId)
+  const records = (
+    <>
+      <SamplesSection call={call} sampleLines={sampleLines} />
+      <ViewedCollateral viewedSlides={viewedSlides} />
+      {formAnswers.length > 0 && <AnswersSection formAnswers={formAnswers} />}
+      {children}
+      {canVoid && !callVoid && <VoidCallButton call={call} />}
+    </>
+  )
   return (
-    <ScrollContent>
+    <ScrollContent isWide>
       {callVoid && (
         <Banner
           icon='slash'
@@ -38,13 +47,10 @@ function CallDetailContent({ detail, notices, children }: CallDetailSlots & { de
         />
       )}
       {notices}
-      <CallOverview {...detail} />
-      <DiscussionSection call={call} />
-      <SamplesSection call={call} sampleLines={sampleLines} />
-      <ViewedCollateral viewedSlides={viewedSlides} />
-      {formAnswers.length > 0 && <AnswersSection formAnswers={formAnswers} />}
-      {children}
-      {canVoid && !callVoid && <VoidCallButton call={call} />}
+      <TwoColumns secondColumn={records}>
+        <CallOverview {...detail} />
+        <DiscussionSection call={call} />
+      </TwoColumns>
     </ScrollContent>
   )
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
-import { describeCheckIn, getCallSeconds } from '@/entities/call'
+import { describeCheckIn, getDurationFigure, getNextVisitFigure } from '@/entities/call'
 import { DoctorAvatar } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import type { Call } from '@/shared/database'
-import { formatDate, formatDay, formatDuration, formatNumber, formatTime } from '@/shared/i18n'
-import { joinDetails } from '@/shared/lib'
+import { formatDate, formatDay, formatNumber, formatTime, i18n } from '@/shared/i18n'
+import { joinDetails, toDateString } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
 import { Avatar, Column, FigureRow, IconTile, ListRow, RowGroup } from '@/shared/ui'
 import type { CallDetailData } from '../api/callDetail'
@@ -14,6 +14,17 @@ const SYNC_TILES = {
   pending: { icon: 'upload-cloud', tone: 'warning' },
   failed: { icon: 'alert-circle', tone: 'error' },
 } as const
+
+/** Includes the date of the check-out if the call was left open past midnight. */
+function formatTimeRange({ callDate, checkInAt, checkOutAt }: Call): string {
+  const isSameDate = toDateString(checkOutAt!) === toDateString(checkInAt)
+  return i18n.t(isSameDate ? 'calls:detail.timeRange' : 'calls:detail.dateTimeRange', {
+    day: formatDay(callDate),
+    start: formatTime(checkInAt),
+    endDate: formatDate(checkOutAt!),
+    end: formatTime(checkOutAt!),
+  })
+}
 
 function LocationRow({ call }: { call: Call }) {
   const { t } = useTranslation('calls')
@@ -40,12 +51,9 @@ export function CallOverview({ call, repName, hasDoctorRecord }: CallDetailData)
   const user = useCurrentUser()
   const authorName = repName ?? t('detail.formerRep')
   const figures = [
-    { value: formatDuration(getCallSeconds(call)), label: t('figures.duration') },
+    getDurationFigure(call),
     { value: t('figures.score', { score: call.feedbackScore }), label: t('figures.feedback') },
-    {
-      value: call.nextVisit ? formatDate(call.nextVisit) : t('figures.notSet'),
-      label: t('figures.nextVisit'),
-    },
+    getNextVisitFigure(call),
   ]
   return (
     <>
@@ -70,11 +78,7 @@ export function CallOverview({ call, repName, hasDoctorRecord }: CallDetailData)
       </RowGroup>
       <RowGroup>
         <ListRow
-          title={t('detail.timeRange', {
-            day: formatDay(call.callDate),
-            start: formatTime(call.checkInAt),
-            end: formatTime(call.checkOutAt!),
-          })}
+          title={formatTimeRange(call)}
           subtitle={t(call.planId ? 'detail.planned' : 'detail.unplanned')}
           leading={<IconTile icon='calendar' />}
         />

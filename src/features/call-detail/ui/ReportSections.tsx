@@ -2,28 +2,32 @@ import { useTranslation } from 'react-i18next'
 import { SampleRow, SignatureImage } from '@/entities/sample'
 import type { Call, FormAnswer, SampleLine } from '@/shared/database'
 import { useAppNavigation } from '@/shared/navigation'
-import { Card, Chip, ChipGroup, Column, RowGroup, SectionHeader, Text } from '@/shared/ui'
+import { Chip, ChipGroup, Column, RowGroup, SectionHeader, Text } from '@/shared/ui'
 
 export function DiscussionSection({ call }: { call: Call }) {
   const { t } = useTranslation('calls')
   return (
     <>
       <SectionHeader title={t('report.products')} />
-      <ChipGroup>
-        {call.productsDiscussed.map(product => (
-          <Chip key={product} label={product} />
-        ))}
-      </ChipGroup>
-      {!!call.note && (
-        <Card gap='xs'>
-          <Text variant='overline' color='textSecondary'>
-            {t('report.note')}
-          </Text>
-          <Text variant='bodyLarge' selectable>
-            {call.note}
-          </Text>
-        </Card>
-      )}
+      <RowGroup>
+        <Column padding='lg'>
+          <ChipGroup>
+            {call.productsDiscussed.map(product => (
+              <Chip key={product} label={product} />
+            ))}
+          </ChipGroup>
+        </Column>
+        {!!call.note && (
+          <Column gap='xs' padding='lg'>
+            <Text variant='overline' color='textSecondary'>
+              {t('report.note')}
+            </Text>
+            <Text variant='bodyLarge' selectable>
+              {call.note}
+            </Text>
+          </Column>
+        )}
+      </RowGroup>
     </>
   )
 }

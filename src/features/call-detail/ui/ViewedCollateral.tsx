@@ -12,8 +12,10 @@ function SlideTime({ slide, maxSeconds }: { slide: ViewedSlide; maxSeconds: numb
   return (
     <Column gap='xs'>
       <Row gap='sm'>
-        <Text flex={1}>{title}</Text>
-        {slide.liked && <Badge icon='heart' tone='error' label={t('detail.liked')} />}
+        <Row gap='xs' flex={1} justify='space-between' wrap>
+          <Text>{title}</Text>
+          {slide.liked && <Badge icon='heart' tone='error' label={t('detail.liked')} />}
+        </Row>
         <Text variant='label'>{formatTimer(slide.seconds)}</Text>
       </Row>
       <ProgressBar

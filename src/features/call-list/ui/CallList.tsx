@@ -64,7 +64,8 @@ function NoCallsState({ filter, onFilterChange }: CallListProps) {
 export function CallList(props: CallListProps) {
   const filter = useDebouncedFilter(props.filter)
   const { query, loadNextPage } = useCallPages(filter)
-  const isManager = useCurrentUser().role === 'manager'
+  const user = useCurrentUser()
+  const isManager = user.role === 'manager'
   return (
     <QueryView query={query}>
       {calls => (
@@ -72,7 +73,11 @@ export function CallList(props: CallListProps) {
           items={calls}
           getKey={call => call.id}
           renderRow={call => (
-            <CallRow call={call} showsDoctor={!filter.doctorId} showsRep={isManager && !filter.repId} />
+            <CallRow
+              call={call}
+              showsDoctor={!filter.doctorId}
+              showsRep={!filter.repId && (isManager || call.repId !== user.id)}
+            />
           )}
           header={calls.length > 0 ? <CallCounts filter={filter} /> : undefined}
           emptyState={<NoCallsState filter={filter} onFilterChange={props.onFilterChange} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { CollateralThumbnail, formatCollateralType, useAvailableCollateral } from '@/entities/collateral'
 import { joinDetails } from '@/shared/lib'
+import { useConnectionType } from '@/shared/services'
 import { Button, OptionSheet, type SheetVisibility } from '@/shared/ui'
 
 interface AddToPlaylistSheetProps extends SheetVisibility {
@@ -11,6 +12,7 @@ interface AddToPlaylistSheetProps extends SheetVisibility {
 export function AddToPlaylistSheet({ collateralIds, ...props }: AddToPlaylistSheetProps) {
   const { t } = useTranslation(['calls', 'common'])
   const { data: items = [] } = useAvailableCollateral()
+  const isOffline = useConnectionType() === 'none'
   return (
     <OptionSheet
       {...props}
@@ -20,7 +22,12 @@ export function AddToPlaylistSheet({ collateralIds, ...props }: AddToPlaylistShe
       options={items.map(item => ({
         value: item.id,
         label: item.title,
-        description: joinDetails(formatCollateralType(item.type), item.products.join(', ')),
+        description: joinDetails(
+          formatCollateralType(item.type),
+          isOffline && item.localVersion === null
+            ? t('playlist.unavailableOffline')
+            : item.products.join(', '),
+        ),
         leading: <CollateralThumbnail item={item} width={56} />,
       }))}
       emptyMessage={t('playlist.emptyLibrary')}

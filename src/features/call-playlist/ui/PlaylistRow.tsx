@@ -77,10 +77,8 @@ export function PlaylistRow({ entry, actions, onPress }: PlaylistRowProps) {
     <SortableRow title={entry.title} actions={actions} onPress={onPress}>
       {!isLargeText && <CollateralThumbnail item={entry} width={thumbnailWidth} />}
       <Column flex={1} gap='xs'>
-        <Text variant='rowTitle' numberOfLines={2}>
-          {entry.title}
-        </Text>
-        <Text variant='caption' color='textSecondary' numberOfLines={3}>
+        <Text variant='rowTitle'>{entry.title}</Text>
+        <Text variant='caption' color='textSecondary'>
           {details}
         </Text>
         <Row gap='xs' wrap>

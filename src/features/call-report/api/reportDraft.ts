@@ -1,9 +1,11 @@
 import { and, eq, isNotNull } from 'drizzle-orm'
-import { findOpenCall, listViewedSlides } from '@/entities/call'
+import { findOpenCall, getCallSeconds, listViewedSlides } from '@/entities/call'
 import { calls, isDraftCall, reportDrafts, type Call, type Executor } from '@/shared/database'
-import { EMPTY_REPORT, type ReportValues } from '../model/reportSchema'
+import { DEFAULT_DURATION_MINUTES, EMPTY_REPORT, type ReportValues } from '../model/reportSchema'
 
 const MIN_CALL_DURATION_MS = 1000
+/** A longer call was probably left open by mistake, so its report asks for the duration. */
+const MAX_MEASURED_SECONDS = 2 * 3600
 
 export interface ReportDraft {
   call: Call
@@ -57,7 +59,9 @@ export async function endCall(executor: Executor): Promise<void> {
     .set({ checkOutAt: createCheckOutTime(call.checkInAt) })
     .where(eq(calls.id, call.id))
   const productsDiscussed = [...new Set([...values.productsDiscussed, ...shownProducts])]
-  await saveReportDraft(executor, call.id, { ...values, productsDiscussed })
+  const durationMinutes =
+    getCallSeconds(call) > MAX_MEASURED_SECONDS ? (values.durationMinutes ?? DEFAULT_DURATION_MINUTES) : null
+  await saveReportDraft(executor, call.id, { ...values, productsDiscussed, durationMinutes })
 }
 
 /** Reverts the check-out of the open call and keeps its report. */

@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm'
+import moment from 'moment'
 import { createCallValues, findCall } from '@/entities/call'
 import { findPlan, isDonePlan, savePlan } from '@/entities/call-plan'
 import { findDoctor } from '@/entities/doctor'
@@ -40,6 +41,13 @@ async function completePlan(
   return plan.id
 }
 
+function getCheckOutTime({ checkInAt, checkOutAt }: Call, { durationMinutes }: ReportValues): string {
+  if (durationMinutes !== null) {
+    return moment(checkInAt).add(durationMinutes, 'minutes').toISOString()
+  }
+  return checkOutAt ?? createCheckOutTime(checkInAt)
+}
+
 async function applyReport(executor: Executor, call: Call, report: ReportValues): Promise<void> {
   // A sync can change the stock or the rules between the form's validation and this transaction.
   const [sampleError] = await findSampleErrors(executor, call, report)
@@ -56,7 +64,7 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
       nextVisit,
       signature,
       planId: call.planId ?? (await completePlan(executor, call)),
-      checkOutAt: call.checkOutAt ?? createCheckOutTime(call.checkInAt),
+      checkOutAt: getCheckOutTime(call, report),
       status: 'submitted',
       syncState: 'pending',
       revision: call.revision + 1,
@@ -101,7 +109,6 @@ export async function submitLateCall(
   await insertRecord(executor, calls, {
     ...createCallValues(rep, doctor, toCheckInTime(values).toISOString()),
     id: callId,
-    checkOutAt: toCheckInTime(values).add(values.durationMinutes, 'minutes').toISOString(),
     isLate: true,
     status: 'submitted',
   })

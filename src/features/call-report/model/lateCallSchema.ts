@@ -5,8 +5,6 @@ import { i18n } from '@/shared/i18n'
 import { getToday } from '@/shared/lib'
 import { reportSchema } from './reportSchema'
 
-export const MAX_DURATION_MINUTES = 240
-
 /** `startTime` is `HH:mm` in the device's time zone. */
 export function toCheckInTime({
   callDate,
@@ -18,8 +16,6 @@ export function toCheckInTime({
   return moment(`${callDate} ${startTime}`, 'YYYY-MM-DD HH:mm')
 }
 
-const durationError = { error: () => i18n.t('calls:late.minutesRange') }
-
 export const lateCallSchema = z
   .object({
     doctorId: z.string().min(1, { error: () => i18n.t('calls:late.doctorRequired') }),
@@ -27,7 +23,6 @@ export const lateCallSchema = z
       error: () => i18n.t('calls:late.dateRange'),
     }),
     startTime: z.string().min(1, { error: () => i18n.t('calls:late.timeRequired') }),
-    durationMinutes: z.int().min(1, durationError).max(MAX_DURATION_MINUTES, durationError),
     ...reportSchema.shape,
   })
   .refine(values => !toCheckInTime(values).isAfter(), {

@@ -6,6 +6,8 @@ import { noteSchema } from '@/shared/validation'
 
 const FEEDBACK_SCORES = [1, 2, 3, 4, 5]
 export const MAX_SAMPLE_QUANTITY = 999
+export const DEFAULT_DURATION_MINUTES = 5
+export const MAX_DURATION_MINUTES = 240
 
 /** A next visit is never on the day of its call, whose plan is done, nor in the past, where it reads as missed. */
 export function getEarliestNextVisit(): string {
@@ -13,8 +15,15 @@ export function getEarliestNextVisit(): string {
 }
 
 const quantityError = { error: () => i18n.t('calls:report.quantityRange') }
+const durationError = { error: () => i18n.t('calls:report.minutesRange') }
 
 export const reportSchema = z.object({
+  /** Null if the duration is measured from the check-in to the check-out. */
+  durationMinutes: z
+    .int(durationError)
+    .min(1, durationError)
+    .max(MAX_DURATION_MINUTES, durationError)
+    .nullable(),
   productsDiscussed: z.array(z.string()).min(1, { error: () => i18n.t('calls:report.productsRequired') }),
   feedbackScore: z
     .number()
@@ -45,6 +54,7 @@ export type ReportValues = z.infer<typeof reportSchema>
 export type ReportedCall = Pick<Call, 'repId' | 'doctorId' | 'doctorName' | 'callDate'>
 
 export const EMPTY_REPORT: ReportValues = {
+  durationMinutes: null,
   productsDiscussed: [],
   feedbackScore: null,
   note: '',

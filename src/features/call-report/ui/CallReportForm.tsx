@@ -2,14 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { getCallSeconds } from '@/entities/call'
 import { useDatabase } from '@/shared/database'
-import { Button, Footer, FormContent, Icon, Row, Text } from '@/shared/ui'
+import { formatDuration } from '@/shared/i18n'
+import { Banner, Button, Footer, FormContent, Icon, Row, Text } from '@/shared/ui'
 import type { ReportDraft } from '../api/reportDraft'
 import { submitCall } from '../api/submitCall'
 import { createSampleRefinement } from '../model/createSampleRefinement'
 import { reportSchema, type ReportValues } from '../model/reportSchema'
 import { useDraftAutosave } from '../model/useDraftAutosave'
 import { useReportSubmission } from '../model/useReportSubmission'
+import { DurationField } from './DurationField'
 import { ReportFields } from './ReportFields'
 
 function DraftAutosave({ callId }: { callId: string }) {
@@ -48,6 +51,16 @@ export function CallReportForm({ draft, children }: { draft: ReportDraft; childr
   return (
     <FormProvider {...form}>
       <FormContent>
+        {draft.values.durationMinutes !== null && (
+          <>
+            <Banner
+              icon='clock'
+              title={t('report.leftOpenTitle', { duration: formatDuration(getCallSeconds(draft.call)) })}
+              message={t('report.leftOpenMessage')}
+            />
+            <DurationField />
+          </>
+        )}
         <ReportFields call={draft.call} shownProducts={draft.shownProducts} />
         {children}
         <DraftAutosave callId={callId} />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
-import { getCallSeconds } from '@/entities/call'
+import { getDurationFigure, getNextVisitFigure } from '@/entities/call'
 import { useDatabaseQuery } from '@/shared/database'
-import { formatDate, formatDuration } from '@/shared/i18n'
+import { formatDate } from '@/shared/i18n'
 import { useConnectionType } from '@/shared/services'
 import { radius } from '@/shared/theme'
 import { Button, Column, EmptyState, FigureRow, Sheet } from '@/shared/ui'
@@ -19,14 +19,11 @@ function CallOutcome({ call, slideCount, suggestedInterests }: SubmittedCall) {
   const isOffline = useConnectionType() === 'none'
   const deliveryState = call.syncState === 'pending' && isOffline ? 'offline' : call.syncState
   const figures = [
-    { value: formatDuration(getCallSeconds(call)), label: t('figures.duration') },
+    getDurationFigure(call),
     call.isLate
       ? { value: formatDate(call.callDate), label: t('figures.callDate') }
       : { value: String(slideCount), label: t('figures.slidesShown', { count: slideCount }) },
-    {
-      value: call.nextVisit ? formatDate(call.nextVisit) : t('figures.notSet'),
-      label: t('figures.nextVisit'),
-    },
+    getNextVisitFigure(call),
   ]
   return (
     <>

@@ -6,8 +6,9 @@ import { getEarliestLateCallDate, useCallCounts } from '@/entities/call'
 import { toDoctorOption, useDoctors } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { getDateRange, useToday } from '@/shared/lib'
-import { Banner, DateField, FormField, ListRow, RowGroup, SelectField, Stepper } from '@/shared/ui'
-import { MAX_DURATION_MINUTES, type LateCallValues } from '../model/lateCallSchema'
+import { Banner, DateField, FormField, SelectField } from '@/shared/ui'
+import type { LateCallValues } from '../model/lateCallSchema'
+import { DurationField } from './DurationField'
 
 const FIRST_LISTED_HOUR = 7
 
@@ -67,18 +68,7 @@ export function LateCallFields() {
       <FormField control={control} name='startTime'>
         {input => <SelectField {...input} label={t('late.time')} options={START_TIME_OPTIONS} />}
       </FormField>
-      <FormField control={control} name='durationMinutes'>
-        {input => (
-          <RowGroup>
-            <ListRow
-              title={t('late.minutes')}
-              trailing={
-                <Stepper {...input} label={t('late.minutes')} minimum={1} maximum={MAX_DURATION_MINUTES} />
-              }
-            />
-          </RowGroup>
-        )}
-      </FormField>
+      <DurationField />
     </>
   )
 }

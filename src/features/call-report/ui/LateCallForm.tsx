@@ -10,12 +10,10 @@ import { Button, Footer, FormContent, useDiscardGuard } from '@/shared/ui'
 import { submitLateCall } from '../api/submitCall'
 import { createSampleRefinement } from '../model/createSampleRefinement'
 import { lateCallSchema, type LateCallValues } from '../model/lateCallSchema'
-import { EMPTY_REPORT } from '../model/reportSchema'
+import { DEFAULT_DURATION_MINUTES, EMPTY_REPORT } from '../model/reportSchema'
 import { useReportSubmission } from '../model/useReportSubmission'
 import { LateCallFields } from './LateCallFields'
 import { ReportFields } from './ReportFields'
-
-const DEFAULT_DURATION_MINUTES = 5
 
 interface LateCallFormProps {
   initialDoctorId?: string
@@ -35,11 +33,11 @@ export function LateCallForm({ initialDoctorId, initialDate }: LateCallFormProps
   const form = useForm({
     resolver: zodResolver(lateCallSchema.superRefine(checkSamples)),
     defaultValues: {
+      ...EMPTY_REPORT,
       doctorId: initialDoctorId ?? '',
       callDate: initialDate ?? addDays(getToday(), -1),
       startTime: '',
       durationMinutes: DEFAULT_DURATION_MINUTES,
-      ...EMPTY_REPORT,
     },
   })
   const [doctorId, callDate] = useWatch({ control: form.control, name: ['doctorId', 'callDate'] })

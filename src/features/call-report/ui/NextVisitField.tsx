@@ -8,6 +8,7 @@ import { useDeviceServices } from '@/shared/services'
 import {
   Chip,
   ChipGroup,
+  Column,
   FormField,
   Row,
   SectionHeader,
@@ -20,6 +21,8 @@ import { getEarliestNextVisit, type ReportValues } from '../model/reportSchema'
 function NextVisitInput({ value, onChange }: FieldInputProps<string | null>) {
   const { t } = useTranslation(['calls', 'common'])
   const { DatePicker } = useDeviceServices().views
+  // `setFocus` scrolls the form to the field, which reveals the inline calendar of iOS.
+  const { setFocus } = useFormContext<ReportValues>()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const today = useToday()
   const presets = [
@@ -55,12 +58,14 @@ function NextVisitInput({ value, onChange }: FieldInputProps<string | null>) {
         />
       </ChipGroup>
       {isPickerOpen && (
-        <DatePicker
-          value={value ?? getEarliestNextVisit()}
-          minimumDate={getEarliestNextVisit()}
-          onSelect={selectDate}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
+        <Column onLayout={() => setFocus('nextVisit')}>
+          <DatePicker
+            value={value ?? getEarliestNextVisit()}
+            minimumDate={getEarliestNextVisit()}
+            onSelect={selectDate}
+            onDismiss={() => setIsPickerOpen(false)}
+          />
+        </Column>
       )}
       {value !== null && (
         <Row gap='sm' paddingY='xs'>

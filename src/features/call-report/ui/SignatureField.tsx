@@ -4,6 +4,7 @@ import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import type { ScreenProps } from '@/shared/navigation'
+import { useIsLargeText } from '@/shared/theme'
 import { Badge, Column, FormField, IconTile, Row, Text, Touchable, useExclusiveAction } from '@/shared/ui'
 import type { ReportedCall, ReportValues } from '../model/reportSchema'
 
@@ -15,6 +16,7 @@ export function SignatureField({ call }: { call: ReportedCall }) {
   const navigation = useNavigation<FormScreenProps['navigation']>()
   const route = useRoute<FormScreenProps['route']>()
   const { control, getValues, setValue, trigger } = useFormContext<ReportValues>()
+  const isLargeText = useIsLargeText()
   const returnedSignature = route.params?.signature
 
   useEffect(() => {
@@ -42,9 +44,9 @@ export function SignatureField({ call }: { call: ReportedCall }) {
       <FormField control={control} name='signature'>
         {({ value, hasError }) => (
           <Touchable onPress={requestSignature}>
-            <Row gap='md' paddingY='xxs'>
-              <IconTile icon='edit-3' tone={hasError ? 'error' : 'primary'} />
-              <Text variant='rowTitle' flex={1}>
+            <Row gap='md' paddingY='xxs' wrap>
+              {!isLargeText && <IconTile icon='edit-3' tone={hasError ? 'error' : 'primary'} />}
+              <Text variant='rowTitle' flex={isLargeText ? undefined : 1}>
                 {t('signature.label')}
               </Text>
               {value ? (

@@ -10,6 +10,7 @@ import {
   isDraftCall,
   updateRecord,
   type Call,
+  type CallPlan,
   type Executor,
   type User,
 } from '@/shared/database'
@@ -47,13 +48,17 @@ export async function discardCall(executor: Executor, call: Call): Promise<void>
   await executor.delete(calls).where(and(eq(calls.id, call.id), isDraftCall))
 }
 
-/** Discards the draft and marks that day's plan as missed. Returns whether it changed a plan. */
-export async function closeCallAsMissed(executor: Executor, call: Call): Promise<boolean> {
-  await discardCall(executor, call)
+/** Returns the plan that `call` would complete, if that plan is neither done nor marked as missed. */
+export async function findPendingPlan(executor: Executor, call: Call): Promise<CallPlan | undefined> {
   const plan = await findPlan(executor, { repId: call.repId, doctorId: call.doctorId, date: call.callDate })
-  if (plan?.status !== 'planned') {
-    return false
+  return plan?.status === 'planned' ? plan : undefined
+}
+
+/** Discards the draft and marks its pending plan as missed. */
+export async function closeCallAsMissed(executor: Executor, call: Call): Promise<void> {
+  await discardCall(executor, call)
+  const plan = await findPendingPlan(executor, call)
+  if (plan) {
+    await updateRecord(executor, callPlans, plan.id, { status: 'missed' })
   }
-  await updateRecord(executor, callPlans, plan.id, { status: 'missed' })
-  return true
 }

@@ -3,31 +3,49 @@ import { useLastCallSummary, type LastCallSummary } from '@/entities/call'
 import { useDoctor } from '@/entities/doctor'
 import { OwnShareBadge } from '@/entities/rcpa'
 import { formatDay } from '@/shared/i18n'
-import { sizes, spacing } from '@/shared/theme'
-import { Badge, Card, Column, Icon, QueryView, Row, Skeleton, Text, Touchable } from '@/shared/ui'
+import { sizes, spacing, type ColorName } from '@/shared/theme'
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  QueryView,
+  Row,
+  Skeleton,
+  Text,
+  Touchable,
+  type IconName,
+} from '@/shared/ui'
+
+function BriefLine({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+  return (
+    <Row gap='sm'>
+      <Icon name={icon} size={14} color={color} />
+      <Text color='textSecondary' numberOfLines={3}>
+        {text}
+      </Text>
+    </Row>
+  )
+}
 
 function LastCall({ doctorId, summary }: { doctorId: string; summary: LastCallSummary }) {
   const { t } = useTranslation('calls')
   const quoteText = (text: string) => t('brief.quote', { text })
   const discussed = t('brief.discussed', { products: summary.productsDiscussed.join(', ') })
+  const likedTitles = summary.likedSlideTitles.map(quoteText).join(', ')
   return (
     <>
       <Text variant='rowTitle' numberOfLines={6}>
         {summary.note ? quoteText(summary.note) : discussed}
       </Text>
-      {summary.likedSlideTitles.length > 0 && (
-        <Row gap='sm'>
-          <Icon name='heart' size={14} color='error' />
-          <Text color='textSecondary' numberOfLines={2}>
-            {t('brief.liked', { titles: summary.likedSlideTitles.map(quoteText).join(', ') })}
-          </Text>
-        </Row>
+      {!!summary.note && <BriefLine icon='message-square' color='textSecondary' text={discussed} />}
+      {likedTitles !== '' && (
+        <BriefLine icon='heart' color='error' text={t('brief.liked', { titles: likedTitles })} />
       )}
       <Row gap='sm' wrap>
         <Badge icon='star' tone='primary' label={t('brief.feedback', { score: summary.feedbackScore })} />
         {summary.sampleCount > 0 && <Badge label={t('sampleCount', { count: summary.sampleCount })} />}
         <OwnShareBadge doctorId={doctorId} />
-        {!!summary.note && <Badge label={summary.productsDiscussed.join(', ')} />}
       </Row>
     </>
   )

@@ -2,35 +2,21 @@ import { useTranslation } from 'react-i18next'
 import { useDatabaseMutation, type Call } from '@/shared/database'
 import { useAppNavigation } from '@/shared/navigation'
 import { ActionSheet, IconButton, requestConfirmation, showToast, useSheet } from '@/shared/ui'
-import { closeCallAsMissed, discardCall } from '../api/openCall'
+import { discardCall } from '../api/openCall'
+import { useCloseCallAsMissed } from '../model/useCloseCallAsMissed'
 
 /** Offers the two ways to close a call without a report. */
 export function CloseCallButton({ call }: { call: Call }) {
   const { t } = useTranslation(['calls', 'common'])
   const navigation = useAppNavigation()
   const sheet = useSheet()
-
-  function leaveCall(message: string) {
-    navigation.goBack()
-    showToast(message)
-  }
-  const closeAsMissed = useDatabaseMutation(closeCallAsMissed, {
-    onSuccess: hasMissedPlan => leaveCall(t(hasMissedPlan ? 'close.markedMissed' : 'close.closed')),
+  const closeAsMissed = useCloseCallAsMissed(call)
+  const discard = useDatabaseMutation(discardCall, {
+    onSuccess() {
+      navigation.goBack()
+      showToast(t('close.discarded'))
+    },
   })
-  const discard = useDatabaseMutation(discardCall, { onSuccess: () => leaveCall(t('close.discarded')) })
-
-  async function confirmUnavailable() {
-    const isConfirmed = await requestConfirmation({
-      icon: 'user-x',
-      title: t('close.unavailableTitle'),
-      message: t('close.unavailableMessage', { name: call.doctorName }),
-      confirmLabel: t('close.unavailableConfirm'),
-      cancelLabel: t('close.keep'),
-    })
-    if (isConfirmed) {
-      closeAsMissed.mutate(call)
-    }
-  }
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -57,7 +43,7 @@ export function CloseCallButton({ call }: { call: Call }) {
             icon: 'user-x',
             label: t('close.unavailable'),
             description: t('close.unavailableDescription'),
-            onPress: confirmUnavailable,
+            onPress: closeAsMissed,
           },
           {
             icon: 'trash-2',

@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
+import { createOpenCall } from '@test/callFactories'
+import { createCollateral } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor } from '@test/database'
-import { getCoordinates, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
+import { getCoordinates, getRelativeDate, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
+import { pressButton } from '@test/pressButton'
+import { downloadRequests } from '@/shared/database'
 
 let app
 
@@ -17,7 +21,7 @@ test('the hero counts done, pending and missed plans', async () => {
   await app.renderScreen('Tabs')
 
   expect(await screen.findByText('1 of 3 done')).toBeVisible()
-  expect(screen.getByText('1 pending · 1 missed')).toBeVisible()
+  expect(screen.getByText('1 call left · 1 missed')).toBeVisible()
 })
 
 test('the plan of an inactive doctor is not pending', async () => {
@@ -45,7 +49,7 @@ test('the distance to go runs from the position through the pending plans', asyn
 
   await app.renderScreen('Tabs')
 
-  expect(await screen.findByText('2 pending · 3 km to go')).toBeVisible()
+  expect(await screen.findByText('2 calls left · 3 km to go')).toBeVisible()
 })
 
 test('a user without doctors is asked to add one', async () => {
@@ -63,4 +67,39 @@ test('the due alert counts class A apart from the other classes', async () => {
 
   expect(await screen.findByText('1 class A doctor is due')).toBeVisible()
   expect(screen.getByText('Not planned yet · 1 more in class B or C')).toBeVisible()
+})
+
+test('an open call replaces the next call', async () => {
+  await planDoctor(app.database)
+  await createOpenCall(app.database)
+
+  await app.renderScreen('Tabs')
+
+  await screen.findByRole('button', { name: 'Resume your call' })
+  expect(screen.queryByRole('button', { name: 'Start call' })).toBeNull()
+})
+
+test('a finished day states the next planned calls', async () => {
+  await planDoctor(app.database, { status: 'done' })
+  await planDoctor(app.database, { date: getRelativeDate(3) })
+  await planDoctor(app.database, { date: getRelativeDate(2) })
+  await planDoctor(app.database, { date: getRelativeDate(2) })
+
+  await app.renderScreen('Tabs')
+
+  expect(await screen.findByText(/^Your next 2 calls are on/)).toBeVisible()
+})
+
+test('on a cellular connection, the content for a planned call can be requested', async () => {
+  app.deviceStore.setState({ connectionType: 'cellular' })
+  await planDoctor(app.database, {}, { interests: ['Tensora'] })
+  const { id: collateralId } = await createCollateral(app.database, { products: ['Tensora'] })
+  await createCollateral(app.database, { products: ['Glycora'] })
+  await app.renderScreen('Tabs')
+
+  await pressButton(/Download 1 item for your next calls/)
+
+  await waitFor(async () =>
+    expect(await app.database.reader.select().from(downloadRequests)).toMatchObject([{ collateralId }]),
+  )
 })

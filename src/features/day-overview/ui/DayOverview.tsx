@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { isPendingPlan } from '@/entities/call-plan'
+import { isPendingPlan, type DayPlan } from '@/entities/call-plan'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
@@ -8,28 +8,50 @@ import { QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { readDay, type Day } from '../api/readDay'
 import { summarizeDay } from '../model/summarizeDay'
 import { DayHero } from './DayHero'
-import { DoneSection, LaterSection, MissedSection } from './DaySections'
+import { DoneSection, LaterSection } from './DaySections'
+import { MissingContentBanner } from './MissingContentBanner'
 import { NextCallCard } from './NextCallCard'
 import { NoPendingPlansCard } from './NoPendingPlansCard'
 
 interface DayOverviewProps {
   /** Displayed above the hero card. */
   banner?: ReactNode
+  /** Replaces the next call while a call is open. */
+  openCallCard?: ReactNode
   /** Displayed below the next call. */
   alerts?: ReactNode
+  renderMissedPlans: (plans: DayPlan[]) => ReactNode
   onStartCall: (doctorId: string) => unknown
 }
 
-function DayContent({ day, banner, alerts, onStartCall }: DayOverviewProps & { day: Day }) {
+function DayContent({
+  day,
+  banner,
+  openCallCard,
+  alerts,
+  renderMissedPlans,
+  onStartCall,
+}: DayOverviewProps & { day: Day }) {
   const hasPendingPlan = day.plans.some(isPendingPlan)
   const { position } = useCurrentPosition({ canPrompt: false, isEnabled: hasPendingPlan })
   const summary = summarizeDay(day, position)
-  const [nextPlan, ...laterPlans] = summary.pendingPlans
+  const [nextPlan] = summary.pendingPlans
+  const currentDoctorId = day.openCallDoctorId ?? nextPlan?.doctorId
+  const laterPlans = summary.pendingPlans.filter(plan => plan.doctorId !== currentDoctorId)
   const hasSections = day.plans.length > 0 || day.calls.length > 0
+  const nextStepCard = nextPlan ? (
+    <NextCallCard
+      doctor={nextPlan.doctor}
+      distanceText={formatDistanceTo(position, nextPlan.doctor)}
+      onStartCall={() => onStartCall(nextPlan.doctorId)}
+    />
+  ) : (
+    <NoPendingPlansCard day={day} />
+  )
   const sections = (
     <>
       {nextPlan && <LaterSection plans={laterPlans} position={position} />}
-      <MissedSection plans={summary.missedPlans} />
+      {summary.missedPlans.length > 0 && renderMissedPlans(summary.missedPlans)}
       <DoneSection calls={day.calls} />
     </>
   )
@@ -38,15 +60,8 @@ function DayContent({ day, banner, alerts, onStartCall }: DayOverviewProps & { d
       {banner}
       <TwoColumns isEnabled={hasSections} secondColumn={sections}>
         <DayHero summary={summary} />
-        {nextPlan ? (
-          <NextCallCard
-            doctor={nextPlan.doctor}
-            distanceText={formatDistanceTo(position, nextPlan.doctor)}
-            onStartCall={() => onStartCall(nextPlan.doctor.id)}
-          />
-        ) : (
-          <NoPendingPlansCard day={day} />
-        )}
+        {day.openCallDoctorId ? openCallCard : nextStepCard}
+        <MissingContentBanner />
         {alerts}
       </TwoColumns>
     </ScrollContent>

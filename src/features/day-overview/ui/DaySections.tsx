@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { PlanRow, type DayPlan, type PendingPlan } from '@/entities/call-plan'
+import { PlanRow, type PendingPlan } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
 import type { Call } from '@/shared/database'
 import { formatTime } from '@/shared/i18n'
@@ -24,31 +24,6 @@ export function LaterSection({ plans, position }: { plans: PendingPlan[]; positi
             key={plan.id}
             plan={plan}
             subtitle={joinDetails(plan.doctor.specialty, formatDistanceTo(position, plan.doctor))}
-            leading={<DoctorAvatar doctor={plan.doctor} />}
-          />
-        ))}
-      </RowGroup>
-    </>
-  )
-}
-
-export function MissedSection({ plans }: { plans: DayPlan[] }) {
-  const { t } = useTranslation('home')
-  const navigation = useAppNavigation()
-  if (plans.length === 0) {
-    return null
-  }
-  return (
-    <>
-      <SectionHeader title={t('sections.missed')}>
-        <TextButton label={t('replan')} onPress={() => navigation.navigate('Planner')} />
-      </SectionHeader>
-      <RowGroup>
-        {plans.map(plan => (
-          <PlanRow
-            key={plan.id}
-            plan={plan}
-            subtitle={plan.doctor?.specialty}
             leading={<DoctorAvatar doctor={plan.doctor} />}
           />
         ))}

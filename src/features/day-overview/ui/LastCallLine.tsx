@@ -29,7 +29,7 @@ export function LastCallLine({ doctorId }: { doctorId: string }) {
   return (
     <Row gap='sm'>
       <Icon name={icon} size={16} color='textSecondary' />
-      <Text color='textSecondary' numberOfLines={2}>
+      <Text color='textSecondary' numberOfLines={3}>
         {text}
       </Text>
     </Row>

@@ -3,6 +3,7 @@ import type { PlannedDoctor } from '@/entities/call-plan'
 import { ClassBadge, DoctorAvatar } from '@/entities/doctor'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
+import { useIsLargeText } from '@/shared/theme'
 import { Badge, Button, Card, Column, Row, Text, Touchable } from '@/shared/ui'
 import { LastCallLine } from './LastCallLine'
 
@@ -15,9 +16,10 @@ interface NextCallCardProps {
 export function NextCallCard({ doctor, distanceText, onStartCall }: NextCallCardProps) {
   const { t } = useTranslation(['home', 'doctors'])
   const navigation = useAppNavigation()
+  const isLargeText = useIsLargeText()
   return (
     <Card>
-      <Row gap='sm' justify='space-between'>
+      <Row gap='sm' justify='space-between' wrap>
         <Text role='heading' variant='overline' color='textSecondary'>
           {t('nextCall.title')}
         </Text>
@@ -31,17 +33,13 @@ export function NextCallCard({ doctor, distanceText, onStartCall }: NextCallCard
       </Row>
       <Touchable onPress={() => navigation.navigate('DoctorDetail', { doctorId: doctor.id })}>
         <Row gap='md'>
-          <DoctorAvatar doctor={doctor} />
+          {!isLargeText && <DoctorAvatar doctor={doctor} />}
           <Column flex={1} gap='xxs'>
-            <Row gap='sm' justify='space-between'>
-              <Text variant='rowTitle' flex={1} numberOfLines={2}>
-                {doctor.name}
-              </Text>
+            <Row gap='xs' justify='space-between' wrap>
+              <Text variant='rowTitle'>{doctor.name}</Text>
               <ClassBadge doctorClass={doctor.class} />
             </Row>
-            <Text color='textSecondary' numberOfLines={2}>
-              {joinDetails(doctor.specialty, doctor.clinic)}
-            </Text>
+            <Text color='textSecondary'>{joinDetails(doctor.specialty, doctor.clinic)}</Text>
           </Column>
         </Row>
       </Touchable>

@@ -3,7 +3,7 @@ import { isActiveDoctor } from '@/entities/call-plan'
 import { isDoctorDue, lastCallDate } from '@/entities/doctor'
 import { doctors, type Executor } from '@/shared/database'
 import { sumBy } from '@/shared/lib'
-import { listUpcomingPlans } from './listUpcomingPlans'
+import { listUpcomingPendingPlans } from './listUpcomingPlans'
 
 /** Counts the doctors that `selectDueDoctors` returns for `today`, without loading a row for each. */
 export async function countDueDoctors(
@@ -11,7 +11,7 @@ export async function countDueDoctors(
   repId: string,
   today: string,
 ): Promise<{ classACount: number; otherCount: number }> {
-  const pendingPlans = (await listUpcomingPlans(executor, repId)).filter(plan => plan.status === 'planned')
+  const pendingPlans = await listUpcomingPendingPlans(executor, repId)
   const plannedIds = pendingPlans.map(plan => plan.doctorId)
   const groups = await executor
     .select({

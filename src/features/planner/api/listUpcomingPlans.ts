@@ -13,3 +13,10 @@ export function listUpcomingPlans(
     .where(and(eq(callPlans.repId, repId), gte(callPlans.date, getToday()), isNull(callPlans.deletedAt)))
     .orderBy(callPlans.date)
 }
+
+export async function listUpcomingPendingPlans(
+  executor: Executor,
+  repId: string,
+): Promise<Pick<CallPlan, 'doctorId' | 'date'>[]> {
+  return (await listUpcomingPlans(executor, repId)).filter(plan => plan.status === 'planned')
+}

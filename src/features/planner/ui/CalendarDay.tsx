@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
 import type { PlanCounts } from '@/entities/call-plan'
 import { formatLongDate } from '@/shared/i18n'
-import { radius, sizes, spacing, typography, type Tone } from '@/shared/theme'
+import { radius, sizes, spacing, type Tone } from '@/shared/theme'
 import { Text, Touchable } from '@/shared/ui'
 
 /** Seven columns leave no room for a larger font. */
@@ -27,7 +27,6 @@ const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTal
 
 const CountPill = styled.View<{ $tone: Tone | null }>`
   min-width: 24px;
-  min-height: ${typography.captionMedium.lineHeight}px;
   padding: 0 ${spacing.xs}px;
   border-radius: ${radius.pill}px;
   background-color: ${({ theme, $tone }) => ($tone ? theme.colors[`${$tone}Tint`] : 'transparent')};
@@ -63,6 +62,9 @@ export function CalendarDay({
   const { planCount = 0, doneCount = 0 } = counts ?? {}
   const showsResult = date < today && planCount > 0
   const countTone = counts && !isDisabled ? getCountTone(counts, date < today) : null
+  const countText = showsResult ? `${doneCount}/${planCount}` : planCount
+  // The no-break space gives a day without plans the same height at any font scale.
+  const emptyText = showsWeekday ? '–' : '\u00a0'
   const summary = showsResult
     ? t('doneCount', { doneCount, planCount })
     : t('planCount', { count: planCount })
@@ -86,11 +88,13 @@ export function CalendarDay({
         {moment(date).format('D')}
       </CalendarText>
       <CountPill $tone={countTone}>
-        {countTone && (
-          <CalendarText variant='captionMedium' color={countTone} adjustsFontSizeToFit>
-            {showsResult ? `${doneCount}/${planCount}` : planCount}
-          </CalendarText>
-        )}
+        <CalendarText
+          variant='captionMedium'
+          color={countTone ?? (isSelected ? 'onPrimary' : 'textSecondary')}
+          adjustsFontSizeToFit
+        >
+          {countTone ? countText : emptyText}
+        </CalendarText>
       </CountPill>
     </Cell>
   )

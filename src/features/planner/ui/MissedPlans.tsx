@@ -2,16 +2,17 @@ import { useTranslation } from 'react-i18next'
 import { getEarliestLateCallDate } from '@/entities/call'
 import { PlanRow, type DayPlan } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
+import { useCurrentUser } from '@/entities/session'
 import { formatDate, i18n } from '@/shared/i18n'
 import { addDays, getToday } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import { Row, RowGroup, SectionHeader, Sheet, TextButton, useItemSheet } from '@/shared/ui'
+import { Row, RowGroup, SectionHeader, TextButton, useItemSheet } from '@/shared/ui'
 import type { PlannableDoctor } from '../api/listPlannableDoctors'
 import { formatPlanDate } from '../model/calendar'
 import { describeDoctor } from '../model/reasons'
-import { useAddPlans } from '../model/useAddPlans'
+import { usePlannableDoctors } from '../model/usePlannableDoctors'
 import type { PlannerDay } from '../model/usePlannerDay'
-import { PlanDateForm } from './PlanDateForm'
+import { ReplanSheet } from './ReplanSheet'
 
 /** Returns why the call on `doctor` that was missed on `date` needs no new plan, or null if it needs one. */
 function describeResolution({ lastCallDate, pendingDates }: PlannableDoctor, date: string): string | null {
@@ -22,8 +23,10 @@ function describeResolution({ lastCallDate, pendingDates }: PlannableDoctor, dat
   return nextDate ? i18n.t('planner:badges.replanned', { date: formatPlanDate(nextDate) }) : null
 }
 
+type MissedDay = Pick<PlannerDay, 'repId' | 'date' | 'plans' | 'doctors' | 'isPast' | 'isOwnPlan'>
+
 interface MissedPlanRowProps {
-  day: PlannerDay
+  day: MissedDay
   plan: DayPlan
   onReplan: (doctor: PlannableDoctor) => void
 }
@@ -69,10 +72,9 @@ function MissedPlanRow({ day, plan, onReplan }: MissedPlanRowProps) {
   )
 }
 
-export function MissedPlans({ day }: { day: PlannerDay }) {
+export function MissedPlans({ day }: { day: MissedDay }) {
   const { t } = useTranslation('planner')
   const { item: selectedDoctor, open: openSheet, props: sheetProps } = useItemSheet<PlannableDoctor>()
-  const { mutateAsync: addPlans } = useAddPlans(sheetProps.onClose)
   const plans = day.plans.filter(plan => plan.status === 'missed')
   return (
     <>
@@ -87,16 +89,26 @@ export function MissedPlans({ day }: { day: PlannerDay }) {
         </>
       )}
       {selectedDoctor && (
-        <Sheet {...sheetProps} title={t('actions.replanDoctor', { name: selectedDoctor.name })}>
-          <PlanDateForm
-            repId={day.repId}
-            doctorId={selectedDoctor.id}
-            action='plan'
-            initialDate={day.isPast ? getToday() : addDays(day.date, 1)}
-            onSubmit={date => addPlans({ repId: day.repId, date, doctorIds: [selectedDoctor.id] })}
-          />
-        </Sheet>
+        <ReplanSheet
+          {...sheetProps}
+          repId={day.repId}
+          doctor={selectedDoctor}
+          initialDate={day.isPast ? getToday() : addDays(day.date, 1)}
+        />
       )}
     </>
+  )
+}
+
+/** `MissedPlans` for the current user's `plans` of today. */
+export function TodayMissedPlans({ plans }: { plans: DayPlan[] }) {
+  const user = useCurrentUser()
+  const { data: doctors } = usePlannableDoctors(user)
+  return (
+    doctors && (
+      <MissedPlans
+        day={{ repId: user.id, date: getToday(), plans, doctors, isPast: false, isOwnPlan: true }}
+      />
+    )
   )
 }

@@ -47,7 +47,9 @@ function RouteHeader({ day: { plans, pendingPlans, origin } }: { day: PlannerDay
     const gainM = distanceM - measureRouteM(sortedStops, origin)
     if (gainM > 0) {
       await saveOrder(sortedStops.map(stop => stop.planId))
-      showToast(t('toasts.sorted', { distance: formatDistance(gainM) }))
+      showToast(
+        t(origin ? 'toasts.sortedFromPosition' : 'toasts.sorted', { distance: formatDistance(gainM) }),
+      )
     } else {
       showToast(t('toasts.alreadySorted'))
     }
@@ -121,10 +123,8 @@ export function PendingPlans({ day, scrollRef }: { day: PlannerDay; scrollRef: S
         </Text>
       </StopNumber>
       <Column flex={1} gap='xxs'>
-        <Text variant='rowTitle' numberOfLines={2}>
-          {plan.doctor.name}
-        </Text>
-        <Text color='textSecondary' numberOfLines={2}>
+        <Text variant='rowTitle'>{plan.doctor.name}</Text>
+        <Text color='textSecondary'>
           {joinDetails(describeDoctor(plan.doctor), !hasCoordinates(plan.doctor) && t('badges.untagged'))}
         </Text>
       </Column>

@@ -1,11 +1,11 @@
 import moment from 'moment'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import styled from 'styled-components/native'
 import { SampleRow, type SampleValues } from '@/entities/sample'
 import { formatLongDate } from '@/shared/i18n'
 import { sumBy } from '@/shared/lib'
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '@/shared/theme'
 import { Button, Column, Footer, RowGroup, Text, useDiscardGuard } from '@/shared/ui'
 import { isSignature } from '../model/signaturePath'
 import { SignaturePad } from './SignaturePad'
@@ -17,6 +17,10 @@ const NarrowColumn = styled(Column)`
   align-self: center;
 `
 
+const Receipt = styled.ScrollView`
+  flex-grow: 0;
+`
+
 interface SignatureFormProps {
   doctorName: string
   callDate: string
@@ -24,7 +28,10 @@ interface SignatureFormProps {
   onConfirm: (pathData: string) => void
 }
 
-/** The doctor sees this form, so it displays nothing but their name, the date and the samples. */
+/**
+ * The doctor sees this form, so it displays nothing but their name, the date and the samples.
+ * The font scale is limited because the pad does not scroll, and the samples must stay visible above it.
+ */
 export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: SignatureFormProps) {
   const { t } = useTranslation(['samples', 'common'])
   const [pathData, setPathData] = useState('')
@@ -38,28 +45,30 @@ export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: 
   }
 
   return (
-    <>
-      <ScrollView persistentScrollbar>
-        <NarrowColumn padding='lg' gap='md'>
-          <Column gap='xxs'>
-            <Text variant='title'>{doctorName}</Text>
-            <Text variant='bodyLarge' color='textSecondary'>
-              {t('signature.date', { date: formatLongDate(callDate), year: moment(callDate).year() })}
-            </Text>
-          </Column>
-          <RowGroup>
-            {sampleLines.map((line, index) => (
-              <SampleRow key={index} line={line} />
-            ))}
-          </RowGroup>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <Column flex={1}>
+        <Receipt persistentScrollbar>
+          <NarrowColumn padding='lg' gap='md'>
+            <Column gap='xxs'>
+              <Text variant='title'>{doctorName}</Text>
+              <Text variant='bodyLarge' color='textSecondary'>
+                {t('signature.date', { date: formatLongDate(callDate), year: moment(callDate).year() })}
+              </Text>
+            </Column>
+            <RowGroup>
+              {sampleLines.map((line, index) => (
+                <SampleRow key={index} line={line} />
+              ))}
+            </RowGroup>
+          </NarrowColumn>
+        </Receipt>
+        <NarrowColumn paddingX='lg' paddingY='md' gap='sm'>
+          <Text variant='label'>
+            {t('signature.statement', { count: sumBy(sampleLines, line => line.qty) })}
+          </Text>
+          <SignaturePad key={clearCount} onChange={setPathData} />
         </NarrowColumn>
-      </ScrollView>
-      <NarrowColumn paddingX='lg' paddingY='md' gap='sm'>
-        <Text variant='label'>
-          {t('signature.statement', { count: sumBy(sampleLines, line => line.qty) })}
-        </Text>
-        <SignaturePad key={clearCount} onChange={setPathData} />
-      </NarrowColumn>
+      </Column>
       <Footer>
         <Button
           label={t('common:actions.clear')}
@@ -75,6 +84,6 @@ export function SignatureForm({ doctorName, callDate, sampleLines, onConfirm }: 
           onPress={() => onConfirm(pathData)}
         />
       </Footer>
-    </>
+    </MaxFontScaleContext>
   )
 }

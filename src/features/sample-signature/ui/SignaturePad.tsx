@@ -65,7 +65,7 @@ export function SignaturePad({ onChange }: { onChange: (pathData: string) => voi
         onLayout={event => padWidth.set(event.nativeEvent.layout.width)}
       >
         <Baseline>
-          <Text variant='caption' color='textSecondary' align='center'>
+          <Text variant='caption' color='textSecondary' align='center' allowFontScaling={false}>
             {t('signature.padHint')}
           </Text>
         </Baseline>

@@ -10,6 +10,10 @@ import { Text } from '../Text'
 import { BareInput } from './BareInput'
 import { FieldFrame } from './FieldFrame'
 
+const SINGLE_LINE_HEIGHT = 54
+/** The label and three lines of text. */
+const MULTILINE_HEIGHT = 92
+
 const Label = styled(Text)<{ $isRaised: boolean }>`
   position: absolute;
   top: ${({ $isRaised }) => ($isRaised ? spacing.sm : 15)}px;
@@ -19,7 +23,6 @@ const Label = styled(Text)<{ $isRaised: boolean }>`
 `
 
 const Input = styled(BareInput)`
-  min-height: ${({ multiline }) => (multiline ? 84 : 54)}px;
   padding: 0 ${spacing.lg}px ${spacing.sm}px;
 `
 
@@ -85,7 +88,10 @@ export function TextField({
             setIsFocused(false)
             onBlur?.(event)
           }}
-          style={{ paddingTop: spacing.sm + typography.caption.lineHeight * fontScale }}
+          style={{
+            minHeight: inputProps.multiline ? MULTILINE_HEIGHT * fontScale : SINGLE_LINE_HEIGHT,
+            paddingTop: spacing.sm + typography.caption.lineHeight * fontScale,
+          }}
         />
       </Column>
       {isPassword && (
