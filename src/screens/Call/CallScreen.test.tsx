@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { findOpenCall } from '@/entities/call'
+import { findDoctor } from '@/entities/doctor'
 import { callPlans } from '@/shared/database'
 import { getRelativeDate } from '@test/planFactories'
 import { createOpenCall, createPlaylistItem, createViewEvent } from '@test/callFactories'
@@ -111,6 +112,18 @@ describe('check-in', () => {
     await act(async () => deviceStore.setState({ isInForeground: true }))
 
     expect(await screen.findByText(/1.1 km from the clinic/)).toBeOnTheScreen()
+  })
+
+  test('offers to tag an untagged doctor', async () => {
+    const { renderScreen, database } = await createTestApp({ device: { position: createDistantPosition() } })
+    const { id: doctorId } = await createDoctor(database)
+    await createOpenCall(database, { doctorId })
+    await renderScreen('Call')
+
+    await pressButton('Tag location')
+
+    await screen.findByRole('button', { name: 'Done' })
+    expect(await findDoctor(database.reader, doctorId)).toMatchObject({ lat: 12.01 })
   })
 
   test('offers to resume the open call instead of starting another', async () => {

@@ -17,6 +17,7 @@ import type { Call } from '@/shared/database'
 import { useConnectionType } from '@/shared/services'
 import { spacing, useIsTablet } from '@/shared/theme'
 import { Button, Column, Footer, Header, Row, Screen, ScrollContent } from '@/shared/ui'
+import { ClinicTagCard } from './ClinicTagCard'
 import { DoctorCard } from './DoctorCard'
 
 const HeaderActions = styled(Row)`
@@ -51,11 +52,14 @@ export function OpenCall({ call }: { call: Call }) {
   }
 
   const brief = (
-    <CallBrief
-      doctorId={call.doctorId}
-      isExpanded={isBriefExpanded}
-      onToggle={() => setBriefOverride(!isBriefExpanded)}
-    />
+    <>
+      <CallBrief
+        doctorId={call.doctorId}
+        isExpanded={isBriefExpanded}
+        onToggle={() => setBriefOverride(!isBriefExpanded)}
+      />
+      <ClinicTagCard call={call} />
+    </>
   )
   const hasNothingToPresent = entries !== undefined && !nextEntry
   return (

@@ -5,7 +5,7 @@ import { useCurrentUser } from '@/entities/session'
 import { DayPlanner, PlanCalendar, RepField, usePlanOwners, type CalendarUnit } from '@/features/planner'
 import { useToday } from '@/shared/lib'
 import type { ScreenProps } from '@/shared/navigation'
-import { Button, EmptyState, Header, QueryView, ReadableColumn, Screen, TextButton } from '@/shared/ui'
+import { Button, EmptyState, Header, QueryView, Screen, TextButton } from '@/shared/ui'
 
 export function PlannerScreen({ navigation, route: { params } }: ScreenProps<'Planner'>) {
   const { t } = useTranslation(['planner', 'common'])
@@ -34,7 +34,7 @@ export function PlannerScreen({ navigation, route: { params } }: ScreenProps<'Pl
         actions={rep && unitToggle}
       >
         {rep && (
-          <ReadableColumn gap='md'>
+          <>
             {planOwners.length > 1 && unit === 'week' && (
               <RepField
                 reps={planOwners}
@@ -49,7 +49,7 @@ export function PlannerScreen({ navigation, route: { params } }: ScreenProps<'Pl
               onChange={value => navigation.setParams({ date: value })}
               onDayPress={() => setUnit('week')}
             />
-          </ReadableColumn>
+          </>
         )}
       </Header>
       <QueryView query={ownersQuery}>

@@ -50,6 +50,23 @@ test('the counts include only the plans that the day lists', async () => {
   expect(counts).toEqual([{ date: getToday(), planCount: 2, doneCount: 1 }])
 })
 
+test.each([
+  [0, true],
+  [1, false],
+])(
+  "with a next visit at day offset %i, isNextVisit of today's plan is %s",
+  async (dayOffset, isNextVisit) => {
+    const { doctorId } = await planDoctor(database)
+    await createCall(database, {
+      doctorId,
+      callDate: getRelativeDate(-7),
+      nextVisit: getRelativeDate(dayOffset),
+    })
+
+    expect(await listDayPlans(database.reader, USER_ID, getToday())).toMatchObject([{ isNextVisit }])
+  },
+)
+
 describe('a plan whose doctor is no longer on the device', () => {
   const doctorId = 'moved-doctor'
   const date = getRelativeDate(-1)

@@ -21,6 +21,8 @@ export interface DayPlan extends Pick<CallPlan, 'id' | 'doctorId' | 'status'> {
   /** The call that completed the plan. It is a voided call only if `isVoided`. */
   callId: string | null
   isVoided: boolean
+  /** True if a call report set this date as the next visit. */
+  isNextVisit: boolean
 }
 
 export type PendingPlan = DayPlan & { doctor: PlannedDoctor }
@@ -40,6 +42,12 @@ const callId = sql<string | null>`(
   order by ${isCountedCall} desc limit 1
 )`
 
+const isNextVisit = sql`exists (
+  select 1 from calls
+  where calls.doctor_id = call_plans.doctor_id and calls.rep_id = call_plans.rep_id
+    and calls.next_visit = call_plans.date
+)`
+
 /** Returns the day's plans in visiting order, each with the status from `getPlanStatus`. */
 export async function listDayPlans(executor: Executor, repId: string, date: string): Promise<DayPlan[]> {
   const { id, name, specialty, clinic, lat, lng } = doctors
@@ -51,6 +59,7 @@ export async function listDayPlans(executor: Executor, repId: string, date: stri
       doctor: { id, name, specialty, clinic, class: doctors.class, lat, lng },
       doctorName,
       callId,
+      isNextVisit: isNextVisit.mapWith(Boolean),
       isVoided: sql`${isVoidedPlan}`.mapWith(Boolean),
     })
     .from(callPlans)

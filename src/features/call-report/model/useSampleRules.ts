@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { readSampleRules, type SampleCall } from '@/entities/sample'
 import { useDatabaseQuery } from '@/shared/database'
-import { showToast } from '@/shared/ui'
+import { showWarningToast } from '@/shared/ui'
 import type { ReportValues } from './reportSchema'
 
 /** Serializes what the doctor signs for. `doctorId` and `callDate` are form values only in a late call. */
@@ -37,7 +37,7 @@ export function useSampleRules(call: SampleCall) {
   const clearSignature = useEffectEvent(() => {
     if (getValues('signature')) {
       setValue('signature', null)
-      showToast(t('signature.cleared'))
+      showWarningToast(t('signature.cleared'))
     }
   })
 

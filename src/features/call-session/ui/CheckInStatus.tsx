@@ -20,6 +20,9 @@ export function CheckInStatus({ call }: { call: Call }) {
     if (isLocating) {
       return { label: t('checkIn.locating'), icon: 'crosshair', tone: 'neutral' }
     }
+    if (hasCoordinates(call) && call.distanceM === null) {
+      return { label: t('checkIn.saved'), icon: 'map-pin', tone: 'neutral' }
+    }
     return isLocationOff
       ? { label: t('checkIn.locationOff'), icon: 'slash', tone: 'neutral' }
       : describeCheckIn(call)

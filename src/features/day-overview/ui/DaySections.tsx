@@ -10,7 +10,7 @@ import type { Coordinates } from '@/shared/services'
 import { Badge, ListRow, MenuRow, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
 
 export function LaterSection({ plans, position }: { plans: PendingPlan[]; position: Coordinates | null }) {
-  const { t } = useTranslation('home')
+  const { t } = useTranslation(['home', 'planner'])
   const navigation = useAppNavigation()
   return (
     <>
@@ -23,7 +23,11 @@ export function LaterSection({ plans, position }: { plans: PendingPlan[]; positi
           <PlanRow
             key={plan.id}
             plan={plan}
-            subtitle={joinDetails(plan.doctor.specialty, formatDistanceTo(position, plan.doctor))}
+            subtitle={joinDetails(
+              plan.doctor.specialty,
+              formatDistanceTo(position, plan.doctor),
+              plan.isNextVisit && t('planner:plan.nextVisit'),
+            )}
             leading={<DoctorAvatar doctor={plan.doctor} />}
           />
         ))}

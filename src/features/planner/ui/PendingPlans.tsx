@@ -125,7 +125,11 @@ export function PendingPlans({ day, scrollRef }: { day: PlannerDay; scrollRef: S
       <Column flex={1} gap='xxs'>
         <Text variant='rowTitle'>{plan.doctor.name}</Text>
         <Text color='textSecondary'>
-          {joinDetails(describeDoctor(plan.doctor), !hasCoordinates(plan.doctor) && t('badges.untagged'))}
+          {joinDetails(
+            describeDoctor(plan.doctor),
+            plan.isNextVisit && t('plan.nextVisit'),
+            !hasCoordinates(plan.doctor) && t('badges.untagged'),
+          )}
         </Text>
       </Column>
     </SortableRow>

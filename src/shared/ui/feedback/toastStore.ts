@@ -22,6 +22,10 @@ export function showToast(message: string): void {
   useToastStore.setState({ toast: { message, isError: false } })
 }
 
+export function showWarningToast(message: string): void {
+  useToastStore.setState({ toast: { message, isError: true } })
+}
+
 export function showErrorToast(error: unknown): void {
-  useToastStore.setState({ toast: { message: getErrorMessage(error), isError: true } })
+  showWarningToast(getErrorMessage(error))
 }
