@@ -40,3 +40,24 @@ test('home after a day with missed calls', async ({ page, server, team }) => {
   await page.getByRole('button', { name: 'call was missed' }).click()
   await captureScreen(page, 'planner/past-day')
 })
+
+test('home after a call was voided', async ({ page, server, team }) => {
+  const call = await server.createCall(team.rep, await server.createDoctor(team.rep))
+  await server.insertRow('call_voids', {
+    callId: call.id,
+    repId: team.rep.id,
+    territoryId: team.territory.id,
+    createdBy: team.manager.id,
+    createdAt: new Date().toISOString(),
+    reason: 'Wrong product',
+  })
+  await signIn(page, team.rep)
+  await waitForSyncStatus(page)
+  await captureState(page, 'home/voided-call')
+  await page.getByRole('button', { name: 'was voided' }).click()
+  await captureState(page, 'calls/detail-own-voided')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await selectRecordType(page, 'Call')
+  await page.getByRole('radio', { name: 'Dr. Mira Test' }).click()
+  await captureScreen(page, 'calls/call-untagged')
+})

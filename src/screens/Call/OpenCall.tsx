@@ -61,6 +61,12 @@ export function OpenCall({ call }: { call: Call }) {
       <ClinicTagCard call={call} />
     </>
   )
+  const actionRows = (
+    <>
+      <DoctorUnavailableRow call={call} />
+      <CallAdverseEvents callId={call.id} />
+    </>
+  )
   const hasNothingToPresent = entries !== undefined && !nextEntry
   return (
     <Screen>
@@ -82,6 +88,7 @@ export function OpenCall({ call }: { call: Call }) {
             <ScrollContent>
               <DoctorCard doctorId={call.doctorId} />
               {brief}
+              {actionRows}
             </ScrollContent>
           </BriefPane>
         )}
@@ -89,12 +96,7 @@ export function OpenCall({ call }: { call: Call }) {
           <Playlist
             call={call}
             header={!isTablet && brief}
-            footer={
-              <>
-                <DoctorUnavailableRow call={call} />
-                <CallAdverseEvents callId={call.id} />
-              </>
-            }
+            footer={!isTablet && actionRows}
             onPresent={presentCollateral}
           />
         </Column>

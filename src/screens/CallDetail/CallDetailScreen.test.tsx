@@ -1,8 +1,8 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { callVoids } from '@/shared/database'
-import { createFormAnswer, createViewEvent } from '@test/callFactories'
+import { createCallVoid, createFormAnswer, createViewEvent } from '@test/callFactories'
 import { createTestApp } from '@test/createTestApp'
-import { createCall, createUser, USER_ID } from '@test/database'
+import { createCall, createDoctor, createUser, USER_ID } from '@test/database'
 
 async function openVoidSheet() {
   const { database, renderScreen } = await createTestApp({ user: { role: 'manager' } })
@@ -73,6 +73,17 @@ test('a representative cannot void a call', async () => {
   await screen.findByText('Nothing was presented')
 
   expect(screen.queryByRole('button', { name: 'Void call' })).toBeNull()
+})
+
+test('a representative can enter a recently voided call again', async () => {
+  const { database, renderScreen } = await createTestApp()
+  const { id: callId } = await createCall(database, { doctorId: (await createDoctor(database)).id })
+  await createCallVoid(database, { callId })
+  await renderScreen('CallDetail', { callId })
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Enter this call again' }))
+
+  expect(await screen.findByRole('button', { name: 'Doctor: Dr. Mira Test' })).toBeOnTheScreen()
 })
 
 test('voiding requires a reason', async () => {

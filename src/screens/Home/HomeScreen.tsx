@@ -32,10 +32,23 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const showsTeam = hasSegments ? segment === 'team' : user.role === 'manager'
   const { data: openCall } = useOpenCall()
   const openCallCard = openCall && <OpenCallCard call={openCall} />
-  const banner = (
+  const sharedAlerts = (
     <>
       <RemindersOffBanner />
       {user.role === 'manager' && <SampleFlagsBanner />}
+    </>
+  )
+  const teamBanner = (
+    <>
+      {openCallCard}
+      {sharedAlerts}
+    </>
+  )
+  const dayAlerts = (
+    <>
+      {hasCallHistory && <MissedPlansBanner />}
+      {hasCallHistory && <DueDoctorsBanner />}
+      {sharedAlerts}
     </>
   )
   return (
@@ -56,26 +69,11 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         )}
       </Header>
       {showsTeam ? (
-        <TeamOverview
-          banner={
-            <>
-              {openCallCard}
-              {banner}
-            </>
-          }
-        />
+        <TeamOverview banner={teamBanner} />
       ) : (
         <DayOverview
-          banner={banner}
           openCallCard={openCallCard}
-          alerts={
-            hasCallHistory && (
-              <>
-                <MissedPlansBanner />
-                <DueDoctorsBanner />
-              </>
-            )
-          }
+          alerts={dayAlerts}
           renderMissedPlans={plans => <TodayMissedPlans plans={plans} />}
           onStartCall={startCall}
         />

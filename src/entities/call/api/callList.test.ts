@@ -76,6 +76,16 @@ test('a row sums the samples of its own call', async () => {
   expect(await listCalls(database.reader, { doctorId: 'a' })).toMatchObject([{ sampleCount: 10 }])
 })
 
+test.each([
+  [{ lat: null }, true],
+  [{ lat: 0, lng: 0 }, false],
+  [{ lat: null, isLate: true }, false],
+])('a call with %j has lacksPosition %s', async (fields, lacksPosition) => {
+  await createCall(database, fields)
+
+  expect(await listCalls(database.reader, {})).toMatchObject([{ lacksPosition }])
+})
+
 test('a row names its representative', async () => {
   const rep = await createUser(database, { name: 'Ravi Kumar' })
   await createCall(database, { repId: rep.id })

@@ -33,6 +33,7 @@ const summaryColumns = {
   distanceM: calls.distanceM,
   offLocation: calls.offLocation,
   isLate: calls.isLate,
+  lacksPosition: sql`(calls.lat is null and not calls.is_late)`.mapWith(Boolean),
   productsDiscussed: calls.productsDiscussed,
   feedbackScore: calls.feedbackScore,
   note: calls.note,

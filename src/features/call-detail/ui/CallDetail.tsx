@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { useCurrentUser } from '@/entities/session'
 import { useTeamMembers } from '@/entities/user'
 import { useDatabaseQuery } from '@/shared/database'
-import { formatDate } from '@/shared/i18n'
-import { Banner, EmptyState, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
+import { EmptyState, QueryView, ScrollContent, Skeleton, TwoColumns } from '@/shared/ui'
 import { findCallDetail, type CallDetailData } from '../api/callDetail'
 import { CallOverview } from './CallOverview'
 import { AnswersSection, DiscussionSection, SamplesSection } from './ReportSections'
 import { ViewedCollateral } from './ViewedCollateral'
 import { VoidCallButton } from './VoidCallButton'
+import { VoidNotice } from './VoidNotice'
 
 interface CallDetailSlots {
   /** Displayed above the overview. */
@@ -19,7 +19,6 @@ interface CallDetailSlots {
 }
 
 function CallDetailContent({ detail, notices, children }: CallDetailSlots & { detail: CallDetailData }) {
-  const { t } = useTranslation('calls')
   const { call, callVoid, sampleLines, viewedSlides, formAnswers } = detail
   const user = useCurrentUser()
   const { data: members = [] } = useTeamMembers(user.id)
@@ -33,19 +32,10 @@ function CallDetailContent({ detail, notices, children }: CallDetailSlots & { de
       {canVoid && !callVoid && <VoidCallButton call={call} />}
     </>
   )
+  // A void changes the key, which resets the scroll position so that its notice is visible.
   return (
-    <ScrollContent isWide>
-      {callVoid && (
-        <Banner
-          icon='slash'
-          tone='error'
-          title={t(callVoid.authorName ? 'void.noticeWithName' : 'void.notice', {
-            name: callVoid.authorName,
-            date: formatDate(callVoid.createdAt),
-          })}
-          message={t('void.noticeMessage', { reason: callVoid.reason })}
-        />
-      )}
+    <ScrollContent key={callVoid?.createdAt} isWide>
+      <VoidNotice {...detail} />
       {notices}
       <TwoColumns secondColumn={records}>
         <CallOverview {...detail} />

@@ -24,6 +24,7 @@ export async function readCallCsvRows(executor: Executor, filter: CallFilter): P
     [t('csv.nextVisit'), call => call.nextVisit],
     [t('csv.distance'), call => call.distanceM],
     [t('calls:flags.offLocation'), call => formatFlag(call.offLocation)],
+    [t('calls:flags.noPosition'), call => formatFlag(call.lacksPosition)],
     [t('calls:flags.late'), call => formatFlag(call.isLate)],
     [t('calls:flags.voided'), call => formatFlag(call.isVoided)],
   ]

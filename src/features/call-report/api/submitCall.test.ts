@@ -73,8 +73,17 @@ describe('submitting a call', () => {
     expect(await findCall(database.reader, callId)).toMatchObject({ planId })
   })
 
+  test('plans no next visit with an inactive doctor', async () => {
+    const { id: doctorId } = await createDoctor(database, { active: false })
+    const call = await createOpenCall(database, { doctorId })
+
+    await runWrite(submitCall, call.id, { ...REPORT, nextVisit: addDays(getToday(), 14) })
+
+    expect(await listRows(callPlans)).toEqual([])
+  })
+
   test('plans the next visit', async () => {
-    const call = await createOpenCall(database)
+    const call = await createOpenCall(database, { doctorId: (await createDoctor(database)).id })
     const nextVisit = addDays(getToday(), 14)
 
     await runWrite(submitCall, call.id, { ...REPORT, nextVisit })

@@ -41,6 +41,13 @@ async function completePlan(
   return plan.id
 }
 
+/** Does nothing if the doctor was deactivated or moved during the call, because that plan could only be missed. */
+async function planNextVisit(executor: Executor, { id, repId, doctorId }: Call, date: string): Promise<void> {
+  if ((await findDoctor(executor, doctorId))?.active) {
+    await setSourceCall(executor, await savePlan(executor, { repId, doctorId, date }), id)
+  }
+}
+
 function getCheckOutTime({ checkInAt, checkOutAt }: Call, { durationMinutes }: ReportValues): string {
   if (durationMinutes !== null) {
     return moment(checkInAt).add(durationMinutes, 'minutes').toISOString()
@@ -74,8 +81,7 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
     await executor.insert(sampleLines).values({ ...line, id: createId(), callId: call.id })
   }
   if (nextVisit) {
-    const planId = await savePlan(executor, { repId: call.repId, doctorId: call.doctorId, date: nextVisit })
-    await setSourceCall(executor, planId, call.id)
+    await planNextVisit(executor, call, nextVisit)
   }
 }
 

@@ -12,10 +12,9 @@ import { DoneSection, LaterSection } from './DaySections'
 import { MissingContentBanner } from './MissingContentBanner'
 import { NextCallCard } from './NextCallCard'
 import { NoPendingPlansCard } from './NoPendingPlansCard'
+import { VoidedCallBanners } from './VoidedCallBanners'
 
 interface DayOverviewProps {
-  /** Displayed above the hero card. */
-  banner?: ReactNode
   /** Replaces the next call while a call is open. */
   openCallCard?: ReactNode
   /** Displayed below the next call. */
@@ -26,7 +25,7 @@ interface DayOverviewProps {
 
 function DayContent({
   day,
-  banner,
+
   openCallCard,
   alerts,
   renderMissedPlans,
@@ -57,10 +56,10 @@ function DayContent({
   )
   return (
     <ScrollContent isWide={hasSections} hasFloatingButton>
-      {banner}
       <TwoColumns isEnabled={hasSections} secondColumn={sections}>
         <DayHero summary={summary} />
         {day.openCallDoctorId ? openCallCard : nextStepCard}
+        <VoidedCallBanners />
         <MissingContentBanner />
         {alerts}
       </TwoColumns>
