@@ -60,6 +60,12 @@ def drop_database(database_name: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(database_name)))
 
 
+def delete_redis_namespace(namespace: str) -> None:
+    with Redis.from_url(REDIS_URL) as redis:
+        for key in redis.scan_iter(f"*{namespace}*", count=1000):
+            redis.delete(key)
+
+
 @contextmanager
 def allow_audit_changes() -> Iterator[None]:
     """Disable the append-only trigger for a block inside one transaction."""

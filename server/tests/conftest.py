@@ -13,6 +13,7 @@ from dev.databases import (
     build_database_url,
     create_database,
     delete_all_rows,
+    delete_redis_namespace,
     drop_database,
     require_services,
 )
@@ -45,6 +46,7 @@ def settings(tmp_path_factory):
         mail_sender="Callora <no-reply@callora.example>",
         mail_server="127.0.0.1",
     )
+    delete_redis_namespace(run_name)
     drop_database(run_name)
 
 

@@ -15,9 +15,14 @@ import tempfile
 from collections.abc import Iterator, Sequence
 from contextlib import ExitStack, contextmanager, suppress
 
-from redis import Redis
-
-from dev.databases import REDIS_URL, build_database_url, create_database, drop_database, require_services
+from dev.databases import (
+    REDIS_URL,
+    build_database_url,
+    create_database,
+    delete_redis_namespace,
+    drop_database,
+    require_services,
+)
 
 API_COMMAND = "gunicorn dev.testing.app:create_test_app() --timeout 0 --log-level warning"
 WORKER_COMMAND = (
@@ -41,12 +46,6 @@ def run_module(command: str, environment: dict[str, str], pass_fds: Sequence[int
         with suppress(ProcessLookupError):
             os.killpg(process.pid, signal.SIGKILL)
         process.wait()
-
-
-def delete_redis_namespace(namespace: str) -> None:
-    with Redis.from_url(REDIS_URL) as redis:
-        for key in redis.scan_iter(f"*{namespace}*", count=1000):
-            redis.delete(key)
 
 
 def run_test_server(has_worker: bool) -> None:
