@@ -8,18 +8,36 @@ const MAX_ZOOM_LEVEL = 17
 /** The fraction of the region's size, from its center, within which clusters are listed. */
 const OVERSCAN_FRACTION = 0.7
 
+/** The number of items in each category that has any. */
+type CategoryCounts = Record<string, number>
+
 /** `count` items at one marker, or a single `item`. */
-export type Cluster<Item> = Coordinates & ({ item: Item } | { item?: undefined; id: number; count: number })
+export type Cluster<Item> = Coordinates &
+  ({ item: Item } | { item?: undefined; id: number; count: number; categoryCounts: CategoryCounts })
+
+function addCounts(left: CategoryCounts, right: CategoryCounts): CategoryCounts {
+  const sums = { ...left }
+  for (const [category, count] of Object.entries(right)) {
+    sums[category] = (sums[category] ?? 0) + count
+  }
+  return sums
+}
 
 /** Groups nearby items, so that the marker count depends on the size of the map and not on the item count. */
 export class ClusterIndex<Item extends Coordinates> {
-  private readonly index = new Supercluster<{ item: Item }, object>({
-    radius: CLUSTER_RADIUS_POINTS,
-    extent: TILE_SIZE,
-    maxZoom: MAX_ZOOM_LEVEL,
-  })
+  private readonly index: Supercluster<{ item: Item }, { categoryCounts: CategoryCounts }>
 
-  constructor(items: Item[]) {
+  constructor(items: Item[], getCategory: (item: Item) => string) {
+    this.index = new Supercluster({
+      radius: CLUSTER_RADIUS_POINTS,
+      extent: TILE_SIZE,
+      maxZoom: MAX_ZOOM_LEVEL,
+      map: ({ item }) => ({ categoryCounts: { [getCategory(item)]: 1 } }),
+      // Supercluster copies a cluster's properties shallowly, so `categoryCounts` must be replaced, not mutated.
+      reduce(cluster, member) {
+        cluster.categoryCounts = addCounts(cluster.categoryCounts, member.categoryCounts)
+      },
+    })
     this.index.load(
       items.map(item => ({
         type: 'Feature',
@@ -40,7 +58,13 @@ export class ClusterIndex<Item extends Coordinates> {
     return features.map(({ geometry, properties }) => {
       const [lng, lat] = geometry.coordinates as [number, number]
       return 'cluster' in properties
-        ? { lat, lng, id: properties.cluster_id, count: properties.point_count }
+        ? {
+            lat,
+            lng,
+            id: properties.cluster_id,
+            count: properties.point_count,
+            categoryCounts: properties.categoryCounts,
+          }
         : { lat: properties.item.lat, lng: properties.item.lng, item: properties.item }
     })
   }

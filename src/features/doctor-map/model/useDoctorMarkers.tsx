@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CLASS_TONES, type TaggedDoctor } from '@/entities/doctor'
+import { DOCTOR_CLASSES } from '@/shared/database'
 import { joinDetails, sortByName } from '@/shared/lib'
 import { ClusterIndex, ClusterMarker, getZoomLevel, PinMarker, zoomRegion } from '@/shared/map'
 import type { Coordinates, MapMarker, MapRegion } from '@/shared/services'
@@ -22,7 +23,7 @@ interface DoctorMarkerOptions {
 export function useDoctorMarkers(options: DoctorMarkerOptions): MapMarker[] {
   const { doctors, region, mapWidth, onZoom, onSelectDoctor, onSelectGroup } = options
   const { t } = useTranslation(['map', 'doctors'])
-  const index = useMemo(() => new ClusterIndex(doctors), [doctors])
+  const index = useMemo(() => new ClusterIndex(doctors, doctor => doctor.class), [doctors])
   const zoomLevel = getZoomLevel(region, mapWidth)
 
   function expandCluster(clusterId: number, center: Coordinates) {
@@ -48,13 +49,17 @@ export function useDoctorMarkers(options: DoctorMarkerOptions): MapMarker[] {
         onPress: () => onSelectDoctor(doctor),
       }
     }
+    const segments = DOCTOR_CLASSES.map(doctorClass => ({
+      tone: CLASS_TONES[doctorClass],
+      count: cluster.categoryCounts[doctorClass] ?? 0,
+    }))
     return {
-      id: `cluster-${cluster.id}-${cluster.count}`,
+      id: `cluster-${cluster.id}-${segments.map(segment => segment.count).join('-')}`,
       lat,
       lng,
       anchor: 'center',
       accessibilityLabel: t('explore.cluster', { count: cluster.count }),
-      content: <ClusterMarker count={cluster.count} />,
+      content: <ClusterMarker segments={segments} />,
       onPress: () => expandCluster(cluster.id, cluster),
     }
   })
