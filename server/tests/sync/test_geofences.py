@@ -76,3 +76,10 @@ def test_geofence_of_another_team_does_not_move(
     manager.store_record("doctors", reassignment)
 
     assert same_team_rep.pull_ids("geofences") == set()
+
+
+@pytest.mark.parametrize(
+    ("radius_m", "expected_status"), [(100, "accepted"), (5000, "accepted"), (5001, "rejected")]
+)
+def test_radius_limits(manager, radius_m, expected_status):
+    assert manager.push_record("geofences", build_geofence(radiusM=radius_m))["status"] == expected_status

@@ -88,6 +88,15 @@ test('a confirmed re-tag saves the position and shows its accuracy', async () =>
   expect(await readDoctor()).toMatchObject({ lat: 12, lng: 77, taggedAt: expect.any(String) })
 })
 
+test('a position accurate to 101 m does not tag', async () => {
+  const { readDoctor } = await renderDetail({}, { position: { ...createPosition(), accuracyM: 101 } })
+
+  await pressButton('Tag location')
+
+  expect(await screen.findByText(/Accurate to 101 m so far/)).toBeVisible()
+  expect(await readDoctor()).toMatchObject({ lat: null })
+})
+
 test('a declined re-tag keeps the tag', async () => {
   const { readDoctor } = await renderDetail({ lat: 0, lng: 0 }, { position: createPosition() })
 

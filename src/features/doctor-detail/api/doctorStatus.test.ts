@@ -1,5 +1,5 @@
 import { isNull } from 'drizzle-orm'
-import { createCall, createDoctor, createPlan, createTestDatabase, USER_ID } from '@test/database'
+import { createCall, createDoctor, createPlan, createTestDatabase, createUser, USER_ID } from '@test/database'
 import { findDoctor } from '@/entities/doctor'
 import { callPlans } from '@/shared/database'
 import { addDays, createId, getToday } from '@/shared/lib'
@@ -33,6 +33,15 @@ test.each(['submitted', 'draft'])('deleting a doctor with a %s call deactivates 
 
 test('a removal deletes upcoming plans', async () => {
   await createPlan(database, { doctorId })
+
+  await applyRemoval('deactivate')
+
+  expect(await listPlans()).toEqual([])
+})
+
+test("a manager's removal deletes the upcoming plans of the team", async () => {
+  const rep = await createUser(database, { id: createId(), managerId: USER_ID })
+  await createPlan(database, { doctorId, repId: rep.id })
 
   await applyRemoval('deactivate')
 
