@@ -4,15 +4,7 @@ import { useChemistCount } from '@/entities/chemist'
 import { ChemistList } from '@/features/chemist-list'
 import { RcpaEntryList } from '@/features/rcpa-history'
 import type { ScreenProps } from '@/shared/navigation'
-import {
-  FloatingButton,
-  Header,
-  IconButton,
-  ReadableColumn,
-  Screen,
-  SearchField,
-  SegmentedControl,
-} from '@/shared/ui'
+import { FloatingButton, Header, Screen, SearchField, SegmentedControl, TextButton } from '@/shared/ui'
 
 const SEGMENTS = ['chemists', 'audits'] as const
 
@@ -27,24 +19,22 @@ export function ChemistsScreen({ navigation }: ScreenProps<'Chemists'>) {
         title={t('title')}
         actions={
           segment === 'chemists' && (
-            <IconButton
-              icon='upload'
-              label={t('imports:chemists.title')}
+            <TextButton
+              label={t('list.import')}
+              accessibilityLabel={t('imports:chemists.title')}
               onPress={() => navigation.navigate('Import', { kind: 'chemists' })}
             />
           )
         }
       >
-        <ReadableColumn gap='md'>
-          <SegmentedControl
-            options={SEGMENTS.map(value => ({ value, label: t(`segments.${value}`) }))}
-            value={segment}
-            onChange={setSegment}
-          />
-          {segment === 'chemists' && hasChemists && (
-            <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
-          )}
-        </ReadableColumn>
+        <SegmentedControl
+          options={SEGMENTS.map(value => ({ value, label: t(`segments.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+        {segment === 'chemists' && hasChemists && (
+          <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
+        )}
       </Header>
       {segment === 'chemists' ? (
         <ChemistList searchText={searchText} />

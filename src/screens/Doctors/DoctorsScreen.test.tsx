@@ -32,3 +32,11 @@ test('inactive doctors have their own list', async () => {
 
   expect(await screen.findByText('Dr. Gopal Iyer')).toBeVisible()
 })
+
+test('a search that matches only an inactive doctor leads to that doctor', async () => {
+  await fireEventAsync.changeText(screen.getByLabelText('Search name, clinic or specialty'), 'gopal')
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show 1 inactive doctor' }))
+
+  expect(await screen.findByText('Dr. Gopal Iyer')).toBeVisible()
+})

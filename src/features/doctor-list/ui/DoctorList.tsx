@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next'
+import { createDoctorSearch, filterDoctors, useDoctors } from '@/entities/doctor'
 import { useToday } from '@/shared/lib'
 import { formatDistanceTo, LocationUnavailableState } from '@/shared/location'
 import { useAppNavigation } from '@/shared/navigation'
@@ -25,15 +26,29 @@ interface DoctorListProps {
   onSelectDoctor: (doctorId: string) => void
 }
 
+/** Offers the inactive doctors that match, so that the user does not add one of them again. */
+function NoMatchesState({ list }: { list: DoctorListState }) {
+  const { t } = useTranslation('doctors')
+  const { data: inactiveDoctors = [] } = useDoctors({ active: false })
+  const count = filterDoctors(createDoctorSearch(inactiveDoctors)(list.searchText), list.filters).length
+  return (
+    <NoResultsState>
+      {count > 0 && (
+        <Button
+          label={t('list.showInactiveMatches', { count })}
+          onPress={() => list.setShowsInactive(true)}
+        />
+      )}
+      <Button label={t('list.clearCriteria')} variant='secondary' onPress={list.clearCriteria} />
+    </NoResultsState>
+  )
+}
+
 function EmptyListState({ list }: { list: DoctorListState }) {
   const { t } = useTranslation(['doctors', 'imports'])
   const navigation = useAppNavigation()
   if (list.query.data?.length) {
-    return (
-      <NoResultsState>
-        <Button label={t('list.clearCriteria')} variant='secondary' onPress={list.clearCriteria} />
-      </NoResultsState>
-    )
+    return <NoMatchesState list={list} />
   }
   if (list.showsInactive) {
     return (

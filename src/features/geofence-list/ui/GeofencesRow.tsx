@@ -9,7 +9,7 @@ export function GeofencesRow() {
   const geofences = useGeofences().data
   return (
     <MenuRow
-      icon='target'
+      icon='map'
       title={t('list.title')}
       subtitle={geofences && t('list.count', { count: geofences.length })}
       onPress={() => navigation.navigate('Geofences')}
