@@ -2,8 +2,9 @@ import Supercluster from 'supercluster'
 import type { Coordinates, MapRegion } from '@/shared/services'
 import { TILE_SIZE } from './regions'
 
-const CLUSTER_RADIUS_POINTS = 48
-/** At this level the cluster radius covers about 50 m, so a remaining cluster is one building. */
+/** A pin extends upward from its point. At a smaller radius it would cover the count of a cluster above it. */
+const CLUSTER_RADIUS_POINTS = 56
+/** At this level the cluster radius covers about 60 m, so a remaining cluster is one building. */
 const MAX_ZOOM_LEVEL = 17
 /** The fraction of the region's size, from its center, within which clusters are listed. */
 const OVERSCAN_FRACTION = 0.7

@@ -62,7 +62,7 @@ export const PinMarker = memo(
   },
 )
 
-export interface ClusterSegment {
+interface ClusterSegment {
   tone: Tone
   count: number
 }
