@@ -1,6 +1,5 @@
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { listPendingPlans } from '@/entities/call-plan'
 import { isDoctorDue, useHasCallHistory, useTaggedDoctors, type TaggedDoctor } from '@/entities/doctor'
 import { useCurrentUser } from '@/entities/session'
 import { useDatabaseQuery } from '@/shared/database'
@@ -20,6 +19,7 @@ import {
   Skeleton,
   Text,
 } from '@/shared/ui'
+import { listPlannedDoctorIds } from '../api/listPlannedDoctorIds'
 import { listNearbyDoctors, RADIUS_OPTIONS_M } from '../model/listNearbyDoctors'
 import type { NearMeState } from '../model/useNearMe'
 import { NearbyDoctorRow, type VisitStatus } from './NearbyDoctorRow'
@@ -70,8 +70,8 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const { permissions } = useDeviceServices()
   const today = useToday()
   const { data: hasCallHistory } = useHasCallHistory()
-  const plans = useDatabaseQuery(['nearMePlans', userId, today], executor =>
-    listPendingPlans(executor, userId, today),
+  const plannedDoctorIds = useDatabaseQuery(['plannedDoctorIds', userId, today], executor =>
+    listPlannedDoctorIds(executor, userId, today),
   ).data
   const nearbyDoctors = useMemo(
     () => listNearbyDoctors(doctors, position, radiusM),
@@ -80,7 +80,7 @@ function NearbyDoctors(props: NearbyDoctorsProps) {
   const count = nearbyDoctors.length
 
   function getVisitStatus(doctor: TaggedDoctor): VisitStatus | null {
-    if (plans?.some(plan => plan.doctorId === doctor.id)) {
+    if (plannedDoctorIds?.includes(doctor.id)) {
       return 'planned'
     }
     if (doctor.lastCallDate === today) {
