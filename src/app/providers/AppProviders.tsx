@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ThemeProvider } from 'styled-components/native'
 import { SessionManagerContext } from '@/entities/session'
 import { i18n } from '@/shared/i18n'
-import { DeviceServicesContext } from '@/shared/services'
+import { ConnectionTypeProvider, DeviceServicesContext } from '@/shared/services'
 import { themes } from '@/shared/theme'
 import type { AppRuntime } from '../createAppRuntime'
 
@@ -23,7 +23,9 @@ export function AppProviders({ runtime, children }: { runtime: AppRuntime; child
           <ThemeProvider theme={themes[colorScheme]}>
             <GestureHandlerRootView>
               <SafeAreaProvider>
-                <KeyboardProvider>{children}</KeyboardProvider>
+                <KeyboardProvider>
+                  <ConnectionTypeProvider>{children}</ConnectionTypeProvider>
+                </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </ThemeProvider>

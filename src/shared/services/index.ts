@@ -1,6 +1,6 @@
+export * from './ConnectionTypeProvider'
 export * from './DeviceServices'
 export type * from './files'
 export type * from './storage'
 export type * from './system'
-export * from './useConnectionType'
 export type * from './views'
