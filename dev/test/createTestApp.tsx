@@ -1,5 +1,5 @@
-import { renderAsync } from '@testing-library/react-native'
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated'
+import { notifyManager } from '@tanstack/react-query'
+import { act, renderAsync } from '@testing-library/react-native'
 import { createAppRuntime } from '@/app'
 import { MainStack } from '@/app/navigation/MainStack'
 import { NavigationRoot } from '@/app/navigation/NavigationRoot'
@@ -11,15 +11,12 @@ import { ReminderMonitor } from '@/features/geofence-reminders'
 import { SyncRunner } from '@/features/sync'
 import { createFakeDevice } from './createFakeDevice'
 import { getUserDefaults, USER_ID } from './database'
+import { ignoreLibraryWarnings } from './ignoreLibraryWarnings'
 
-// react-native-sortables causes warnings on every render, partly because Jest has no native views.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error })
+ignoreLibraryWarnings()
 
-// SQLite, the device and library timers update the app outside `act`, so these tests wait with `findBy*`.
-// Testing Library sets the flag again for the duration of its own `act` calls.
-beforeEach(() => {
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
-})
+// A query result arrives from SQLite between the steps of a test.
+notifyManager.setNotifyFunction(notify => act(notify))
 
 /** Opens a session on an offline fake device. Insert rows into `database`, then call `renderScreen`. */
 export async function createTestApp({ user = {}, device = {} } = {}) {
