@@ -5,6 +5,9 @@ import { findChromium, PHONE_VIEWPORT } from './e2e/support/browser'
 // The tests, the server and the browser inherit this time zone.
 process.env.TZ = 'UTC'
 
+// A page lives for seconds, so V8's optimizing compilers cost more CPU time than they save.
+const V8_FLAGS = '--no-turbofan --no-maglev --liftoff-only --no-wasm-tier-up --no-wasm-dynamic-tiering'
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.e2e.ts',
@@ -21,6 +24,6 @@ export default defineConfig({
     hasTouch: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [`--js-flags=${V8_FLAGS}`] },
   },
 })
