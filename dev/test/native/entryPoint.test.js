@@ -17,6 +17,7 @@ async function sendMockRequest(config) {
     '/sync/pull': {
       records: config.params?.scope === 'master' ? { users: [user] } : {},
       cursor: '1',
+      prefetchCursor: null,
       hasMore: false,
       isReset: false,
       remainingCount: 0,

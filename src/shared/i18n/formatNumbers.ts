@@ -38,8 +38,9 @@ export function formatTimer(seconds: number): string {
 
 /** "340 kB", "18.2 MB" or "1.1 GB". */
 export function formatFileSize(bytes: number): string {
-  if (bytes < 1e6) {
-    return i18n.t('units.kilobytes', { value: Math.ceil(bytes / 1e3) })
+  const kilobytes = Math.ceil(bytes / 1e3)
+  if (kilobytes < 1000) {
+    return i18n.t('units.kilobytes', { value: kilobytes })
   }
   return bytes < 1e9
     ? i18n.t('units.megabytes', { value: formatNumber(bytes / 1e6) })

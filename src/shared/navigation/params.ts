@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
-import type { DoctorClass, SampleLine } from '@/shared/database'
-import type { CatalogEntry } from '@/shared/database'
+import type { CatalogEntry, DoctorClass, SampleLine } from '@/shared/database'
 import type { DateRange } from '@/shared/lib'
 
 export type ReportKind = 'mis' | 'rcpa' | 'engagement'

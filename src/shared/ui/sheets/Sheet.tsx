@@ -139,9 +139,11 @@ function SheetModal(props: SheetProps & { onOpened: () => void }) {
       >
         {!hidesTitle && (
           <TitleRow>
-            <Text role='heading' variant='heading' flex={1}>
-              {title}
-            </Text>
+            <Column flex={1} paddingY='sm'>
+              <Text role='heading' variant='heading'>
+                {title}
+              </Text>
+            </Column>
             <IconButton icon='x' color='textSecondary' label={t('actions.close')} onPress={onClose} />
           </TitleRow>
         )}
