@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { buildAuditEvent, buildAuditPage } from '@test/auditFactories'
 import { createAdminApp } from '@test/createAdminApp'
 
@@ -29,6 +29,21 @@ test('filters by area', async () => {
   await userEvent.press(await screen.findByRole('radio', { name: 'Territories' }))
 
   expect(await screen.findByText('Nothing matches')).toBeOnTheScreen()
+})
+
+test('sends one request for a typed search', async () => {
+  const searches = []
+  await renderAuditLog(({ search }) => {
+    searches.push(search)
+    return search ? buildAuditPage([]) : LAST_PAGE
+  })
+  const searchField = screen.getByLabelText('Search by name')
+
+  fireEvent.changeText(searchField, 'Ra')
+  fireEvent.changeText(searchField, 'Rao')
+  await screen.findByText('Nothing matches')
+
+  expect(searches.filter(Boolean)).toEqual(['Rao'])
 })
 
 test('exports the pages that are not displayed', async () => {

@@ -4,13 +4,18 @@ import { describeEvent } from './describeEvent'
 import { listFieldChanges } from './fieldChanges'
 import { summarizeEvent } from './summarizeEvent'
 
+const HOTSPOT = { x: 0.1, y: 0.2, w: 0.3, h: 0.4, targetIndex: 2 }
+
 const buildEdit = (field, oldValue, newValue, fields = {}) =>
   buildAuditEvent({ oldValues: { [field]: oldValue }, newValues: { [field]: newValue }, ...fields })
 
 test.each([
   ['class', 'B', 'A', 'Class changed'],
-  ['active', true, false, 'Deactivated'],
-  ['active', false, true, 'Reactivated'],
+  ['active', true, false, 'Disabled'],
+  ['active', false, true, 'Enabled'],
+  ['status', 'archived', 'published', 'Restored'],
+  ['slides.1.title', null, 'Dosing', 'Slides changed'],
+  ['checksum', 'a1', 'b2', 'Slides changed'],
   ['position', null, { lat: 12, lng: 77 }, 'Location tagged'],
   ['deletedAt', null, '2026-01-01T00:00:00Z', 'Deleted'],
   ['isRetired', true, false, 'Restored'],
@@ -18,6 +23,12 @@ test.each([
   ['clinic', '', 'Lakeview', 'Details changed'],
 ])('a change of %s from %j to %j is labeled "%s"', (field, oldValue, newValue, expectedLabel) => {
   expect(describeEvent(buildEdit(field, oldValue, newValue)).kindLabel).toBe(expectedLabel)
+})
+
+test('a doctor is labeled as deactivated, not disabled', () => {
+  expect(describeEvent(buildEdit('active', true, false, { recordType: 'doctor' })).kindLabel).toBe(
+    'Deactivated',
+  )
 })
 
 test('a re-tag states the distance moved', () => {
@@ -56,11 +67,7 @@ test('a slide edit is summarized with its slide number and both values', () => {
 })
 
 test.each([
-  [
-    'hotspots',
-    { x: 0.1, y: 0.2, w: 0.3, h: 0.4, targetIndex: 2 },
-    'Opens slide 2 (left 10%, top 20%, size 30% × 40%)',
-  ],
+  ['hotspots', HOTSPOT, 'Opens slide 2 (left 10%, top 20%, size 30% × 40%)'],
   [
     'formFields',
     { kind: 'singleChoice', question: 'Useful?', options: ['Yes', 'No'] },
@@ -70,6 +77,31 @@ test.each([
   expect(listFieldChanges(buildEdit(`slides.1.${property}`, null, [item]))).toMatchObject([
     { newText: expectedText },
   ])
+})
+
+test.each([
+  ['title', null, 'Dosing', 'Slide 2 title: Dosing'],
+  ['topics', null, ['Asthma'], 'Slide 2 topics: added Asthma'],
+  ['hotspots', null, [HOTSPOT, HOTSPOT], 'Slide 2 hotspots: added 2'],
+  ['hotspots', [HOTSPOT], null, 'Slide 2 hotspots: removed 1'],
+  ['hotspots', [HOTSPOT], [{ ...HOTSPOT, x: 0.5 }], 'Slide 2 hotspots: edited'],
+])("a change of a slide's %s from %j to %j is summarized", (property, oldValue, newValue, expectedLine) => {
+  expect(summarizeEvent(buildEdit(`slides.2.${property}`, oldValue, newValue))).toEqual([expectedLine])
+})
+
+test('a hotspot names its form by title', () => {
+  const hotspot = { ...HOTSPOT, targetIndex: null, formId: 'form-1' }
+  const event = buildEdit('slides.1.hotspots', null, [hotspot], { names: { 'form-1': 'Survey' } })
+
+  expect(listFieldChanges(event)[0].newText).toMatch(/^Opens Survey /)
+})
+
+test('slides are listed by index', () => {
+  const newValues = { 'slides.10.title': 'Summary', 'slides.2.hotspots': [HOTSPOT] }
+
+  const changes = listFieldChanges(buildAuditEvent({ oldValues: {}, newValues }))
+
+  expect(changes.map(({ label }) => label)).toEqual(['Slide 2 hotspots', 'Slide 10 title'])
 })
 
 test('a masked field is listed without values', () => {

@@ -3,6 +3,7 @@ import type { Tone } from '@/shared/theme'
 import type { IconName } from '@/shared/ui'
 import type { AuditEvent } from '../api/auditEvents'
 import { computeRetagDistanceM } from './fieldChanges'
+import { parseSlideField } from './slideFields'
 
 const APPEARANCES = {
   added: { icon: 'plus', tone: 'primary' },
@@ -11,6 +12,8 @@ const APPEARANCES = {
   restored: { icon: 'rotate-ccw', tone: 'primary' },
   deactivated: { icon: 'user-x', tone: 'error' },
   reactivated: { icon: 'user-check', tone: 'primary' },
+  disabled: { icon: 'user-x', tone: 'error' },
+  enabled: { icon: 'user-check', tone: 'primary' },
   reassigned: { icon: 'repeat', tone: 'info' },
   classChanged: { icon: 'award', tone: 'accent' },
   targetChanged: { icon: 'target', tone: 'accent' },
@@ -21,6 +24,7 @@ const APPEARANCES = {
   retired: { icon: 'archive', tone: 'warning' },
   published: { icon: 'send', tone: 'primary' },
   archived: { icon: 'archive', tone: 'warning' },
+  slidesEdited: { icon: 'layers', tone: 'neutral' },
   issued: { icon: 'package', tone: 'info' },
   returned: { icon: 'corner-up-left', tone: 'info' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>
@@ -28,7 +32,7 @@ const APPEARANCES = {
 type EventKind = keyof typeof APPEARANCES
 
 /** An event that changes several fields takes the first kind that matches. */
-function getEventKind({ action, oldValues, newValues }: AuditEvent): EventKind {
+function getEventKind({ action, recordType, oldValues, newValues }: AuditEvent): EventKind {
   const candidates: [EventKind, unknown][] = [
     ['issued', action === 'insert' && newValues.kind === 'issue'],
     ['returned', action === 'insert' && newValues.kind === 'return'],
@@ -36,8 +40,8 @@ function getEventKind({ action, oldValues, newValues }: AuditEvent): EventKind {
     ['deleted', action === 'delete' || newValues.deletedAt],
     ['restored', oldValues.deletedAt || oldValues.isRetired],
     ['retagged', oldValues.position && newValues.position],
-    ['deactivated', oldValues.active],
-    ['reactivated', newValues.active],
+    [recordType === 'user' ? 'disabled' : 'deactivated', oldValues.active],
+    [recordType === 'user' ? 'enabled' : 'reactivated', newValues.active],
     ['reassigned', 'ownerId' in newValues],
     ['classChanged', 'class' in newValues],
     ['targetChanged', 'monthlyCallTarget' in newValues],
@@ -48,6 +52,8 @@ function getEventKind({ action, oldValues, newValues }: AuditEvent): EventKind {
     ['retired', newValues.isRetired],
     ['published', 'version' in newValues],
     ['archived', newValues.status === 'archived'],
+    ['restored', oldValues.status === 'archived'],
+    ['slidesEdited', 'checksum' in newValues || Object.keys(newValues).some(parseSlideField)],
   ]
   return candidates.find(([, isMatch]) => isMatch)?.[0] ?? 'edited'
 }

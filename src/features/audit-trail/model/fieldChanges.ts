@@ -24,7 +24,7 @@ function getTexts(group: 'fields' | 'values'): Record<string, string> {
   return i18n.t(`audit:${group}`, { returnObjects: true })
 }
 
-const isEmptyValue = (value: unknown) =>
+export const isEmptyValue = (value: unknown) =>
   value === null || value === undefined || value === '' || (Array.isArray(value) && value.length === 0)
 
 function formatValue(field: string, value: unknown, names: AuditEvent['names']): string {
@@ -37,9 +37,9 @@ function formatValue(field: string, value: unknown, names: AuditEvent['names']):
   const text = Array.isArray(value) ? value.join(', ') : String(value)
   switch (parseSlideField(field)?.property ?? field) {
     case 'hotspots':
-      return (value as Slide['hotspots']).map(formatHotspot).join('; ')
+      return (value as Slide['hotspots']).map(hotspot => formatHotspot(hotspot, names)).join('\n')
     case 'formFields':
-      return (value as Slide['formFields']).map(formatFormField).join('; ')
+      return (value as Slide['formFields']).map(formatFormField).join('\n')
     case 'managerId':
     case 'ownerId':
     case 'parentId':
@@ -65,11 +65,16 @@ function formatValue(field: string, value: unknown, names: AuditEvent['names']):
   }
 }
 
-/** Lists the changed fields of `event` in the order of their labels. */
+const getSlideIndex = (field: string) => parseSlideField(field)?.index ?? 0
+
+/** Lists the changed fields of `event` in the order of their labels, then those of its slides by index. */
 export function listFieldChanges({ action, oldValues, newValues, names }: AuditEvent): FieldChange[] {
   const labels = getTexts('fields')
   const hasValue = (field: string) => !isEmptyValue(oldValues[field]) || !isEmptyValue(newValues[field])
-  return [...new Set([...Object.keys(labels), ...Object.keys(newValues)])]
+  const changedFields = Object.keys(newValues).sort(
+    (left, right) => getSlideIndex(left) - getSlideIndex(right),
+  )
+  return [...new Set([...Object.keys(labels), ...changedFields])]
     .filter(field => field in newValues && (hasValue(field) || MASKED_FIELDS.includes(field)))
     .map(field => {
       const label = labels[field] ?? parseSlideField(field)?.label ?? field

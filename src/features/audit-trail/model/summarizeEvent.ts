@@ -1,13 +1,10 @@
 import { i18n } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import type { AuditEvent } from '../api/auditEvents'
-import { listFieldChanges, type FieldChange } from './fieldChanges'
+import { isEmptyValue, listFieldChanges, type FieldChange } from './fieldChanges'
 
-/** Only the event's sheet and the export display these fields. */
-const DETAIL_FIELDS = ['position', 'checksum']
-
-const isStringList = (value: unknown): value is string[] =>
-  Array.isArray(value) && value.every(item => typeof item === 'string')
+/** The event's kind already states a change of these fields. */
+const OMITTED_FIELDS = ['position', 'checksum', 'active', 'status', 'isRetired', 'deletedAt']
 
 /** Returns an empty string if the lists differ only in their order. */
 function describeListChange(oldItems: string[], newItems: string[]): string {
@@ -19,14 +16,32 @@ function describeListChange(oldItems: string[], newItems: string[]): string {
   )
 }
 
+/** For hotspots and questions, whose full text is too long for a row. */
+function describeCountChange(oldCount: number, newCount: number): string {
+  if (oldCount === newCount) {
+    return i18n.t('audit:itemsEdited')
+  }
+  const items = Math.abs(newCount - oldCount)
+  return i18n.t(newCount > oldCount ? 'audit:itemsAdded' : 'audit:itemsRemoved', { items })
+}
+
+function describeItemChange(oldItems: unknown[], newItems: unknown[]): string {
+  const hasObjects = typeof (oldItems[0] ?? newItems[0]) === 'object'
+  return hasObjects
+    ? describeCountChange(oldItems.length, newItems.length)
+    : describeListChange(oldItems as string[], newItems as string[])
+}
+
 function summarizeChange({ oldValues, newValues }: AuditEvent, change: FieldChange): string {
-  const oldValue = oldValues[change.field]
-  const newValue = newValues[change.field]
+  // The server records an empty list of a slide as null.
+  const oldValue = oldValues[change.field] ?? []
+  const newValue = newValues[change.field] ?? []
   const listChange =
-    isStringList(oldValue) && isStringList(newValue) && describeListChange(oldValue, newValue)
-  return listChange
-    ? i18n.t('audit:listSummary', { label: change.label, listChange })
-    : i18n.t('audit:changeSummary', { ...change })
+    Array.isArray(oldValue) && Array.isArray(newValue) && describeItemChange(oldValue, newValue)
+  if (listChange) {
+    return i18n.t('audit:listSummary', { label: change.label, listChange })
+  }
+  return i18n.t(isEmptyValue(oldValue) ? 'audit:firstValueSummary' : 'audit:changeSummary', { ...change })
 }
 
 /** Returns the lines of a list row. */
@@ -40,6 +55,6 @@ export function summarizeEvent(event: AuditEvent): string[] {
     return [joinDetails(quantity, names[String(newValues.repId)])]
   }
   return listFieldChanges(event)
-    .filter(({ field, oldText, newText }) => !DETAIL_FIELDS.includes(field) && oldText && newText)
+    .filter(({ field, oldText, newText }) => !OMITTED_FIELDS.includes(field) && oldText && newText)
     .map(change => summarizeChange(event, change))
 }

@@ -1,10 +1,36 @@
 import { useTranslation } from 'react-i18next'
 import { formatDateTime } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
-import { Banner, Column, Divider, Icon, IconTile, Row, Sheet, Text, type SheetVisibility } from '@/shared/ui'
+import {
+  Banner,
+  Column,
+  Divider,
+  Icon,
+  IconTile,
+  Row,
+  Sheet,
+  Text,
+  type SheetVisibility,
+  type TextProps,
+} from '@/shared/ui'
 import type { AuditEvent } from '../api/auditEvents'
 import { describeEvent } from '../model/describeEvent'
 import { listFieldChanges, type FieldChange } from '../model/fieldChanges'
+
+const SHRINKING_STYLE = { flexShrink: 1 }
+
+/** Separates the lines of `text`, such as the hotspots of a slide. */
+function ValueText({ text, ...textProps }: TextProps & { text: string }) {
+  return (
+    <Column gap='sm' style={SHRINKING_STYLE}>
+      {text.split('\n').map((line, index) => (
+        <Text key={index} {...textProps}>
+          {line}
+        </Text>
+      ))}
+    </Column>
+  )
+}
 
 function FieldChangeView({ label, oldText, newText }: FieldChange) {
   const { t } = useTranslation('audit')
@@ -19,13 +45,9 @@ function FieldChangeView({ label, oldText, newText }: FieldChange) {
         {label}
       </Text>
       <Row gap='sm' wrap>
-        {oldText !== null && (
-          <Text variant='bodyLarge' color='textSecondary'>
-            {oldText}
-          </Text>
-        )}
+        {oldText !== null && <ValueText text={oldText} variant='bodyLarge' color='textSecondary' />}
         {hasBothValues && <Icon name='arrow-right' size={16} color='textSecondary' />}
-        {newText !== null && <Text variant='rowTitle'>{newText}</Text>}
+        {newText !== null && <ValueText text={newText} variant='rowTitle' />}
       </Row>
     </Column>
   )
@@ -36,6 +58,8 @@ export function AuditEventSheet({ event, ...visibility }: SheetVisibility & { ev
   const { icon, tone, kindLabel, typeLabel, actorLabel, distanceLabel } = describeEvent(event)
   const recordedTime = formatDateTime(event.recordedAt)
   const editedTime = formatDateTime(event.editedAt ?? event.recordedAt)
+  // Only the export holds the checksum.
+  const changes = listFieldChanges(event).filter(change => change.field !== 'checksum')
   return (
     <Sheet {...visibility} title={event.recordName}>
       <Row gap='md'>
@@ -51,7 +75,7 @@ export function AuditEventSheet({ event, ...visibility }: SheetVisibility & { ev
         </Column>
       </Row>
       {distanceLabel ? <Banner icon='navigation' title={distanceLabel} /> : <Divider />}
-      {listFieldChanges(event).map(change => (
+      {changes.map(change => (
         <FieldChangeView key={change.field} {...change} />
       ))}
     </Sheet>

@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useApi } from '@/shared/api'
 import { ExportButton } from '@/shared/csv'
-import { addDays, useToday } from '@/shared/lib'
+import { addDays, SEARCH_DELAY_MS, useDebouncedValue, useToday } from '@/shared/lib'
 import { ChipScroller, EmptyState, Header, NoResultsState, SearchField, SelectChip } from '@/shared/ui'
 import { MAX_NAME_LENGTH } from '@/shared/validation'
 import { fetchAuditLog, useAuditLog, type AuditLogFilter } from '../api/auditEvents'
@@ -54,10 +54,11 @@ export function AuditLog() {
   const [searchText, setSearchText] = useState('')
   const [recordType, setRecordType] = useState<(typeof RECORD_TYPES)[number]>()
   const [period, setPeriod] = useState<Period>()
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DELAY_MS)
   const filter: AuditLogFilter = {
     recordType,
     since: period && moment(addDays(today, 1 - PERIOD_DAY_COUNTS[period])).toISOString(),
-    search: searchText.trim().slice(0, MAX_NAME_LENGTH) || undefined,
+    search: debouncedText.trim().slice(0, MAX_NAME_LENGTH) || undefined,
   }
   const query = useAuditLog(filter)
 
