@@ -1,7 +1,16 @@
-import { captureScreen, captureState, openTab, signIn, test, waitForSyncStatus } from '../support'
+import {
+  captureScreen,
+  captureState,
+  openTab,
+  publishCollateral,
+  signIn,
+  test,
+  waitForSyncStatus,
+} from '../support'
 import { createUnforwardedEvent, sendAdverseEvent } from '../support/adverseEvents'
 import { startCall } from '../support/calls'
 import { getButton, getDoctorRow } from '../support/doctors'
+import { waitForMail } from '../support/mail'
 import { openMenuRow } from '../support/planner'
 
 const NARROW_VIEWPORT = { width: 320, height: 640 }
@@ -75,6 +84,48 @@ test('audit trail', async ({ page, demo, device }) => {
   await device.setConnectionType('none')
   await page.getByRole('searchbox').fill('Priya')
   await captureState(page, 'audit/log-offline')
+})
+
+test('slide changes in the audit trail', async ({ page, server, team }) => {
+  const form = await publishCollateral(server, team.admin, {
+    title: 'Dosing survey',
+    type: 'form',
+    formFields: [
+      { kind: 'singleChoice', question: 'Which dose do you start with?', options: ['5 mg', '10 mg'] },
+    ],
+  })
+  const area = { x: 0.1, y: 0.6, w: 0.3, h: 0.2 }
+  await publishCollateral(server, team.admin, {
+    slides: [
+      { title: 'Control that lasts', topics: ['Hypertension'] },
+      {
+        hotspots: [
+          { ...area, targetIndex: 3 },
+          { ...area, x: 0.5, formId: form.id },
+        ],
+      },
+    ],
+  })
+  await signIn(page, team.admin)
+  await openMenuRow(page, 'Audit trail')
+  await page.getByText(/newest first/).waitFor()
+  await captureState(page, 'audit/slides')
+  await page.getByRole('button', { name: /Slide 2 hotspots/ }).click()
+  await captureScreen(page, 'audit/slides-sheet')
+  await getButton(page, 'Close').click()
+  await page.getByRole('button', { name: /^Dosing survey.*Added/ }).click()
+  await captureState(page, 'audit/form-sheet')
+})
+
+test('the mail to the safety team', async ({ page, server, team }) => {
+  await signIn(page, team.rep)
+  await openMenuRow(page, 'Side effects')
+  await getButton(page, 'Report a side effect').click()
+  await sendAdverseEvent(page, 'Dizzy on standing since the dose was raised last week.')
+  const { html } = await waitForMail(server, 'safety@callora.example')
+  await page.goto('about:blank')
+  await page.setContent(html)
+  await captureState(page, 'safety/mail')
 })
 
 test('change history of a doctor', async ({ page, demo }) => {

@@ -4,6 +4,7 @@ import { createAdverseEvent } from '@test/adverseEventFactories'
 import { createAdminApp } from '@test/createAdminApp'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, UPDATED_AT } from '@test/database'
+import { pressButton } from '@test/pressButton'
 
 async function renderCallForm() {
   const { database, renderScreen } = await createTestApp()
@@ -86,4 +87,20 @@ test('tells the admin that no safety address is set', async () => {
   await renderScreen('UnforwardedEvents')
 
   expect(await screen.findByText('No safety address is set')).toBeOnTheScreen()
+})
+
+test('lets the admin share a report that was not passed on', async () => {
+  const event = { id: 'event-1', description: 'Dry cough', reportedAt: UPDATED_AT }
+  const response = { safetyEmail: null, items: [{ event, authorName: 'Asha Verma' }] }
+  const { services, renderScreen } = await createAdminApp(
+    [],
+    {},
+    { '/adverse-events/unforwarded': () => response },
+  )
+  await renderScreen('UnforwardedEvents')
+  await pressButton(/Dry cough/)
+
+  await pressButton('Share this report')
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('What happened: Dry cough'))
 })

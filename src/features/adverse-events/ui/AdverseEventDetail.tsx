@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { AdverseEvent } from '@/shared/database'
 import { formatDateTime } from '@/shared/i18n'
+import { useIsLargeText } from '@/shared/theme'
 import {
   Banner,
   Card,
@@ -17,8 +18,35 @@ import { getDeliveryStatus, STATUS_APPEARANCES } from '../model/status'
 import { useAdverseEvents } from '../model/useAdverseEvents'
 import { AdverseEventFacts } from './AdverseEventFacts'
 
+interface DeliveryStepProps {
+  label: string
+  isDone: boolean
+  time: string | null
+}
+
+function DeliveryStep({ label, isDone, time }: DeliveryStepProps) {
+  const { t } = useTranslation('adverseEvents')
+  const isLargeText = useIsLargeText()
+  const Container = isLargeText ? Row : Column
+  const textAlign = isLargeText ? undefined : 'center'
+  return (
+    <Container accessible flex={isLargeText ? undefined : 1} gap='sm' align='center'>
+      <IconTile icon={isDone ? 'check' : 'clock'} tone={isDone ? 'primary' : 'neutral'} isRound />
+      <Column gap='xxs'>
+        <Text variant='label' align={textAlign}>
+          {label}
+        </Text>
+        <Text variant='caption' color='textSecondary' align={textAlign}>
+          {isDone ? time && formatDateTime(time) : t('detail.notYet')}
+        </Text>
+      </Column>
+    </Container>
+  )
+}
+
 function DeliveryProgress({ event }: { event: AdverseEvent }) {
   const { t } = useTranslation('adverseEvents')
+  const Steps = useIsLargeText() ? Column : Row
   const status = getDeliveryStatus(event)
   const steps = [
     { label: t('detail.saved'), isDone: true, time: event.reportedAt },
@@ -27,19 +55,11 @@ function DeliveryProgress({ event }: { event: AdverseEvent }) {
   ]
   return (
     <Card gap='lg'>
-      <Row gap='sm' align='flex-start'>
-        {steps.map(({ label, isDone, time }) => (
-          <Column key={label} accessible flex={1} gap='xs' align='center'>
-            <IconTile icon={isDone ? 'check' : 'clock'} tone={isDone ? 'primary' : 'neutral'} isRound />
-            <Text variant='label' align='center'>
-              {label}
-            </Text>
-            <Text variant='caption' color='textSecondary' align='center'>
-              {isDone ? time && formatDateTime(time) : t('detail.notYet')}
-            </Text>
-          </Column>
+      <Steps gap='sm' align='flex-start'>
+        {steps.map(step => (
+          <DeliveryStep key={step.label} {...step} />
         ))}
-      </Row>
+      </Steps>
       <Banner {...STATUS_APPEARANCES[status]} title={t(`statuses.${status}.message`)} />
     </Card>
   )

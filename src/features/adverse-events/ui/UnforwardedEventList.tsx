@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { formatDateTime, formatTime } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
+import { useDeviceServices } from '@/shared/services'
 import {
   Banner,
+  Button,
   CardList,
   Column,
   EmptyState,
@@ -16,6 +18,7 @@ import {
   type UnforwardedEvent,
   type UnforwardedEvents,
 } from '../api/useUnforwardedEvents'
+import { formatReportText } from '../model/listFacts'
 import { AdverseEventFacts } from './AdverseEventFacts'
 import { EventSummaryRow } from './AdverseEventRow'
 
@@ -60,7 +63,9 @@ function UnforwardedEventRow({ item, onPress }: { item: UnforwardedEvent; onPres
 export function UnforwardedEventList() {
   const { t } = useTranslation('adverseEvents')
   const query = useUnforwardedEvents()
+  const { sharing } = useDeviceServices()
   const sheet = useItemSheet<UnforwardedEvent>()
+  const selectedItem = sheet.item
   return (
     <>
       <OnlineQueryView query={query} offlineMessage={t('admin.offlineMessage')}>
@@ -86,9 +91,14 @@ export function UnforwardedEventList() {
           />
         )}
       </OnlineQueryView>
-      {sheet.item && (
+      {selectedItem && (
         <Sheet {...sheet.props} title={t('detail.title')}>
-          <AdverseEventFacts {...sheet.item} />
+          <AdverseEventFacts {...selectedItem} />
+          <Button
+            icon='share-2'
+            label={t('admin.share')}
+            onPress={() => sharing.shareText(formatReportText(selectedItem))}
+          />
         </Sheet>
       )}
     </>
