@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, TERRITORY_ID } from '@test/database'
 import { createGeofence, createTerritory } from '@test/geofenceFactories'
 import { getRelativeDate } from '@test/planFactories'
+import { pressButton } from '@test/pressButton'
 import { createChemist, createRcpaEntry } from '@test/rcpaFactories'
 import { supersededEdits, syncMeta, syncRejections } from '@/shared/database'
 
@@ -18,20 +19,19 @@ beforeEach(async () => {
 
 const insertRow = (table, values) =>
   database.runTransaction(executor => executor.insert(table).values(values))
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 async function openReviewSheet() {
   await renderScreen('Sync')
   await pressButton(/Review/)
 }
 
-test('a pending plan is listed by the name of its doctor', async () => {
+test('a pending plan is listed with its doctor and date', async () => {
   const doctor = await createDoctor(database, { name: 'Dr. Anita Rao' })
-  await createPlan(database, { doctorId: doctor.id, syncState: 'pending' })
+  await createPlan(database, { doctorId: doctor.id, date: '2020-03-04', syncState: 'pending' })
 
   await renderScreen('Sync')
 
-  expect(await screen.findByText('Plan for Dr. Anita Rao')).toBeVisible()
+  expect(await screen.findByText('Plan for Dr. Anita Rao on 4 Mar 2020')).toBeVisible()
 })
 
 test('an unknown error code is not displayed', async () => {

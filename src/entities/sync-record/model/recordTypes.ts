@@ -64,8 +64,8 @@ export type PushedTypeName =
 export interface PushedType extends RecordType {
   name: PushedTypeName
   table: PushedTable
-  /** The name and the time that identify a row to the user. */
-  summary: { label: SQLWrapper; time: SQLiteColumn }
+  /** The name, the time of the change and any scheduled date, which identify a row to the user. */
+  summary: { label: SQLWrapper; time: SQLiteColumn; date?: SQLiteColumn }
   /** The server updates fields of the otherwise immutable record. */
   hasServerFields?: boolean
   /** Matches the rows that are pushed as records of this type. The default is every row. */
@@ -107,6 +107,7 @@ export const pushedTypes: PushedType[] = [
     summary: {
       label: sql`(select name from doctors where doctors.id = call_plans.doctor_id)`,
       time: callPlans.updatedAt,
+      date: callPlans.date,
     },
     countCondition: sql`not exists (select 1 from calls where calls.id = call_plans.source_call_id and calls.sync_state <> 'synced')`,
     getWriteCondition: user => (user.role === 'manager' ? sql`true` : eq(callPlans.repId, user.id)),

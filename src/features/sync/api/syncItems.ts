@@ -19,6 +19,7 @@ export interface SyncItem {
   /** Null if the record that supplies the name is not on the device. */
   label: string | null
   time: string
+  date: string | null
   isDeleted: boolean
 }
 
@@ -45,6 +46,7 @@ function getItemColumns({ name, table, summary }: PushedType) {
     id: sql<string>`${table.id}`,
     label: sql<string | null>`${summary.label}`,
     time: sql<string>`${summary.time}`,
+    date: sql<string | null>`${summary.date ?? null}`,
     isDeleted: sql`${isEditableTable(table) ? table.deletedAt : null} is not null`.mapWith(Boolean),
   }
 }

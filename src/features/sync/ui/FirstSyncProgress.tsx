@@ -34,7 +34,7 @@ export function FirstSyncProgress() {
   return (
     <>
       <Card>
-        <Row justify='space-between' gap='md'>
+        <Row justify='space-between' gap='sm' wrap>
           <Text variant='rowTitle'>
             {t(isOffline || errorCode ? 'firstSync.paused' : 'firstSync.downloading')}
           </Text>
@@ -44,20 +44,6 @@ export function FirstSyncProgress() {
         </Row>
         <ProgressBar fraction={fraction} accessibilityLabel={t('firstSync.downloading')} />
       </Card>
-      <RowGroup>
-        {(role === 'admin' ? ADMIN_ROWS : ROWS).map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            title={t(`firstSync.${name}`)}
-            leading={<IconTile icon={icon} tone={counts?.[name] ? 'primary' : 'neutral'} />}
-            trailing={
-              <Text variant='rowTitle' color='textSecondary'>
-                {formatNumber(counts?.[name] ?? 0)}
-              </Text>
-            }
-          />
-        ))}
-      </RowGroup>
       {isOffline && (
         <Banner icon='wifi-off' title={t('firstSync.offlineTitle')} message={t('firstSync.offlineMessage')} />
       )}
@@ -72,6 +58,20 @@ export function FirstSyncProgress() {
           <Button label={t('common:actions.retry')} icon='refresh-cw' onPress={requestSync} />
         </>
       )}
+      <RowGroup>
+        {(role === 'admin' ? ADMIN_ROWS : ROWS).map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            title={t(`firstSync.${name}`)}
+            leading={<IconTile icon={icon} tone={counts?.[name] ? 'primary' : 'neutral'} />}
+            trailing={
+              <Text variant='rowTitle' color='textSecondary'>
+                {formatNumber(counts?.[name] ?? 0)}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
     </>
   )
 }

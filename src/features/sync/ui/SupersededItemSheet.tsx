@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
 import { useDatabaseMutation, useDatabaseQuery } from '@/shared/database'
-import { radius, type Tone } from '@/shared/theme'
+import { radius, useIsLargeText, type Tone } from '@/shared/theme'
 import { Button, Column, Row, Sheet, showToast, Text, type SheetVisibility } from '@/shared/ui'
 import { findNames } from '../api/findNames'
 import { dismissSupersededItem, reapplySupersededItem } from '../api/resolveItems'
@@ -14,9 +14,19 @@ const Panel = styled(Column)<{ $tone: Tone }>`
   background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Tint`]};
 `
 
-function ValuePanel({ caption, text, tone }: { caption: string; text: string; tone: Tone }) {
+function ValuePanel({
+  caption,
+  text,
+  tone,
+  flex,
+}: {
+  caption: string
+  text: string
+  tone: Tone
+  flex?: number
+}) {
   return (
-    <Panel accessible flex={1} gap='xxs' padding='md' $tone={tone}>
+    <Panel accessible flex={flex} gap='xxs' padding='md' $tone={tone}>
       <Text variant='captionMedium' color={tone}>
         {caption}
       </Text>
@@ -27,6 +37,9 @@ function ValuePanel({ caption, text, tone }: { caption: string; text: string; to
 
 export function SupersededItemSheet({ item, ...visibility }: SheetVisibility & { item: SupersededItem }) {
   const { t } = useTranslation('sync', { keyPrefix: 'superseded' })
+  const isLargeText = useIsLargeText()
+  const Pair = isLargeText ? Column : Row
+  const flex = isLargeText ? undefined : 1
   const { localValues, currentRecord } = item
   const ids = Object.keys(localValues)
     .filter(field => field.endsWith('Id'))
@@ -50,29 +63,29 @@ export function SupersededItemSheet({ item, ...visibility }: SheetVisibility & {
       {compareValues(item, namesById).map(({ label, localText, currentText }) => (
         <Column key={label} gap='sm'>
           <Text variant='label'>{label}</Text>
-          <Row gap='sm' align='stretch'>
-            <ValuePanel caption={t('localValue')} text={localText} tone='neutral' />
-            <ValuePanel caption={t('currentValue')} text={currentText} tone='primary' />
-          </Row>
+          <Pair gap='sm' align='stretch'>
+            <ValuePanel caption={t('localValue')} text={localText} tone='neutral' flex={flex} />
+            <ValuePanel caption={t('currentValue')} text={currentText} tone='primary' flex={flex} />
+          </Pair>
         </Column>
       ))}
-      <Row gap='sm' align='stretch' paddingY='xs'>
+      <Pair gap='sm' align='stretch' paddingY='xs'>
         {!isFinal && (
           <Button
             label={t('reapply')}
             variant='secondary'
-            flex={1}
+            flex={flex}
             isLoading={reapplication.isPending}
             onPress={() => reapplication.mutate(item)}
           />
         )}
         <Button
           label={t('dismiss')}
-          flex={1}
+          flex={flex}
           isLoading={dismissal.isPending}
           onPress={() => dismissal.mutate(item)}
         />
-      </Row>
+      </Pair>
     </Sheet>
   )
 }

@@ -1,4 +1,4 @@
-import { i18n } from '@/shared/i18n'
+import { formatDate, i18n } from '@/shared/i18n'
 import type { RejectedItem, SyncItem } from '../api/syncItems'
 
 /** Returns the text for `key`, which comes from the server and may be newer than this build. */
@@ -23,6 +23,9 @@ export function getRejectionText({ code, invalidFields }: RejectedItem): string 
     : (findText('rejections', code) ?? i18n.t('sync:rejections.unknown'))
 }
 
-export function getItemTitle({ typeName, label }: SyncItem): string {
-  return i18n.t(`sync:items.${typeName}`, { name: label ?? i18n.t('sync:values.unknownName') })
+export function getItemTitle({ typeName, label, date }: SyncItem): string {
+  return i18n.t(`sync:items.${typeName}`, {
+    name: label ?? i18n.t('sync:values.unknownName'),
+    date: date && formatDate(date),
+  })
 }
