@@ -19,8 +19,8 @@ interface MenuEntry {
   roles?: User['role'][]
 }
 
-/** Each section is one card, in this order. */
-export const MENU_SECTIONS: Record<string, MenuEntry[]> = {
+/** Each section is one card. */
+export const MENU_SECTIONS: Record<'profile' | 'work' | 'settings' | 'account', MenuEntry[]> = {
   profile: [{ Row: ProfileRow }],
   work: [
     { Row: PlannerRow, roles: ['rep', 'manager'] },

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { useSessionManager } from '@/entities/session'
+import { useSessionManager, useSessionState } from '@/entities/session'
 import { getErrorMessage, i18n } from '@/shared/i18n'
 import { useAppNavigation } from '@/shared/navigation'
-import { Button, Column, FieldError, FormTextField, TextButton } from '@/shared/ui'
+import { Banner, Button, Column, FieldError, FormTextField, TextButton } from '@/shared/ui'
 
 const signInSchema = z.object({
   email: z
@@ -16,9 +16,11 @@ const signInSchema = z.object({
 })
 
 export function SignInForm() {
-  const { t } = useTranslation('accounts')
+  const { t } = useTranslation(['accounts', 'errors'])
   const navigation = useAppNavigation()
   const sessionManager = useSessionManager()
+  const state = useSessionState()
+  const endReason = state.status === 'signedOut' && state.endReason
   const { control, formState, getValues, handleSubmit, setError } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -29,6 +31,7 @@ export function SignInForm() {
 
   return (
     <>
+      {endReason && !formState.isSubmitted && <Banner icon='lock' title={t(`errors:${endReason}`)} />}
       <FormTextField
         control={control}
         name='email'
