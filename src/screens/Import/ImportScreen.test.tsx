@@ -1,8 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
+import { pressButton } from '@test/pressButton'
 import { ApiError } from '@/shared/api'
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 const NEW_ROW = {
   rowNumber: 2,

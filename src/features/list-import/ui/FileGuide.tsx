@@ -21,7 +21,7 @@ const TEMPLATE_FIELDS: Record<ImportKind, ColumnField[]> = {
   ],
   chemists: ['name', 'address', 'phone', 'lat', 'lng'],
 }
-const EXAMPLE_COLUMN_WEIGHTS = [5, 4, 2]
+const EXAMPLE_COLUMN_WEIGHTS = [5, 5, 3]
 
 const TableFrame = styled.View`
   border: 1px solid ${({ theme }) => theme.colors.border};
@@ -42,7 +42,7 @@ function ExampleRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }
           flex={EXAMPLE_COLUMN_WEIGHTS[index]}
           variant={isHeader ? 'label' : 'body'}
           color={isHeader ? 'primary' : 'text'}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={1.1}
         >
           {cell}
         </Text>

@@ -30,8 +30,9 @@ export function StatusTabs({ getCount, value, onChange }: StatusTabsProps) {
   const { t } = useTranslation('imports')
   return (
     <Row role='tablist' gap='sm' align='stretch'>
-      {TABS.map(({ status, tone }) => {
+      {TABS.map(({ status, tone: statusTone }) => {
         const count = getCount(status)
+        const tone = count > 0 ? statusTone : 'neutral'
         const label = t(`review.statuses.${status}`)
         return (
           <Tab
@@ -43,7 +44,7 @@ export function StatusTabs({ getCount, value, onChange }: StatusTabsProps) {
             $isSelected={status === value}
             onPress={() => onChange(status)}
           >
-            <Text variant='title' color={count > 0 ? tone : 'textSecondary'} maxFontSizeMultiplier={1.1}>
+            <Text variant='heading' color={tone} maxFontSizeMultiplier={1.3}>
               {formatNumber(count)}
             </Text>
             <Text variant='captionMedium' align='center' maxFontSizeMultiplier={1.3}>
