@@ -116,6 +116,27 @@ test('accounts: a disabled user is signed out until the admin enables them', asy
   await waitForSyncStatus(repPage)
 })
 
+test('accounts: a disabled user who tries again reads the reason once', async ({ page, server, team }) => {
+  await signIn(page, team.rep)
+  await (await server.createApiClient(team.admin)).post(`/users/${team.rep.id}/disable`)
+
+  await submitSignInForm(page, team.rep)
+
+  await expect(page.getByRole('alert').filter({ hasText: 'This account has been disabled' })).toBeVisible()
+  await expect(page.getByText('This account has been disabled')).toHaveCount(1)
+})
+
+test('accounts: a tablet displays the selected person beside the list', async ({ page, team }) => {
+  await page.setViewportSize({ width: 1180, height: 820 })
+  await signIn(page, team.admin)
+  await openTab(page, 'People')
+
+  await clickRow(page, `${team.manager.name} Manager`)
+
+  await expect(page.getByText(team.manager.email)).toBeVisible()
+  await expect(page.getByRole('searchbox', { name: 'Search people' })).toBeVisible()
+})
+
 test("accounts: a successor receives the leaver's doctors and history", async ({
   page,
   server,

@@ -58,6 +58,8 @@ test('people', async ({ page, demo, device }) => {
   await captureScreen(page, 'accounts/handover')
   await getButton(page, 'Hand over').click()
   await expect(getButton(page, 'Enable account')).toBeVisible()
+  // The handover leaves no doctors or chemists.
+  await expect(page.getByText('0', { exact: true })).toHaveCount(2)
   await device.setConnectionType('none')
   await captureState(page, 'accounts/person-disabled-offline')
 })
@@ -119,6 +121,9 @@ test('passwords', async ({ page, team }) => {
   await openTab(page, 'More')
   await clickRow(page, 'Change password')
   await captureScreen(page, 'accounts/change-password')
+  await page.getByLabel('New password', { exact: true }).fill('short')
+  await getButton(page, 'Save password').click()
+  await captureState(page, 'accounts/change-password-errors')
 })
 
 test('a render error', async ({ page, team }) => {

@@ -1,4 +1,5 @@
 export * from './model/territoryTree'
 export * from './model/useAdminRequest'
 export * from './model/userStatus'
+export * from './ui/PersonRow'
 export * from './ui/UserStatusBadge'

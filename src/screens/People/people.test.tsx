@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native'
 import moment from 'moment'
 import { createAdminApp } from '@test/createAdminApp'
 import { createUser, TERRITORY_ID } from '@test/database'
+import { createTerritory } from '@test/geofenceFactories'
 import { pressButton } from '@test/pressButton'
 import { ApiError } from '@/shared/api'
 
@@ -102,6 +103,39 @@ test('a manager below the person is not offered as their manager', async () => {
 
   expect(await screen.findByText('Other Manager')).toBeOnTheScreen()
   expect(screen.queryByText('Direct Report')).toBeNull()
+})
+
+describe('choosing a territory for a representative', () => {
+  async function selectTerritoryOfManager(getUserFields) {
+    const { database, renderScreen } = await createOfflineApp()
+    const region = await createTerritory(database, { name: 'Karnataka' })
+    await createTerritory(database, { name: 'Mysuru', parentId: region.id })
+    await createUser(database, { name: 'Regional Manager', role: 'manager', territoryId: region.id })
+    const user = await createUser(database, await getUserFields(database))
+    await renderScreen('PersonForm', { userId: user.id })
+    await pressButton(/^Territory/)
+    await userEvent.press(await screen.findByRole('radio', { name: /Mysuru/ }))
+  }
+
+  test('proposes the manager of the nearest ancestor', async () => {
+    await selectTerritoryOfManager(() => ({ managerId: null }))
+
+    expect(screen.getByRole('button', { name: 'Reports to: Regional Manager' })).toBeOnTheScreen()
+  })
+
+  test('keeps a manager from elsewhere', async () => {
+    await selectTerritoryOfManager(async database => ({
+      managerId: (await createUser(database, { name: 'Other Manager', role: 'manager' })).id,
+    }))
+
+    expect(screen.getByRole('button', { name: 'Reports to: Other Manager' })).toBeOnTheScreen()
+  })
+})
+
+test('the list marks a representative without a manager', async () => {
+  await renderUserScreen('Tabs', { managerId: null })
+
+  expect(await screen.findByRole('button', { name: /Ravi Kumar/ })).toHaveTextContent(/No manager/)
 })
 
 test('a handover requires a successor', async () => {

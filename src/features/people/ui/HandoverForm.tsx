@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { useAdminRequest } from '@/entities/administration'
+import { PersonAvatar, useAdminRequest } from '@/entities/administration'
 import { useTeamMembers } from '@/entities/user'
 import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
@@ -27,7 +27,6 @@ import {
 import { useUserSummary } from '../api/useUserSummary'
 import { useUserDescriber } from '../model/useUserDescriber'
 import { PersonField } from './PersonField'
-import { PersonAvatar } from './PersonRow'
 
 const handoverSchema = z.object({
   successorId: z

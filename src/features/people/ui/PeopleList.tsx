@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { getUserStatus, type UserStatus } from '@/entities/administration'
+import { getUserStatus, PersonRow, type UserStatus } from '@/entities/administration'
 import { useUsers } from '@/entities/user'
 import { createTextSearch, joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
@@ -18,7 +18,6 @@ import {
   SegmentedControl,
 } from '@/shared/ui'
 import { useUserDescriber } from '../model/useUserDescriber'
-import { PersonRow } from './PersonRow'
 
 const STATUS_FILTERS = ['all', 'active', 'invited', 'disabled'] as const
 
@@ -26,9 +25,11 @@ interface PeopleListProps {
   headerActions: ReactNode
   /** Displayed above the list while it is not filtered. */
   overview: ReactNode
+  selectedUserId?: string
+  onSelectUser: (userId: string) => void
 }
 
-export function PeopleList({ headerActions, overview }: PeopleListProps) {
+export function PeopleList({ headerActions, overview, selectedUserId, onSelectUser }: PeopleListProps) {
   const { t } = useTranslation(['admin', 'common'])
   const navigation = useAppNavigation()
   const query = useUsers()
@@ -56,7 +57,14 @@ export function PeopleList({ headerActions, overview }: PeopleListProps) {
           <CardList
             items={users}
             getKey={user => user.id}
-            renderRow={user => <PersonRow user={user} description={describeUser(user)} />}
+            renderRow={user => (
+              <PersonRow
+                user={user}
+                description={describeUser(user)}
+                isHighlighted={user.id === selectedUserId}
+                onPress={() => onSelectUser(user.id)}
+              />
+            )}
             header={
               <Column gap='md'>
                 <OfflineBanner />

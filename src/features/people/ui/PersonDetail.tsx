@@ -1,10 +1,12 @@
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { UserStatusBadge } from '@/entities/administration'
+import { PersonAvatar, PersonRow, UserStatusBadge } from '@/entities/administration'
 import { useTerritories } from '@/entities/user'
 import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
-import { formatDate, formatNumber } from '@/shared/i18n'
+import { formatDay, formatNumber } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
+import { useAppNavigation } from '@/shared/navigation'
 import { useIsLargeText } from '@/shared/theme'
 import {
   Card,
@@ -13,23 +15,22 @@ import {
   Divider,
   FigureRow,
   MenuRow,
+  OfflineBanner,
   Row,
   RowGroup,
   SectionHeader,
   Text,
-  OfflineBanner,
 } from '@/shared/ui'
 import { useUserSummary } from '../api/useUserSummary'
 import { useUserDescriber } from '../model/useUserDescriber'
 import { PersonActions } from './PersonActions'
-import { PersonAvatar, PersonRow } from './PersonRow'
 import { StatusBanner } from './StatusBanner'
 
 const UNKNOWN_FIGURE = '–'
 
 function SummaryFigures({ summary }: { summary?: ApiSchemas['UserSummary'] }) {
   const { t } = useTranslation('admin')
-  const lastSync = summary?.lastSyncAt ? formatDate(summary.lastSyncAt) : t('person.never')
+  const lastSync = summary?.lastSyncAt ? formatDay(summary.lastSyncAt) : t('person.never')
   return (
     <FigureRow
       figures={[
@@ -44,11 +45,13 @@ function SummaryFigures({ summary }: { summary?: ApiSchemas['UserSummary'] }) {
 interface PersonDetailProps {
   user: User
   users: User[]
-  onEdit: () => void
+  /** Displayed beside the name. */
+  headingActions?: ReactNode
 }
 
-export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
+export function PersonDetail({ user, users, headingActions }: PersonDetailProps) {
   const { t } = useTranslation(['admin', 'common'])
+  const navigation = useAppNavigation()
   const isLargeText = useIsLargeText()
   const { data: summary } = useUserSummary(user)
   const describeUser = useUserDescriber()
@@ -59,6 +62,7 @@ export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
   const managerText = manager
     ? joinDetails(manager.name, !manager.active && t('status.disabled'))
     : t('person.noManager')
+  const openForm = () => navigation.navigate('PersonForm', { userId: user.id })
 
   const header = (
     <Column gap='md'>
@@ -78,6 +82,7 @@ export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
               <UserStatusBadge user={user} />
             </Row>
           </Column>
+          {headingActions}
         </Row>
         {isFieldUser && (
           <>
@@ -91,13 +96,18 @@ export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
           icon='briefcase'
           title={t('person.role')}
           subtitle={t(`common:roles.${user.role}`)}
-          onPress={onEdit}
+          onPress={openForm}
         />
         {isFieldUser && (
-          <MenuRow icon='map-pin' title={t('person.territory')} subtitle={territory?.name} onPress={onEdit} />
+          <MenuRow
+            icon='map-pin'
+            title={t('person.territory')}
+            subtitle={territory?.name}
+            onPress={openForm}
+          />
         )}
         {isFieldUser && (
-          <MenuRow icon='user' title={t('person.manager')} subtitle={managerText} onPress={onEdit} />
+          <MenuRow icon='user' title={t('person.manager')} subtitle={managerText} onPress={openForm} />
         )}
       </RowGroup>
       <PersonActions user={user} />
@@ -109,7 +119,13 @@ export function PersonDetail({ user, users, onEdit }: PersonDetailProps) {
       header={header}
       items={reports}
       getKey={report => report.id}
-      renderRow={report => <PersonRow user={report} description={describeUser(report)} />}
+      renderRow={report => (
+        <PersonRow
+          user={report}
+          description={describeUser(report)}
+          onPress={() => navigation.push('Person', { userId: report.id })}
+        />
+      )}
     />
   )
 }

@@ -1,7 +1,7 @@
+import { PersonAvatar } from '@/entities/administration'
 import type { User } from '@/shared/database'
 import { NullableSelectField, type FieldInputProps } from '@/shared/ui'
 import { useUserDescriber } from '../model/useUserDescriber'
-import { PersonAvatar } from './PersonRow'
 
 interface PersonFieldProps extends FieldInputProps<string | null> {
   label: string

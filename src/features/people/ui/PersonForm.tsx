@@ -1,25 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { buildTerritoryOption, flattenTerritoryTree, useAdminRequest } from '@/entities/administration'
-import { useTeamMembers, useTerritories } from '@/entities/user'
+import { useAdminRequest } from '@/entities/administration'
 import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
-import { useAppNavigation } from '@/shared/navigation'
 import {
-  Banner,
   Chip,
   ChipGroup,
   FormContent,
   FormField,
   FormTextField,
-  NullableSelectField,
   OfflineBanner,
   RequestFooter,
   SectionHeader,
 } from '@/shared/ui'
 import { personSchema } from '../model/personSchema'
-import { PersonField } from './PersonField'
+import { AssignmentFields } from './AssignmentFields'
 
 const ERROR_FIELDS = {
   email_taken: 'email',
@@ -43,9 +39,7 @@ interface PersonFormProps {
 
 export function PersonForm({ user, predecessor, users }: PersonFormProps) {
   const { t } = useTranslation(['admin', 'common'])
-  const navigation = useAppNavigation()
   const sendRequest = useAdminRequest<ApiSchemas['UserRequest']>()
-  const { data: territories } = useTerritories()
   const { role = 'rep', managerId = null, territoryId = null } = user ?? predecessor ?? {}
   const form = useForm({
     resolver: zodResolver(personSchema),
@@ -53,11 +47,6 @@ export function PersonForm({ user, predecessor, users }: PersonFormProps) {
   })
   const { control } = form
   const selectedRole = useWatch({ control, name: 'role' })
-  const { data: teamMembers = [] } = useTeamMembers(user?.id ?? '')
-  const cyclicIds = new Set([user?.id, ...teamMembers.map(({ id }) => id)])
-  const managers = users.filter(
-    other => other.id === managerId || (other.role === 'manager' && other.active && !cyclicIds.has(other.id)),
-  )
   const endpoint = user ? { method: 'PUT', url: `/users/${user.id}` } : { method: 'POST', url: '/users' }
 
   return (
@@ -85,7 +74,7 @@ export function PersonForm({ user, predecessor, users }: PersonFormProps) {
         <SectionHeader title={t('person.role')} />
         <FormField control={control} name='role' hint={t(`personForm.roleHints.${selectedRole}`)}>
           {({ value, onChange }) => (
-            <ChipGroup>
+            <ChipGroup role='radiogroup' aria-label={t('person.role')}>
               {personSchema.shape.role.options.map(option => (
                 <Chip
                   key={option}
@@ -98,43 +87,7 @@ export function PersonForm({ user, predecessor, users }: PersonFormProps) {
             </ChipGroup>
           )}
         </FormField>
-        {selectedRole !== 'admin' && (
-          <>
-            <SectionHeader title={t('personForm.assignment')} />
-            {territories?.length === 0 && (
-              <Banner
-                icon='map'
-                title={t('territories.emptyTitle')}
-                message={t('personForm.addTerritory')}
-                onPress={() => navigation.navigate('TerritoryForm')}
-              />
-            )}
-            <FormField
-              control={control}
-              name='territoryId'
-              hint={user?.territoryId ? t('personForm.moveHint') : undefined}
-            >
-              {input => (
-                <NullableSelectField
-                  {...input}
-                  label={t('person.territory')}
-                  options={flattenTerritoryTree(territories ?? []).map(buildTerritoryOption)}
-                  emptyMessage={t('personForm.addTerritory')}
-                />
-              )}
-            </FormField>
-            <FormField control={control} name='managerId'>
-              {input => (
-                <PersonField
-                  {...input}
-                  label={t('person.manager')}
-                  nullLabel={t('person.noManager')}
-                  users={managers}
-                />
-              )}
-            </FormField>
-          </>
-        )}
+        {selectedRole !== 'admin' && <AssignmentFields form={form} user={user} users={users} />}
       </FormContent>
       <RequestFooter
         form={form}

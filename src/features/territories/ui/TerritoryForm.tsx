@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import { buildTerritoryOption, flattenTerritoryTree, useAdminRequest } from '@/entities/administration'
+import { useUsers } from '@/entities/user'
 import type { ApiSchemas } from '@/shared/api'
 import type { Territory } from '@/shared/database'
 import { useAppNavigation } from '@/shared/navigation'
@@ -18,8 +19,10 @@ import {
   requestConfirmation,
   RequestFooter,
   showToast,
+  Text,
 } from '@/shared/ui'
 import { requiredNameSchema } from '@/shared/validation'
+import { TerritoryMembers } from './TerritoryMembers'
 
 const territorySchema = z.object({ name: requiredNameSchema, parentId: z.string().nullable() })
 
@@ -44,6 +47,8 @@ export function TerritoryForm({ territoryId, territories }: TerritoryFormProps) 
   const parentOptions = flattenTerritoryTree(territories)
     .filter(node => [...node.ancestors, node].every(({ id }) => id !== territoryId))
     .map(buildTerritoryOption)
+  const members = useUsers().data?.filter(user => user.territoryId === territoryId) ?? []
+  const isInUse = members.length > 0 || territories.some(other => other.parentId === territoryId)
   const url = territoryId ? `/territories/${territoryId}` : '/territories'
 
   // Runs after RequestFooter has unmounted, so that its discard guard does not ask about a deleted territory.
@@ -89,14 +94,21 @@ export function TerritoryForm({ territoryId, territories }: TerritoryFormProps) 
             />
           )}
         </FormField>
+        {members.length > 0 && <TerritoryMembers members={members} />}
         {!!territoryId && (
           <Column paddingY='md'>
-            <Button
-              icon='trash-2'
-              variant='danger'
-              label={t('territories.delete')}
-              onPress={deleteTerritory}
-            />
+            {isInUse ? (
+              <Text variant='caption' color='textSecondary' align='center'>
+                {t('territories.inUse')}
+              </Text>
+            ) : (
+              <Button
+                icon='trash-2'
+                variant='danger'
+                label={t('territories.delete')}
+                onPress={deleteTerritory}
+              />
+            )}
           </Column>
         )}
       </FormContent>
