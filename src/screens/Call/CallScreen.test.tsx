@@ -122,7 +122,7 @@ describe('check-in', () => {
 
     await pressButton('Tag location')
 
-    await screen.findByRole('button', { name: 'Done' })
+    await screen.findByText(/^Location tagged/)
     expect(await findDoctor(database.reader, doctorId)).toMatchObject({ lat: 12.01 })
   })
 
