@@ -1,9 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { buildWorkingCopy, buildWorkingCopySlide, createAdminApp } from '@test/createAdminApp'
+import { pressButton } from '@test/pressButton'
 import { ApiError } from '@/shared/api'
 import { addDays, getToday } from '@/shared/lib'
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 async function renderList(items, device?) {
   const app = await createAdminApp(items, device)

@@ -1,13 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { buildWorkingCopy, createAdminApp } from '@test/createAdminApp'
+import { pressButton } from '@test/pressButton'
 
 const MISSING_FILES = {
   kind: 'missingFile',
   totalCount: 3,
   findings: [{ target: 'shared/logo.png', sourceFile: 'intro/index.html', sourceFileCount: 2 }],
 }
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 async function openItem(fields) {
   const item = buildWorkingCopy(fields)

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createDoctor, TERRITORY_ID, UPDATED_AT, USER_ID } from '@test/database'
+import { pressButton } from '@test/pressButton'
 import { ApiError } from '@/shared/api'
 import { doctors } from '@/shared/database'
 
@@ -10,7 +11,6 @@ beforeEach(async () => {
   app = await createTestApp({ device: { connectionType: 'wifi' } })
 })
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 const fillField = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text)
 const listRows = () => app.database.reader.select().from(doctors)
 const applyPulledFields = fields =>

@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createDoctor, createPlan } from '@test/database'
+import { pressButton } from '@test/pressButton'
 import { findDoctor } from '@/entities/doctor'
 
 const createPosition = () => ({ lat: 12, lng: 77, accuracyM: 18, timestamp: Date.now() })
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 
 async function renderDetail(fields = {}, device = {}) {
   const app = await createTestApp({ device })

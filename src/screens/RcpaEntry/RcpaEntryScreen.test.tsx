@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-n
 import { createTestApp } from '@test/createTestApp'
 import { createCatalogEntry, createDoctor, UPDATED_AT, USER_ID } from '@test/database'
 import { createChemist, createRcpaEntry, getShareLines } from '@test/rcpaFactories'
+import { pressButton } from '@test/pressButton'
 import { chemists, rcpaEntries, rcpaLines } from '@/shared/database'
 
 let app
@@ -17,7 +18,6 @@ beforeEach(async () => {
   }
 })
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
 const fillField = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text)
 const listEntries = () => app.database.reader.select().from(rcpaEntries)
 const listLines = () => app.database.reader.select().from(rcpaLines)

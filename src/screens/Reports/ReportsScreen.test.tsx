@@ -3,8 +3,7 @@ import { createCallVoid, createSampleLine, createViewEvent } from '@test/callFac
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, USER_ID } from '@test/database'
 import { createRcpaEntry, getShareLines } from '@test/rcpaFactories'
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }))
+import { pressButton } from '@test/pressButton'
 
 /** The team has 2 counted calls. The device also holds a voided call and a call from outside the team. */
 async function renderTeamReports(params?) {
