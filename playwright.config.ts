@@ -14,8 +14,8 @@ export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Each worker starts a server with its own database connections.
-  workers: Math.min(availableParallelism(), 4),
+  // One more than the cores, because tests also wait. At most 4, because each worker starts a server.
+  workers: Math.min(availableParallelism() + 1, 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

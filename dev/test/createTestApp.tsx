@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query'
-import { act, renderAsync } from '@testing-library/react-native'
+import { act, configure, renderAsync } from '@testing-library/react-native'
 import { createAppRuntime } from '@/app'
 import { MainStack } from '@/app/navigation/MainStack'
 import { NavigationRoot } from '@/app/navigation/NavigationRoot'
@@ -14,6 +14,8 @@ import { getUserDefaults, USER_ID } from './database'
 import { ignoreLibraryWarnings } from './ignoreLibraryWarnings'
 
 ignoreLibraryWarnings()
+// With more workers than cores, a screen can take longer to load than the default of one second.
+configure({ asyncUtilTimeout: 3000 })
 
 // A query result arrives from SQLite between the steps of a test.
 notifyManager.setNotifyFunction(notify => act(notify))
