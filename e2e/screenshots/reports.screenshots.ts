@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { captureScreen, captureState, expect, openTab, signIn, test, waitForSyncStatus } from '../support'
 import { getButton } from '../support/doctors'
 
-const FULL_HEIGHT = 1900
+const FULL_HEIGHT = 2800
 
 const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click()
 
@@ -16,7 +16,7 @@ async function captureFullReport(page: Page, name: string) {
 
 async function captureDrillDown(page: Page, buttonName: string | RegExp, name: string) {
   await pressButton(page, buttonName)
-  await captureState(page, `reports/${name}`)
+  await captureScreen(page, `reports/${name}`)
   await getButton(page, 'Back').click()
 }
 
@@ -48,6 +48,7 @@ test('reports of the demo team', async ({ page, demo }) => {
   await captureFullReport(page, 'engagement-full')
   await captureScreen(page, 'reports/engagement')
   await captureDrillDown(page, 'See all', 'list-liked-slides')
+  await captureDrillDown(page, 'Read all answers', 'list-answers')
   await pressButton(page, /^Person/)
   await captureState(page, 'reports/sheet-person')
 })
@@ -79,8 +80,12 @@ test('reports on a narrow phone', async ({ page, server, team }) => {
     await captureState(page, `reports/empty-${name.toLowerCase()}`)
     await pressButton(page, 'Next period')
   }
-  await captureDrillDown(page, 'Read all answers', 'list-answers')
   await openTab(page, 'MIS')
+  await pressButton(page, /^Class B/)
+  await captureState(page, 'reports/uncalled-empty')
+  await openTab(page, 'Called')
+  await captureState(page, 'reports/list-empty')
+  await getButton(page, 'Back').click()
   await pressButton(page, /^Period/)
   await captureState(page, 'reports/sheet-period')
   await page.getByRole('radio', { name: 'This week' }).click()

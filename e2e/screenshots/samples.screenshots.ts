@@ -59,7 +59,7 @@ test('a manager reviews flags and moves stock', async ({ page, demo, device, ser
   await signIn(page, demo.manager)
   await waitForSyncStatus(page)
   await captureState(page, 'samples/home-alert')
-  await pressRow(page, 'passed a sample limit')
+  await pressRow(page, 'went over a sample limit')
   await captureScreen(page, 'samples/flags')
   await selectSegment(page, 'Reviewed')
   await captureState(page, 'samples/flags-empty')

@@ -38,12 +38,6 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
       {user.role === 'manager' && <SampleFlagsBanner />}
     </>
   )
-  const teamBanner = (
-    <>
-      {openCallCard}
-      {sharedAlerts}
-    </>
-  )
   const dayAlerts = (
     <>
       {hasCallHistory && <MissedPlansBanner />}
@@ -69,7 +63,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
         )}
       </Header>
       {showsTeam ? (
-        <TeamOverview banner={teamBanner} />
+        <TeamOverview banner={openCallCard} alerts={sharedAlerts} />
       ) : (
         <DayOverview
           openCallCard={openCallCard}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { createReportRows, getExportName, PeriodPicker } from '@/entities/report'
 import { useCurrentUser } from '@/entities/session'
 import { PersonChip, useTeamMembers } from '@/entities/user'
-import { useSyncStatus } from '@/features/sync'
+import { IncompleteHistoryBanner } from '@/features/sync'
 import { ExportButton } from '@/shared/csv'
 import { getDateRange, useToday, type DateRange } from '@/shared/lib'
 import type { ReportKind, TabScreenProps } from '@/shared/navigation'
@@ -12,20 +12,6 @@ import { REPORTS } from './reports'
 import { useReportScope } from './useReportScope'
 
 const REPORT_KINDS = Object.keys(REPORTS) as ReportKind[]
-
-function IncompleteHistoryBanner() {
-  const { t } = useTranslation('reports')
-  return (
-    useSyncStatus()?.lastTxSync === null && (
-      <Banner
-        icon='download-cloud'
-        tone='info'
-        title={t('incompleteTitle')}
-        message={t('incompleteMessage')}
-      />
-    )
-  )
-}
 
 export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<'Reports'>) {
   const { t } = useTranslation(['reports', 'common'])
@@ -70,7 +56,7 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
           <PeriodPicker range={range} onChange={setRange} />
           {user.role === 'manager' && <PersonChip manager={user} repId={repId} onChange={setRepId} />}
         </ChipScroller>
-        <IncompleteHistoryBanner />
+        <IncompleteHistoryBanner message={t('incompleteMessage')} />
       </Header>
       <QueryView query={teamQuery} skeleton={<Skeleton shape='cards' />}>
         {() => (

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { formatLot } from '@/entities/sample'
 import { useCurrentUser } from '@/entities/session'
 import { LotDetail, RecallExportButton, useLotDetail } from '@/features/sample-stock'
+import { IncompleteHistoryBanner } from '@/features/sync'
 import type { ScreenProps } from '@/shared/navigation'
 import { FloatingButton, Header, QueryView, Screen } from '@/shared/ui'
-import { HistoryLoadingBanner } from './HistoryLoadingBanner'
 
 export function SampleLotScreen({ navigation, route: { params: lot } }: ScreenProps<'SampleLot'>) {
   const { t } = useTranslation('samples')
@@ -18,7 +18,12 @@ export function SampleLotScreen({ navigation, route: { params: lot } }: ScreenPr
         actions={!!query.data?.recipients.length && <RecallExportButton lot={lot} />}
       />
       <QueryView query={query}>
-        {detail => <LotDetail detail={detail} notices={<HistoryLoadingBanner />} />}
+        {detail => (
+          <LotDetail
+            detail={detail}
+            notices={<IncompleteHistoryBanner message={t('stock.incompleteMessage')} />}
+          />
+        )}
       </QueryView>
       {isManager && (
         <FloatingButton label={t('lot.issueMore')} onPress={() => navigation.navigate('StockIssue', lot)} />

@@ -29,6 +29,14 @@ test('the stock warns of a lot that expires soon', async () => {
   expect(await screen.findByText('Expires in 12 days')).toBeOnTheScreen()
 })
 
+test('the More tab warns of a lot that expires soon', async () => {
+  await createStockMovement(app.database, { repId, expiryDate: addDays(getToday(), 12) })
+
+  await app.renderScreen('Tabs', { screen: 'More' })
+
+  expect(await screen.findByText('1 lot expires soon')).toBeOnTheScreen()
+})
+
 test('the stock lists a lot that a former team member gave, without their balance', async () => {
   await createStockMovement(app.database, { repId: 'former' })
   await createSampleCall(app.database, 2, { repId: 'former' })

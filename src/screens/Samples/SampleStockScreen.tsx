@@ -4,9 +4,9 @@ import { useCurrentUser } from '@/entities/session'
 import { PersonChip } from '@/entities/user'
 import { SampleFlagsCard } from '@/features/sample-flags'
 import { StockList, useStockLots } from '@/features/sample-stock'
+import { IncompleteHistoryBanner } from '@/features/sync'
 import type { ScreenProps } from '@/shared/navigation'
 import { Button, FloatingButton, Header, QueryView, Row, Screen, SearchField } from '@/shared/ui'
-import { HistoryLoadingBanner } from './HistoryLoadingBanner'
 
 export function SampleStockScreen({ navigation }: ScreenProps<'SampleStock'>) {
   const { t } = useTranslation('samples')
@@ -38,7 +38,7 @@ export function SampleStockScreen({ navigation }: ScreenProps<'SampleStock'>) {
             searchText={searchText}
             notices={
               <>
-                {hasLots && <HistoryLoadingBanner />}
+                {hasLots && <IncompleteHistoryBanner message={t('stock.incompleteMessage')} />}
                 {isManager && <SampleFlagsCard />}
               </>
             }

@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
-import { radius, spacing, typography, type ColorName } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, radius, spacing, typography, useFontScale, type ColorName } from '@/shared/theme'
 import { Column, Row, Text } from '@/shared/ui'
 
 const MAX_BAR_HEIGHT = 96
 const MIN_BAR_HEIGHT = 2
-const MAX_FONT_SCALE = 1.4
+const CHARACTER_WIDTH = (typography.caption.fontSize * 2) / 3
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, alignItems: 'flex-end' },
@@ -36,9 +36,9 @@ interface BarGroup {
 export function BarChart({ groups }: { groups: BarGroup[] }) {
   const allBars = groups.flatMap(group => group.bars)
   const maxValue = Math.max(...allBars.map(bar => bar.value)) || 1
+  const fontScale = Math.min(useFontScale(), MAX_BAR_FONT_SCALE)
   // Equal widths, sized for the longest value.
-  const minWidth =
-    (Math.max(...allBars.map(bar => bar.valueText.length)) * typography.caption.fontSize * 2) / 3
+  const minWidth = Math.max(...allBars.map(bar => bar.valueText.length)) * CHARACTER_WIDTH * fontScale
   return (
     <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.content}>
       {groups.map(({ label, description, bars }, groupIndex) => (
@@ -46,7 +46,7 @@ export function BarChart({ groups }: { groups: BarGroup[] }) {
           <Row gap='xxs' align='flex-end' justify='center' style={styles.bars}>
             {bars.map(({ value, valueText, color, isMuted }, barIndex) => (
               <Column key={barIndex} gap='xxs' style={[styles.barColumn, { minWidth }]}>
-                <Text variant='captionMedium' align='center' maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                <Text variant='captionMedium' align='center' maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                   {valueText}
                 </Text>
                 <Bar
@@ -57,7 +57,12 @@ export function BarChart({ groups }: { groups: BarGroup[] }) {
               </Column>
             ))}
           </Row>
-          <Text variant='caption' color='textSecondary' align='center' maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant='caption'
+            color='textSecondary'
+            align='center'
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {label}
           </Text>
         </Column>
@@ -68,7 +73,7 @@ export function BarChart({ groups }: { groups: BarGroup[] }) {
 
 export function ChartLegend({ series }: { series: { label: string; color: ColorName }[] }) {
   return (
-    <Row aria-hidden gap='md'>
+    <Row aria-hidden gap='md' wrap>
       {series.map(({ label, color }) => (
         <Row key={label} gap='xs'>
           <Swatch $color={color} />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { useIsLargeText } from '@/shared/theme'
 import { Card, Column, Icon, Row, Text, Touchable } from '@/shared/ui'
 import { formatFigure, type Figure } from '../model/figures'
 
@@ -10,7 +11,7 @@ function FigureCard({ onPress, ...figure }: FigureCardProps) {
   const description = `${figure.label}: ${formatFigure(figure)}, ${figure.detail}`
   const card = (
     <Card gap='xxs' style={styles.fill}>
-      <Row gap='xs'>
+      <Row>
         <Text variant='caption' color='textSecondary' flex={1}>
           {figure.label}
         </Text>
@@ -40,6 +41,9 @@ function FigureCard({ onPress, ...figure }: FigureCardProps) {
 }
 
 export function FigureCards({ figures }: { figures: FigureCardProps[] }) {
+  if (useIsLargeText()) {
+    return figures.map(figure => <FigureCard key={figure.label} {...figure} />)
+  }
   return (
     <Row gap='md' align='stretch'>
       {figures.map(figure => (

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatNumber, formatPercent } from '@/shared/i18n'
+import { formatPercent } from '@/shared/i18n'
 import { Badge, Icon, LabeledBar, Row, Text } from '@/shared/ui'
 import type { AnswerCount, QuestionSummary } from '../model/questions'
 
@@ -17,7 +17,7 @@ export function AnswerRow({ question, answer, answerCount, maxLineCount }: Answe
         <Text flex={1} numberOfLines={maxLineCount}>
           {answer}
         </Text>
-        {answerCount > 1 && <Badge label={t('engagement.repeatedAnswer', { count: answerCount })} />}
+        {answerCount > 1 && <Badge label={t('engagement.answerCount', { count: answerCount })} />}
       </Row>
     )
   }
@@ -25,7 +25,7 @@ export function AnswerRow({ question, answer, answerCount, maxLineCount }: Answe
   return (
     <LabeledBar
       label={question.kind === 'rating' ? t('engagement.rating', { score: answer }) : answer}
-      detail={formatNumber(answerCount)}
+      detail={t('engagement.answerCount', { count: answerCount })}
       valueText={formatPercent(fraction)}
       fraction={fraction}
     />

@@ -62,6 +62,13 @@ test('3 calls by 2 members on one date average 1.5', async () => {
   expect((await readFigures({ repIds: ['a', 'b'] })).callAverage.value).toBe(1.5)
 })
 
+test("a team's call average is described per person", async () => {
+  await createCall(database, { repId: 'a' })
+  await createCall(database, { repId: 'b' })
+
+  expect((await readFigures({ repIds: ['a', 'b'] })).callAverage.detail).toBe('a day per person')
+})
+
 test('a period without calls has no call average', async () => {
   expect((await readFigures()).callAverage.value).toBeNull()
 })

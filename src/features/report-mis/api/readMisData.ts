@@ -16,6 +16,7 @@ export async function readMisData(executor: Executor, scope: ReportScope) {
     callCount: sumBy(workingDays, day => day.callCount),
     unplannedCount: sumBy(workingDays, day => day.unplannedCount),
     workingDayCount: workingDays.length,
+    callerCount: new Set(workingDays.map(day => day.repId)).size,
     planCount: sumBy(planDays, day => day.planCount),
     donePlanCount: sumBy(planDays, day => day.doneCount),
     buckets: startedBuckets.map(bucket => ({

@@ -16,7 +16,7 @@ export function getCoverageFigure(counts: { calledCount: number; doctorCount: nu
 }
 
 export function getMisFigures(data: MisData) {
-  const { callCount, planCount, workingDayCount, coverage, samples } = data
+  const { callCount, planCount, workingDayCount, callerCount, coverage, samples } = data
   const planRatio = computeRatio(callCount, planCount)
   return {
     calls: {
@@ -32,7 +32,7 @@ export function getMisFigures(data: MisData) {
       label: t('mis.callAverage'),
       value: computeRatio(callCount, workingDayCount),
       unit: 'number',
-      detail: t('mis.perWorkingDay', { count: workingDayCount }),
+      detail: callerCount > 1 ? t('mis.perPersonAndDay') : t('mis.perWorkingDay', { count: workingDayCount }),
     },
     coverage: getCoverageFigure({
       calledCount: sumBy(coverage, row => row.calledCount),

@@ -4,7 +4,7 @@ import { RecordList, useReportQuery } from '@/entities/report'
 import { formatDay } from '@/shared/i18n'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import { spacing } from '@/shared/theme'
+import { spacing, useIsLargeText } from '@/shared/theme'
 import { Badge, Column, EmptyState, ListRow, QueryView, Row, TextButton } from '@/shared/ui'
 import {
   listCalledDoctors,
@@ -14,7 +14,8 @@ import {
 } from '../api/coverage'
 import { useOpenCalls } from '../model/useOpenCalls'
 
-const getSearchText = (doctor: { name: string; specialty: string }) => `${doctor.name} ${doctor.specialty}`
+const getSearchText = (doctor: { name: string; specialty: string; ownerName?: string | null }) =>
+  joinDetails(doctor.name, doctor.specialty, doctor.ownerName)
 
 interface UncalledDoctorRowProps {
   doctor: UncalledDoctor
@@ -25,9 +26,11 @@ interface UncalledDoctorRowProps {
 function UncalledDoctorRow({ doctor, showsOwner, onPlan }: UncalledDoctorRowProps) {
   const { t } = useTranslation('reports')
   const navigation = useAppNavigation()
+  const isLargeText = useIsLargeText()
+  const Layout = isLargeText ? Column : Row
   return (
-    <Row style={{ paddingRight: spacing.lg }}>
-      <Column flex={1}>
+    <Layout>
+      <Column flex={isLargeText ? undefined : 1}>
         <ListRow
           title={doctor.name}
           subtitle={joinDetails(doctor.specialty, showsOwner ? doctor.ownerName : doctor.clinic)}
@@ -42,13 +45,15 @@ function UncalledDoctorRow({ doctor, showsOwner, onPlan }: UncalledDoctorRowProp
           </Row>
         </ListRow>
       </Column>
-      <TextButton
-        label={t('coverage.plan')}
-        icon='plus'
-        accessibilityLabel={t('coverage.planDoctor', { name: doctor.name })}
-        onPress={() => onPlan(doctor)}
-      />
-    </Row>
+      <Row justify='flex-end' paddingY='sm' style={{ paddingRight: spacing.lg }}>
+        <TextButton
+          label={t('coverage.plan')}
+          icon='plus'
+          accessibilityLabel={t('coverage.planDoctor', { name: doctor.name })}
+          onPress={() => onPlan(doctor)}
+        />
+      </Row>
+    </Layout>
   )
 }
 

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
+import { PlanStatusBadge } from '@/entities/call-plan'
 import { RecordList, useReportQuery } from '@/entities/report'
 import type { CallPlan } from '@/shared/database'
 import { joinDetails } from '@/shared/lib'
 import { useAppNavigation, type ReportScope } from '@/shared/navigation'
-import { Badge, DateTile, ListRow, QueryView } from '@/shared/ui'
+import { DateTile, ListRow, QueryView } from '@/shared/ui'
 import { listDuePlans } from '../api/plans'
 
-const STATUS_TONES = { planned: 'neutral', done: 'primary', missed: 'error' } as const
+const getSearchText = (plan: Record<'doctorName' | 'specialty' | 'repName', string | null>) =>
+  joinDetails(plan.doctorName, plan.specialty, plan.repName)
 
 /** Without `status`, lists every plan in `scope`. */
 export function PlanList({ scope, status }: { scope: ReportScope; status?: CallPlan['status'] }) {
@@ -23,17 +25,13 @@ export function PlanList({ scope, status }: { scope: ReportScope; status?: CallP
             items={plans}
             summary={t('counts.plans', { count: plans.length })}
             getKey={plan => plan.id}
+            getSearchText={getSearchText}
             renderRow={plan => (
               <ListRow
                 title={plan.doctorName ?? t('plans.movedDoctor')}
                 subtitle={joinDetails(plan.specialty, scope.repIds.length > 1 && plan.repName)}
                 leading={<DateTile date={plan.date} />}
-                trailing={
-                  <Badge
-                    label={t(`plans.${plan.isVoided ? 'voided' : plan.status}`)}
-                    tone={STATUS_TONES[plan.status]}
-                  />
-                }
+                trailing={<PlanStatusBadge plan={plan} />}
                 onPress={() => navigation.navigate('Planner', { date: plan.date, repId: plan.repId })}
               />
             )}

@@ -6,7 +6,8 @@ import { useAppNavigation, type RootParamList } from '@/shared/navigation'
 import { DateTile, ListRow, QueryView, Text } from '@/shared/ui'
 import { listIssuedSamples } from '../api/calls'
 
-const getSearchText = (line: { doctorName: string; product: string }) => `${line.doctorName} ${line.product}`
+const getSearchText = (line: { doctorName: string; product: string; repName: string | null }) =>
+  joinDetails(line.doctorName, line.product, line.repName)
 
 export function SampleList(filter: RootParamList['ReportSamples']) {
   const { t } = useTranslation('reports')

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { computeOwnShare, formatOwnShare, formatUnitTotals } from '@/entities/rcpa'
 import { BarChart, formatAxisPeriod, formatPeriod, ReportCard } from '@/entities/report'
+import { useIsLargeText } from '@/shared/theme'
 import { Badge, Card, Column, Icon, IconTile, ProgressRing, Row, Text, Touchable } from '@/shared/ui'
 import type { RcpaData } from '../api/queries'
 import { computeShareChange } from '../model/figures'
@@ -26,16 +27,18 @@ function ShareChangeBadge({ data: { totals, previousTotals } }: { data: RcpaData
 export function OwnShareCard({ data, onPress }: { data: RcpaData; onPress: () => void }) {
   const { t } = useTranslation(['reports', 'rcpa'])
   const share = computeOwnShare(data.totals)
+  const isLargeText = useIsLargeText()
+  const Layout = isLargeText ? Column : Row
   return (
     <Touchable onPress={onPress}>
       <Card>
-        <Row gap='lg'>
+        <Layout gap='lg'>
           {share === null ? (
             <IconTile icon='pie-chart' tone='neutral' size={RING_SIZE} isRound />
           ) : (
             <ProgressRing fraction={share} size={RING_SIZE} />
           )}
-          <Column flex={1} gap='xs'>
+          <Column flex={isLargeText ? undefined : 1} gap='xs'>
             <Row>
               <Text variant='rowTitle' flex={1}>
                 {t('rcpa:share.title')}
@@ -45,7 +48,7 @@ export function OwnShareCard({ data, onPress }: { data: RcpaData; onPress: () =>
             <Text color='textSecondary'>{share === null ? t('noData') : formatUnitTotals(data.totals)}</Text>
             <ShareChangeBadge data={data} />
           </Column>
-        </Row>
+        </Layout>
       </Card>
     </Touchable>
   )

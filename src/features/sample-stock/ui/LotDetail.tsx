@@ -65,7 +65,9 @@ export function LotDetail({ detail, notices }: { detail: LotDetailData; notices:
           onChange={setSegment}
         />
         {segment === 'recipients' && doctorCount > 0 && (
-          <Text color='textSecondary'>{t('lot.doctorCount', { count: doctorCount })}</Text>
+          <Text variant='overline' color='textSecondary'>
+            {t('lot.doctorCount', { count: doctorCount })}
+          </Text>
         )}
       </Column>
     ),

@@ -30,7 +30,9 @@ async function readRecallRows(executor: Executor, lot: LotKey): Promise<CsvRow[]
 export function RecallExportButton({ lot }: { lot: LotKey }) {
   return (
     <ExportButton
-      baseName={`lot-${lot.lotNumber.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}-doctors`}
+      baseName={t('samples:csv.fileName', {
+        lotNumber: lot.lotNumber.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
+      })}
       readRows={executor => readRecallRows(executor, lot)}
     />
   )

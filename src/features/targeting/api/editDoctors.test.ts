@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 const createDoctorPlan = (fields = {}) =>
   createPlan(database, { repId: previousOwner.id, doctorId: doctor.id, ...fields })
-const listLivePlans = () => database.reader.select().from(callPlans).where(isNull(callPlans.deletedAt))
+const listUndeletedPlans = () => database.reader.select().from(callPlans).where(isNull(callPlans.deletedAt))
 const reassignDoctor = (planAction = 'move') =>
   database.runTransaction(executor =>
     reassignDoctors(executor, manager, {
@@ -41,7 +41,7 @@ test('a moved plan keeps its date', async () => {
 
   await reassignDoctor('move')
 
-  expect(await listLivePlans()).toMatchObject([{ repId: newOwner.id, territoryId: 'north', date }])
+  expect(await listUndeletedPlans()).toMatchObject([{ repId: newOwner.id, territoryId: 'north', date }])
 })
 
 test('a removed plan is not created for the new owner', async () => {
@@ -49,7 +49,7 @@ test('a removed plan is not created for the new owner', async () => {
 
   await reassignDoctor('remove')
 
-  expect(await listLivePlans()).toEqual([])
+  expect(await listUndeletedPlans()).toEqual([])
 })
 
 test.each([
@@ -63,7 +63,7 @@ test.each([
 
   await reassignDoctor('remove')
 
-  expect(await listLivePlans()).toEqual([plan])
+  expect(await listUndeletedPlans()).toEqual([plan])
 })
 
 test('the plan of a colleague who loses access to the doctor is moved too', async () => {
@@ -72,7 +72,7 @@ test('the plan of a colleague who loses access to the doctor is moved too', asyn
 
   await reassignDoctor()
 
-  expect(await listLivePlans()).toMatchObject([{ repId: newOwner.id }])
+  expect(await listUndeletedPlans()).toMatchObject([{ repId: newOwner.id }])
 })
 
 test("a move into the new owner's full day changes nothing", async () => {

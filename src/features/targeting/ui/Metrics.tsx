@@ -29,15 +29,23 @@ export function MetricLegend() {
 
 export function MetricValues({ doctor, metrics }: DoctorWithMetrics) {
   const { t } = useTranslation('team', { keyPrefix: 'targeting' })
+  const target = getMonthlyCallTarget(doctor)
   const values = {
-    calls: t('calls', { callCount: metrics.monthCallCount, target: getMonthlyCallTarget(doctor) }),
+    calls: t('calls', { callCount: metrics.monthCallCount, target }),
     feedback: metrics.averageFeedback === null ? t('noValue') : formatNumber(metrics.averageFeedback),
     share: formatOwnShare(metrics),
   }
+  const colors = {
+    calls: metrics.monthCallCount >= target ? 'primary' : 'text',
+    feedback: metrics.averageFeedback === null ? 'textSecondary' : 'text',
+    share: metrics.totalUnits === 0 ? 'textSecondary' : 'text',
+  } as const
   return METRICS.map(({ name, icon }) => (
     <Row key={name} role='img' aria-label={`${t(`metrics.${name}`)}: ${values[name]}`} gap='xs'>
       <Icon name={icon} size={14} color='textSecondary' />
-      <Text variant='label'>{values[name]}</Text>
+      <Text variant='label' color={colors[name]}>
+        {values[name]}
+      </Text>
     </Row>
   ))
 }

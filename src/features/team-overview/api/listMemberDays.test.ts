@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 const readDay = async () => (await listMemberDays(database.reader, [member], getToday()))[0]
 
-test("the plan counts cover only the member's live plans of the date", async () => {
+test("the plan counts cover only the member's undeleted plans of the date", async () => {
   for (const fields of [
     { status: 'done' },
     {},

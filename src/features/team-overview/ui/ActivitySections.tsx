@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { CallRow, listCalls } from '@/entities/call'
-import { listDayPlans, PlanRow } from '@/entities/call-plan'
+import { listDayPlans, PlanRow, PlanStatusBadge } from '@/entities/call-plan'
 import { DoctorAvatar } from '@/entities/doctor'
 import { useDatabaseQuery } from '@/shared/database'
 import { useToday } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
-import { Badge, MenuRow, QueryView, RowGroup, SectionHeader, Skeleton, TextButton } from '@/shared/ui'
+import { MenuRow, QueryView, RowGroup, SectionHeader, Skeleton, TextButton } from '@/shared/ui'
 
 const RECENT_CALL_COUNT = 5
-const PLAN_STATUS_TONES = { planned: 'neutral', done: 'primary', missed: 'error' } as const
 
 export function MemberPlanSection({ repId }: { repId: string }) {
   const { t } = useTranslation('team')
@@ -35,12 +34,7 @@ export function MemberPlanSection({ repId }: { repId: string }) {
                 plan={plan}
                 subtitle={plan.doctor?.specialty}
                 leading={<DoctorAvatar doctor={plan.doctor} />}
-                trailing={
-                  <Badge
-                    label={t(`member.planStatus.${plan.status}`)}
-                    tone={PLAN_STATUS_TONES[plan.status]}
-                  />
-                }
+                trailing={<PlanStatusBadge plan={plan} />}
               />
             ))}
           </RowGroup>

@@ -1,9 +1,8 @@
-import { and, eq } from 'drizzle-orm'
 import { useTranslation } from 'react-i18next'
 import { useCallCounts } from '@/entities/call'
-import { isActiveDoctor, usePlanCounts } from '@/entities/call-plan'
+import { usePlanCounts } from '@/entities/call-plan'
 import { formatOwnShare, useUnitTotals } from '@/entities/rcpa'
-import { doctors, useDatabaseQuery } from '@/shared/database'
+import { useDatabaseQuery } from '@/shared/database'
 import { formatNumber } from '@/shared/i18n'
 import { getDateRange, sumBy, useToday } from '@/shared/lib'
 import { useAppNavigation } from '@/shared/navigation'
@@ -18,6 +17,7 @@ import {
   Text,
   TwoColumns,
 } from '@/shared/ui'
+import { countActiveDoctors } from '../api/countActiveDoctors'
 import type { MemberDay } from '../api/listMemberDays'
 import { useActivitySummary } from '../model/useActivitySummary'
 import { RecentCallSection, MemberPlanSection } from './ActivitySections'
@@ -52,7 +52,7 @@ export function MemberOverview({ day }: { day: MemberDay }) {
   const repId = day.member.id
   const activity = useActivitySummary(day)
   const { data: doctorCount } = useDatabaseQuery(['memberDoctorCount', repId], executor =>
-    executor.$count(doctors, and(eq(doctors.ownerId, repId), isActiveDoctor)),
+    countActiveDoctors(executor, repId),
   )
   const sections = (
     <>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useAppNavigation } from '@/shared/navigation'
+import { useIsLargeText } from '@/shared/theme'
 import { Avatar, Column, Icon, ProgressBar, Row, Text, Touchable } from '@/shared/ui'
 import type { MemberDay } from '../api/listMemberDays'
 import { useActivitySummary } from '../model/useActivitySummary'
@@ -7,6 +8,7 @@ import { useActivitySummary } from '../model/useActivitySummary'
 export function MemberRow({ day }: { day: MemberDay }) {
   const { t } = useTranslation('team')
   const navigation = useAppNavigation()
+  const isLargeText = useIsLargeText()
   const activity = useActivitySummary(day)
   const { member, planCount, donePlanCount } = day
   const hasPlan = planCount > 0
@@ -17,12 +19,10 @@ export function MemberRow({ day }: { day: MemberDay }) {
       onPress={() => navigation.navigate('TeamMember', { repId: member.id })}
     >
       <Row gap='md' paddingX='lg' paddingY='md'>
-        <Avatar name={member.name} />
+        {!isLargeText && <Avatar name={member.name} />}
         <Column flex={1} gap='xs'>
-          <Row gap='sm'>
-            <Text variant='rowTitle' flex={1} numberOfLines={2}>
-              {member.name}
-            </Text>
+          <Row gap='xs' justify='space-between' wrap>
+            <Text variant='rowTitle'>{member.name}</Text>
             <Text variant='label' color={hasPlan ? 'text' : 'textSecondary'}>
               {progressText}
             </Text>
@@ -30,7 +30,7 @@ export function MemberRow({ day }: { day: MemberDay }) {
           <ProgressBar fraction={hasPlan ? donePlanCount / planCount : 0} accessibilityLabel={progressText} />
           <Row gap='xs'>
             {activity.isSyncStale && <Icon name='cloud-off' size={12} color='warning' />}
-            <Text variant='caption' color={activity.isSyncStale ? 'warning' : 'textSecondary'}>
+            <Text variant='caption' flex={1} color={activity.isSyncStale ? 'warning' : 'textSecondary'}>
               {activity.text}
             </Text>
           </Row>

@@ -34,7 +34,7 @@ export function TargetingRow() {
   )
 }
 
-function TeamDay({ days }: { days: MemberDay[] }) {
+function TeamDay({ days, alerts }: { days: MemberDay[]; alerts: ReactNode }) {
   const { t } = useTranslation('team')
   const navigation = useAppNavigation()
   const isTablet = useIsTablet()
@@ -72,13 +72,21 @@ function TeamDay({ days }: { days: MemberDay[] }) {
         caption={t('day.teamCaption')}
         detail={t('day.inField', { count: days.filter(day => day.callCount > 0).length })}
       />
+      {alerts}
       <OffLocationBanner />
       {isTablet && secondarySections}
     </TwoColumns>
   )
 }
 
-export function TeamOverview({ banner }: { banner: ReactNode }) {
+interface TeamOverviewProps {
+  /** Displayed above the day's figures. */
+  banner: ReactNode
+  /** Displayed below them. */
+  alerts: ReactNode
+}
+
+export function TeamOverview({ banner, alerts }: TeamOverviewProps) {
   const { t } = useTranslation('team')
   return (
     <QueryView query={useTeamDay()} skeleton={<Skeleton shape='cards' />}>
@@ -86,15 +94,18 @@ export function TeamOverview({ banner }: { banner: ReactNode }) {
         <ScrollContent isWide={days.length > 0} hasFloatingButton>
           {banner}
           {days.length > 0 ? (
-            <TeamDay days={days} />
+            <TeamDay days={days} alerts={alerts} />
           ) : (
-            <Card>
-              <EmptyState
-                icon='users'
-                title={t('overview.emptyTitle')}
-                message={t('overview.emptyMessage')}
-              />
-            </Card>
+            <>
+              {alerts}
+              <Card>
+                <EmptyState
+                  icon='users'
+                  title={t('overview.emptyTitle')}
+                  message={t('overview.emptyMessage')}
+                />
+              </Card>
+            </>
           )}
         </ScrollContent>
       )}

@@ -19,7 +19,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: sizes.readableWidth,
     alignSelf: 'center',
     padding: spacing.lg,
   },
@@ -34,6 +33,8 @@ interface CardListProps<Item> {
   header?: ReactElement
   footer?: ReactElement
   emptyState?: ReactElement
+  /** Uses the full width on a tablet. */
+  isWide?: boolean
   hasFloatingButton?: boolean
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: string
@@ -46,6 +47,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
   const { items, getKey, renderRow, header, footer, emptyState, hasFloatingButton, onRefresh, onEndReached } =
     props
   const paddingBottom = useBottomClearance(hasFloatingButton) + spacing.lg
+  const maxWidth = props.isWide ? undefined : sizes.readableWidth
   const refreshControl = useRefreshControl(onRefresh)
   const listRef = useRef<FlatList<Item>>(null)
   useEffect(() => {
@@ -67,7 +69,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       ListEmptyComponent={emptyState}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { maxWidth, paddingBottom }]}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps='handled'
       tabIndex={0}
