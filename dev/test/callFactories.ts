@@ -1,4 +1,11 @@
-import { callVoids, formAnswers, playlistItems, sampleLines, viewEvents } from '@/shared/database'
+import {
+  callVoids,
+  formAnswers,
+  playlistItems,
+  replaceViewSummaries,
+  sampleLines,
+  viewEvents,
+} from '@/shared/database'
 import { createId } from '@/shared/lib'
 import { createCall, defineFactory, UPDATED_AT, USER_ID } from './database'
 
@@ -16,7 +23,11 @@ export const createOpenCall = (database, fields = {}) =>
 
 export const createPlaylistItem = defineFactory(playlistItems, () => ({ sortOrder: 0 }))
 
-export const createSampleLine = defineFactory(sampleLines, () => ({ product: 'Tensora', qty: 1 }))
+export const createSampleLine = defineFactory(sampleLines, () => ({
+  repId: USER_ID,
+  product: 'Tensora',
+  qty: 1,
+}))
 
 export const createViewEvent = defineFactory(viewEvents, () => ({
   repId: USER_ID,
@@ -26,6 +37,16 @@ export const createViewEvent = defineFactory(viewEvents, () => ({
   startedAt: UPDATED_AT,
   seconds: 10,
 }))
+
+/** Creates a submitted call with one view event for each element of `views`. */
+export async function createCallWithViews(database, views, callFields = {}) {
+  const call = await createCall(database, callFields)
+  for (const fields of views) {
+    await createViewEvent(database, { callId: call.id, ...fields })
+  }
+  await database.runTransaction(executor => replaceViewSummaries(executor, [call.id]))
+  return call
+}
 
 export const createFormAnswer = defineFactory(formAnswers, () => ({
   collateralId: createId(),

@@ -27,6 +27,6 @@ export const createSampleFlag = defineFactory(sampleFlags, () => ({
 /** Creates a submitted call that gave `qty` units of `LOT`. */
 export async function createSampleCall(database, qty, callFields = {}) {
   const call = await createCall(database, callFields)
-  await createSampleLine(database, { ...LOT, callId: call.id, qty })
+  await createSampleLine(database, { ...LOT, callId: call.id, repId: call.repId, qty })
   return call
 }

@@ -77,7 +77,9 @@ export function saveCall(device: TestDevice, doctorId, fields = {}) {
       status: 'submitted',
       ...fields,
     })
-    await executor.insert(sampleLines).values({ id: randomUUID(), callId, ...LOT, qty: 2 })
+    await executor
+      .insert(sampleLines)
+      .values({ id: randomUUID(), callId, repId: device.session.userId, ...LOT, qty: 2 })
     await executor.insert(viewEvents).values({ id: randomUUID(), callId, ...getViewEventValues(device) })
     return callId
   })

@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native'
-import { createCallVoid, createSampleLine, createViewEvent } from '@test/callFactories'
+import { createCallVoid, createCallWithViews, createSampleLine } from '@test/callFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, USER_ID } from '@test/database'
 import { createRcpaEntry, getShareLines } from '@test/rcpaFactories'
@@ -12,9 +12,12 @@ async function renderTeamReports(params?) {
   await createUser(database, { id: 'sara', name: 'Sara Khan', managerId: USER_ID })
   await createDoctor(database, { ownerId: 'ravi' })
   const plan = await createPlan(database, { repId: 'ravi', status: 'done' })
-  const call = await createCall(database, { repId: 'ravi', planId: plan.id, productsDiscussed: ['Glycora'] })
+  const call = await createCallWithViews(database, [{ seconds: 12 }], {
+    repId: 'ravi',
+    planId: plan.id,
+    productsDiscussed: ['Glycora'],
+  })
   await createSampleLine(database, { callId: call.id, qty: 5 })
-  await createViewEvent(database, { callId: call.id, seconds: 12 })
   await createCall(database, { repId: 'sara' })
   await createRcpaEntry(database, { repId: 'sara', lines: getShareLines(30, 70) })
   await createCallVoid(database, { callId: (await createCall(database, { repId: 'sara' })).id })

@@ -24,7 +24,7 @@ test('an upgrade from the first version keeps a pending call and its samples', a
   const { reader } = await Database.open(connection)
 
   expect(await reader.select().from(calls)).toMatchObject([{ id: 'call', syncState: 'pending' }])
-  expect(await reader.select().from(sampleLines)).toMatchObject([{ callId: 'call', qty: 2 }])
+  expect(await reader.select().from(sampleLines)).toMatchObject([{ callId: 'call', repId: 'rep', qty: 2 }])
 })
 
 test('a failed migration leaves the rows and the version unchanged', async () => {

@@ -13,8 +13,7 @@ const isDoctorReadable = sql`not exists (
 
 /**
  * Excludes tombstones, and pending plans whose doctor can no longer be called. A done or missed plan counts
- * regardless of later changes to its doctor. The query must left-join `doctors`, because a doctor who moved
- * to another territory has no row.
+ * regardless of later changes to its doctor.
  */
 export function isCountedPlan(): SQL | undefined {
   return and(
@@ -22,7 +21,7 @@ export function isCountedPlan(): SQL | undefined {
     or(
       ne(callPlans.status, 'planned'),
       lt(callPlans.date, getToday()),
-      and(isActiveDoctor, isDoctorReadable),
+      sql`exists (select 1 from doctors where doctors.id = call_plans.doctor_id and ${isActiveDoctor} and ${isDoctorReadable})`,
     ),
   )
 }

@@ -92,7 +92,6 @@ export function countPlansByDate(executor: Executor, repId: string, range: DateR
       doneCount: sql<number>`count(*) filter (where ${isDonePlan})`,
     })
     .from(callPlans)
-    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(
       and(
         eq(callPlans.repId, repId),

@@ -1,13 +1,6 @@
-import { and, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
-import {
-  calls,
-  isCountedCall,
-  sampleLines,
-  stockMovements,
-  type Executor,
-  type StockMovement,
-} from '@/shared/database'
+import { stockMovements, type Executor, type StockMovement } from '@/shared/database'
 import type { LotBalance, LotKey } from '../model/lots'
 
 // The latest issue sets the date, so that a manager can correct a wrong one.
@@ -20,25 +13,19 @@ const latestExpiryDate = sql<string>`(
   limit 1
 )`
 
-const sumMovements = (kind: StockMovement['kind']) => sql<number>`sum(iif(kind = ${kind}, qty, 0))`
+// A draft has no sample lines. Excluding voided lines by rowid keeps the sum within `sample_lines_lot`.
+const givenQty = sql<number>`(
+  select coalesce(sum(given.qty), 0) from sample_lines given
+  where given.product = stock_movements.product
+    and given.lot_number = stock_movements.lot_number
+    and given.rep_id = stock_movements.rep_id
+    and given.rowid not in (select sample_lines.rowid from call_voids cross join sample_lines using (call_id))
+)`
 
-const getBalanceKey = (row: { repId: string; product: string; lotNumber: string | null }) =>
-  JSON.stringify([row.repId, row.product, row.lotNumber])
+const sumMovements = (kind: StockMovement['kind']) => sql<number>`sum(iif(kind = ${kind}, qty, 0))`
 
 export function matchLot(table: Record<keyof LotKey, SQLiteColumn>, lot: LotKey): SQL | undefined {
   return and(eq(table.product, lot.product), eq(table.lotNumber, lot.lotNumber))
-}
-
-async function readGivenQuantities(executor: Executor, repIds: string[], lot?: LotKey) {
-  const keyColumns = { repId: calls.repId, product: sampleLines.product, lotNumber: sampleLines.lotNumber }
-  const lotCondition = lot ? matchLot(sampleLines, lot) : isNotNull(sampleLines.lotNumber)
-  const rows = await executor
-    .select({ ...keyColumns, qty: sql<number>`sum(${sampleLines.qty})` })
-    .from(sampleLines)
-    .innerJoin(calls, eq(calls.id, sampleLines.callId))
-    .where(and(lotCondition, inArray(calls.repId, repIds), isCountedCall))
-    .groupBy(...Object.values(keyColumns))
-  return new Map(rows.map(row => [getBalanceKey(row), row.qty]))
 }
 
 /**
@@ -59,17 +46,11 @@ export async function listLotBalances(
       expiryDate: latestExpiryDate,
       issuedQty: sumMovements('issue'),
       returnedQty: sumMovements('return'),
+      givenQty,
     })
     .from(stockMovements)
     .where(and(inArray(repId, repIds), lot && matchLot(stockMovements, lot)))
     .groupBy(repId, product, lotNumber)
     .orderBy(latestExpiryDate, product, lotNumber)
-  if (rows.length === 0) {
-    return []
-  }
-  const givenQuantities = await readGivenQuantities(executor, repIds, lot)
-  return rows.map(row => {
-    const givenQty = givenQuantities.get(getBalanceKey(row)) ?? 0
-    return { ...row, givenQty, balance: row.issuedQty - row.returnedQty - givenQty }
-  })
+  return rows.map(row => ({ ...row, balance: row.issuedQty - row.returnedQty - row.givenQty }))
 }

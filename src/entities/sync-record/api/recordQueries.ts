@@ -118,6 +118,10 @@ export async function storeRecords(
   for (const child of children) {
     await storeChildren(executor, child, writtenRecords)
   }
+  await type.afterStore?.(
+    executor,
+    writtenRecords.map(record => record.id),
+  )
   const unwrittenIds = records.map(record => record.id).filter(id => !writtenIds.has(id))
   if (unwrittenIds.length > 0) {
     await executor

@@ -14,6 +14,7 @@ import {
   geofences,
   rcpaEntries,
   rcpaLines,
+  replaceViewSummaries,
   sampleFlags,
   sampleLines,
   sampleReviews,
@@ -23,6 +24,7 @@ import {
   users,
   viewEvents,
   type EditableTable,
+  type Executor,
   type PushedTable,
   type SyncScope,
   type User,
@@ -46,6 +48,8 @@ export interface RecordType {
   children?: ChildType[]
   /** Columns that exist on the device only, besides the sync columns. */
   localFields?: string[]
+  /** Updates derived rows after the records with `ids` and their children were written. */
+  afterStore?(executor: Executor, ids: string[]): Promise<void>
 }
 
 export type PushedTypeName =
@@ -131,10 +135,11 @@ export const pushedTypes: PushedType[] = [
     scope: 'tx',
     table: calls,
     children: [
-      { field: 'sampleLines', table: sampleLines, parentKey: 'callId' },
+      { field: 'sampleLines', table: sampleLines, parentKey: 'callId', inheritedFields: ['repId'] },
       { field: 'viewEvents', table: viewEvents, parentKey: 'callId', inheritedFields: ['repId'] },
       { field: 'formAnswers', table: formAnswers, parentKey: 'callId' },
     ],
+    afterStore: replaceViewSummaries,
     summary: { label: calls.doctorName, time: calls.checkInAt },
     pushCondition: eq(calls.status, 'submitted'),
     getWriteCondition: user => eq(calls.repId, user.id),

@@ -1,7 +1,7 @@
 import { findCall, getCallSeconds, listSampleLines, reopenRejectedCall } from '@/entities/call'
-import { callPlans, calls } from '@/shared/database'
+import { callPlans, calls, viewSummaries } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
-import { createCallVoid, createOpenCall, createSampleLine } from '@test/callFactories'
+import { createCallVoid, createOpenCall, createSampleLine, createViewEvent } from '@test/callFactories'
 import { createCall, createDoctor, createPlan, createTestDatabase, USER_ID } from '@test/database'
 import { EMPTY_REPORT } from '../model/reportSchema'
 import { findReportDraft } from './reportDraft'
@@ -181,6 +181,18 @@ describe('a rejected call', () => {
     await runWrite(submitCall, call.id, { ...REPORT, sampleLines: SAMPLE_LINES })
 
     expect(await listSampleLines(database.reader, call.id)).toMatchObject(SAMPLE_LINES)
+  })
+
+  test('summarizes each view once when it is submitted again', async () => {
+    const call = await createOpenCall(database)
+    await createViewEvent(database, { callId: call.id, slideIndex: 2, seconds: 7 })
+    await runWrite(submitCall, call.id, REPORT)
+    await runWrite(executor => executor.update(calls).set({ syncState: 'failed' }))
+    await runWrite(reopenRejectedCall, call.id)
+
+    await runWrite(submitCall, call.id, REPORT)
+
+    expect(await listRows(viewSummaries)).toMatchObject([{ slideIndexes: '2', seconds: '7' }])
   })
 
   test('cannot be reopened while another call is open', async () => {

@@ -8,6 +8,7 @@ import {
   calls,
   insertRecord,
   playlistItems,
+  replaceViewSummaries,
   reportDrafts,
   sampleLines,
   updateRecord,
@@ -78,8 +79,9 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
     })
     .where(eq(calls.id, call.id))
   for (const line of report.sampleLines) {
-    await executor.insert(sampleLines).values({ ...line, id: createId(), callId: call.id })
+    await executor.insert(sampleLines).values({ ...line, id: createId(), callId: call.id, repId: call.repId })
   }
+  await replaceViewSummaries(executor, [call.id])
   if (nextVisit) {
     await planNextVisit(executor, call, nextVisit)
   }

@@ -1,46 +1,80 @@
-import { and, count, countDistinct, eq, gte, min, sql } from 'drizzle-orm'
+import { and, count, countDistinct, eq, min, sql } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 import { countWhere, isCallInScope } from '@/entities/report'
-import { calls, collateralVersions, formAnswers, viewEvents, type Executor } from '@/shared/database'
+import {
+  calls,
+  collateralVersions,
+  formAnswers,
+  viewEvents,
+  viewSummaries,
+  type Executor,
+} from '@/shared/database'
 import type { ReportScope } from '@/shared/navigation'
 
 const MIN_VIEW_SECONDS = 1
 
 // A literal, so that SQLite matches the partial index `view_events_liked`.
-const isLiked = sql`view_events.liked = 1`
-const isEventOfCall = eq(viewEvents.callId, calls.id)
+const isLikeInCall = and(eq(viewEvents.callId, calls.id), sql`view_events.liked = 1`)
 
-const groupColumns = {
-  collateralId: viewEvents.collateralId,
-  specialty: calls.doctorSpecialty,
-  doctorClass: calls.doctorClass,
-  slideIndex: viewEvents.slideIndex,
+const segmentColumns = { specialty: calls.doctorSpecialty, doctorClass: calls.doctorClass }
+
+/** Concatenates the comma-separated integers of a group's rows. */
+function concatIntegers(column: SQLiteColumn) {
+  return sql`group_concat(${column})`.mapWith((text: string): number[] => JSON.parse(`[${text}]`))
+}
+
+/** `slideIndexes` and `durations` have one element per view. */
+function sumViewsBySlide(slideIndexes: number[], durations: number[]) {
+  const totalsByIndex = new Map<number, { slideIndex: number; viewCount: number; seconds: number }>()
+  slideIndexes.forEach((slideIndex, viewIndex) => {
+    const seconds = durations[viewIndex]!
+    if (seconds >= MIN_VIEW_SECONDS) {
+      const totals = totalsByIndex.get(slideIndex) ?? { slideIndex, viewCount: 0, seconds: 0 }
+      totals.viewCount += 1
+      totals.seconds += seconds
+      totalsByIndex.set(slideIndex, totals)
+    }
+  })
+  return [...totalsByIndex.values()]
 }
 
 /** Returns the view count and time per slide, specialty and class. */
-export function sumViews(executor: Executor, scope: ReportScope) {
-  return executor
+export async function sumViews(executor: Executor, scope: ReportScope) {
+  const columns = {
+    collateralId: viewSummaries.collateralId,
+    version: viewSummaries.collateralVersion,
+    ...segmentColumns,
+  }
+  const groups = await executor
     .select({
-      ...groupColumns,
-      version: viewEvents.collateralVersion,
-      viewCount: count(),
-      seconds: sql<number>`sum(${viewEvents.seconds})`,
+      ...columns,
+      slideIndexes: concatIntegers(viewSummaries.slideIndexes),
+      durations: concatIntegers(viewSummaries.seconds),
     })
     .from(calls)
-    .innerJoin(viewEvents, isEventOfCall)
-    .where(and(isCallInScope(scope), gte(viewEvents.seconds, MIN_VIEW_SECONDS)))
-    .groupBy(...Object.values(groupColumns), viewEvents.collateralVersion)
+    .innerJoin(viewSummaries, eq(viewSummaries.callId, calls.id))
+    .where(isCallInScope(scope))
+    .groupBy(...Object.values(columns))
+  return groups.flatMap(({ slideIndexes, durations, ...group }) =>
+    sumViewsBySlide(slideIndexes, durations).map(totals => ({ ...group, ...totals })),
+  )
 }
 
 /** Returns the number of calls with a like per slide, specialty and class. */
 export function countLikes(executor: Executor, scope: ReportScope) {
+  const columns = {
+    collateralId: viewEvents.collateralId,
+    slideIndex: viewEvents.slideIndex,
+    ...segmentColumns,
+  }
   return executor
     .select({
-      ...groupColumns,
+      ...columns,
       version: min(viewEvents.collateralVersion),
       likeCount: countDistinct(calls.id),
     })
     .from(calls)
-    .innerJoin(viewEvents, and(isEventOfCall, isLiked))
+    .innerJoin(viewEvents, isLikeInCall)
     .leftJoin(
       collateralVersions,
       and(
@@ -50,7 +84,7 @@ export function countLikes(executor: Executor, scope: ReportScope) {
     )
     .where(isCallInScope(scope))
     .groupBy(
-      ...Object.values(groupColumns),
+      ...Object.values(columns),
       sql`coalesce(${collateralVersions.sha256}, ${viewEvents.collateralVersion})`,
     )
 }
@@ -59,7 +93,7 @@ export async function countDoctorsWithLikes(executor: Executor, scope: ReportSco
   const row = await executor
     .select({ doctorCount: countDistinct(calls.doctorId) })
     .from(calls)
-    .innerJoin(viewEvents, and(isEventOfCall, isLiked))
+    .innerJoin(viewEvents, isLikeInCall)
     .where(isCallInScope(scope))
     .get()
   return row!.doctorCount

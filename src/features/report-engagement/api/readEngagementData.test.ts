@@ -1,4 +1,4 @@
-import { createCallVoid, createFormAnswer, createOpenCall, createViewEvent } from '@test/callFactories'
+import { createCallVoid, createCallWithViews, createFormAnswer, createViewEvent } from '@test/callFactories'
 import { addPublishedVersion, createPublishedCollateral } from '@test/collateralFactories'
 import { createCall, createTestDatabase } from '@test/database'
 import { createMonthScope } from '@test/reportScopes'
@@ -16,13 +16,12 @@ beforeEach(async () => {
 const readData = () => readEngagementData(database.reader, createMonthScope())
 const getAverages = slides => slides.map(slide => getAverageTime(slide).value)
 
-async function createCallWithViews(views, callFields = {}) {
-  const call = await createCall(database, callFields)
-  for (const fields of views) {
-    await createViewEvent(database, { callId: call.id, collateralId: 'deck', ...fields })
-  }
-  return call
-}
+const presentDeck = (views, callFields?) =>
+  createCallWithViews(
+    database,
+    views.map(fields => ({ collateralId: 'deck', ...fields })),
+    callFields,
+  )
 
 async function createResponses(kind, responses) {
   const slideFields = [{ kind: 'form', formFields: [{ kind, question: 'Question' }] }]
@@ -37,20 +36,36 @@ async function createResponses(kind, responses) {
 }
 
 test('views of 10 s and 20 s average 15 s', async () => {
-  await createCallWithViews([{ seconds: 10 }, { seconds: 20, slideIndex: 2 }])
+  await presentDeck([{ seconds: 10 }, { seconds: 20, slideIndex: 2 }])
 
   expect(getAverageTime((await readData()).totals).value).toBe(15)
 })
 
+test('the views of several calls add up per slide', async () => {
+  await presentDeck([{ seconds: 10 }, { slideIndex: 2, seconds: 5 }])
+  await presentDeck([{ slideIndex: 2, seconds: 7 }, { seconds: 30 }])
+
+  expect((await readData()).slides).toMatchObject([
+    { slideIndex: 1, viewCount: 2, seconds: 40 },
+    { slideIndex: 2, viewCount: 2, seconds: 12 },
+  ])
+})
+
+test('a view of one second counts', async () => {
+  await presentDeck([{ seconds: 1 }])
+
+  expect((await readData()).totals.viewCount).toBe(1)
+})
+
 test('a view under one second adds only its like', async () => {
-  await createCallWithViews([{ seconds: 0, liked: true }])
+  await presentDeck([{ seconds: 0, liked: true }])
 
   expect((await readData()).totals).toEqual({ viewCount: 0, seconds: 0, likeCount: 1 })
 })
 
 test('a video adds only its like', async () => {
   const video = await createPublishedCollateral(database, { slideFields: [{ kind: 'video' }] })
-  await createCallWithViews([{ collateralId: video.id, seconds: 300, liked: true }])
+  await presentDeck([{ collateralId: video.id, seconds: 300, liked: true }])
 
   expect((await readData()).totals).toEqual({ viewCount: 0, seconds: 0, likeCount: 1 })
 })
@@ -62,37 +77,33 @@ test('a view outside a call does not count', async () => {
 })
 
 test("a draft's views do not count", async () => {
-  await createViewEvent(database, { callId: (await createOpenCall(database)).id, liked: true })
+  await presentDeck([{ liked: true }], { status: 'draft' })
 
   expect((await readData()).slides).toEqual([])
 })
 
 test("a voided call's views do not count", async () => {
-  await createCallVoid(database, { callId: (await createCallWithViews([{ liked: true }])).id })
+  await createCallVoid(database, { callId: (await presentDeck([{ liked: true }])).id })
 
   expect((await readData()).slides).toEqual([])
 })
 
 test('a like counts once per call and slide', async () => {
-  await createCallWithViews([{ liked: true }, { liked: true }], { doctorId: 'a' })
-  await createCallWithViews([{ liked: true }], { doctorId: 'a' })
+  await presentDeck([{ liked: true }, { liked: true }], { doctorId: 'a' })
+  await presentDeck([{ liked: true }], { doctorId: 'a' })
 
   expect(await readData()).toMatchObject({ totals: { likeCount: 2 }, likingDoctorCount: 1 })
 })
 
 test('ranks the liked slides by their likes', async () => {
-  await createCallWithViews([
-    { slideIndex: 1, liked: true },
-    { slideIndex: 2, liked: true },
-    { slideIndex: 3 },
-  ])
-  await createCallWithViews([{ slideIndex: 2, liked: true }])
+  await presentDeck([{ slideIndex: 1, liked: true }, { slideIndex: 2, liked: true }, { slideIndex: 3 }])
+  await presentDeck([{ slideIndex: 2, liked: true }])
 
   expect((await readData()).likedSlides.map(slide => slide.slideIndex)).toEqual([2, 1])
 })
 
 test("a deck's time per slide includes its unviewed slides", async () => {
-  await createCallWithViews([{ seconds: 10 }, { seconds: 20 }, { slideIndex: 3, seconds: 4 }])
+  await presentDeck([{ seconds: 10 }, { seconds: 20 }, { slideIndex: 3, seconds: 4 }])
 
   expect(getAverages((await readData()).decks[0].slides)).toEqual([15, null, 4])
 })
@@ -102,8 +113,8 @@ test.each([
   ['an equal SHA-256 are combined', 'original', { Story: 20 }],
 ])('versions with %s', async (_name, content, expectedAverages) => {
   await addPublishedVersion(database, 'deck', { version: 2, content })
-  await createCallWithViews([{ collateralVersion: 1, seconds: 10 }])
-  await createCallWithViews([{ collateralVersion: 2, seconds: 30 }])
+  await presentDeck([{ collateralVersion: 1, seconds: 10 }])
+  await presentDeck([{ collateralVersion: 2, seconds: 30 }])
 
   const averages = (await readData()).decks.map(({ deck, slides }) => [
     formatDeckTitle(deck),
@@ -114,20 +125,20 @@ test.each([
 })
 
 test('a view of content that has not synced still counts', async () => {
-  await createCallWithViews([{ collateralId: 'unknown', collateralVersion: null }])
+  await presentDeck([{ collateralId: 'unknown', collateralVersion: null }])
 
   expect((await readData()).totals.viewCount).toBe(1)
 })
 
 test('a specialty prefers the topic with the most likes', async () => {
-  await createCallWithViews(
+  await presentDeck(
     [
       { slideIndex: 1, liked: true },
       { slideIndex: 2, seconds: 90 },
     ],
     { doctorSpecialty: 'Cardiology' },
   )
-  await createCallWithViews([{ slideIndex: 2, liked: true }], { doctorSpecialty: 'Diabetology' })
+  await presentDeck([{ slideIndex: 2, liked: true }], { doctorSpecialty: 'Diabetology' })
 
   expect((await readData()).segments.specialty).toMatchObject([
     { name: 'Cardiology', topTopic: 'Dosing' },
@@ -137,7 +148,7 @@ test('a specialty prefers the topic with the most likes', async () => {
 
 test('a class without likes prefers the content with the most time', async () => {
   const guide = await createPublishedCollateral(database, { title: 'Guide' })
-  await createCallWithViews([{ seconds: 5 }, { collateralId: guide.id, seconds: 50 }], { doctorClass: 'B' })
+  await presentDeck([{ seconds: 5 }, { collateralId: guide.id, seconds: 50 }], { doctorClass: 'B' })
 
   expect((await readData()).segments.doctorClass).toMatchObject([{ name: 'B', topContent: 'Guide' }])
 })

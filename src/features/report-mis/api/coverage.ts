@@ -16,21 +16,10 @@ export interface CoverageFilter {
   doctorClass?: DoctorClass
 }
 
-function selectCalledDoctors(executor: Executor, scope: ReportScope) {
-  return executor
-    .select({
-      id: calls.doctorId,
-      callCount: count().as('call_count'),
-      // With one max() in the select list, SQLite reads the columns below from the row that has the maximum.
-      lastCheckInAt: sql<string>`max(calls.check_in_at)`.as('last_check_in_at'),
-      lastCallDate: calls.callDate,
-      name: calls.doctorName,
-      class: calls.doctorClass,
-      specialty: calls.doctorSpecialty,
-    })
-    .from(calls)
-    .where(isCallInScope(scope))
-    .groupBy(calls.doctorId)
+// With one max() in a select list, SQLite reads the other columns from the row that has the maximum.
+const lastCallColumns = {
+  lastCheckInAt: sql<string>`max(calls.check_in_at)`.as('last_check_in_at'),
+  class: calls.doctorClass,
 }
 
 function isUncalledDoctor(executor: Executor, scope: ReportScope) {
@@ -39,7 +28,12 @@ function isUncalledDoctor(executor: Executor, scope: ReportScope) {
 }
 
 export async function readCoverage(executor: Executor, scope: ReportScope): Promise<ClassCoverage[]> {
-  const called = selectCalledDoctors(executor, scope).as('called')
+  const called = executor
+    .select(lastCallColumns)
+    .from(calls)
+    .where(isCallInScope(scope))
+    .groupBy(calls.doctorId)
+    .as('called')
   const calledRows = await executor
     .select({ class: called.class, doctorCount: count() })
     .from(called)
@@ -61,7 +55,19 @@ function filterByClass<Row extends { class: DoctorClass }>(rows: Row[], doctorCl
 }
 
 export async function listCalledDoctors(executor: Executor, { scope, doctorClass }: CoverageFilter) {
-  return sortByName(filterByClass(await selectCalledDoctors(executor, scope), doctorClass))
+  const rows = await executor
+    .select({
+      ...lastCallColumns,
+      id: calls.doctorId,
+      name: calls.doctorName,
+      specialty: calls.doctorSpecialty,
+      lastCallDate: calls.callDate,
+      callCount: count(),
+    })
+    .from(calls)
+    .where(isCallInScope(scope))
+    .groupBy(calls.doctorId)
+  return sortByName(filterByClass(rows, doctorClass))
 }
 
 export async function listUncalledDoctors(executor: Executor, { scope, doctorClass }: CoverageFilter) {

@@ -5,7 +5,6 @@ import { callPlans, doctors, users, type Executor } from '@/shared/database'
 import { getToday } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
 
-/** The query must left-join `doctors` and `users`: a doctor who changed territory may have no row. */
 function isPlanInScope({ repIds, range }: ReportScope) {
   return and(
     inArray(callPlans.repId, repIds),
@@ -15,6 +14,7 @@ function isPlanInScope({ repIds, range }: ReportScope) {
   )
 }
 
+/** Returns one row per representative and date. That is the index order, so SQLite does not sort. */
 export function countDuePlansByDate(executor: Executor, scope: ReportScope) {
   return executor
     .select({
@@ -23,10 +23,8 @@ export function countDuePlansByDate(executor: Executor, scope: ReportScope) {
       doneCount: countWhere(isDonePlan),
     })
     .from(callPlans)
-    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
-    .leftJoin(users, eq(users.id, callPlans.repId))
     .where(isPlanInScope(scope))
-    .groupBy(callPlans.date)
+    .groupBy(callPlans.repId, callPlans.date)
 }
 
 export async function listDuePlans(executor: Executor, scope: ReportScope) {

@@ -10,7 +10,15 @@ import {
   setUpServer,
   TestDevice,
 } from '@test/sync'
-import { calls, doctors, formAnswers, hasUnsentRecords, userSyncTimes, viewEvents } from '@/shared/database'
+import {
+  calls,
+  doctors,
+  formAnswers,
+  hasUnsentRecords,
+  userSyncTimes,
+  viewEvents,
+  viewSummaries,
+} from '@/shared/database'
 
 const context = setUpServer()
 
@@ -44,6 +52,19 @@ test('a pulled call brings its children', async () => {
 
   expect(await device.listRows(viewEvents)).toMatchObject(children.viewEvents)
   expect(await device.listRows(formAnswers)).toMatchObject(children.formAnswers)
+})
+
+test("a pull summarizes a call's view events", async () => {
+  const { server, rep } = context
+  await server.createCall(rep, await server.createDoctor(rep), {
+    viewEvents: [{ slideIndex: 2, seconds: 7 }],
+  })
+
+  const device = await context.openSyncedDevice()
+
+  expect(await device.session.database.reader.select().from(viewSummaries)).toMatchObject([
+    { slideIndexes: '2', seconds: '7' },
+  ])
 })
 
 test('a pulled view event takes the representative of its call', async () => {

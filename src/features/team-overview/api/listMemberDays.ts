@@ -4,7 +4,6 @@ import { countWhere } from '@/entities/report'
 import {
   callPlans,
   calls,
-  doctors,
   isCountedCall,
   users,
   userSyncTimes,
@@ -40,7 +39,6 @@ function listPlanCounts(executor: Executor, repIds: string[], date: string) {
       donePlanCount: countWhere(isDonePlan),
     })
     .from(callPlans)
-    .leftJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(and(inArray(callPlans.repId, repIds), eq(callPlans.date, date), isCountedPlan()))
     .groupBy(callPlans.repId)
 }

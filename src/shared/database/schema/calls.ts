@@ -54,13 +54,15 @@ export const sampleLines = sqliteTable(
   {
     id: text().primaryKey(),
     callId: callIdColumn().notNull(),
+    /** A copy of the call's `repId`, so that a lot's balance is a sum over one index. */
+    repId: text().notNull(),
     product: text().notNull(),
     qty: integer().notNull(),
     lotNumber: text(),
   },
   table => [
     index('sample_lines_call').on(table.callId),
-    index('sample_lines_lot').on(table.product, table.lotNumber),
+    index('sample_lines_lot').on(table.product, table.lotNumber, table.repId, table.qty),
   ],
 )
 export type SampleLine = typeof sampleLines.$inferSelect
@@ -88,6 +90,23 @@ export const viewEvents = sqliteTable(
   ],
 )
 export type ViewEvent = typeof viewEvents.$inferSelect
+
+/**
+ * Device only: the view events of a submitted call, with one row per version of an item. A team's month has
+ * too many events to group them in SQL. `replaceViewSummaries` writes the rows.
+ */
+export const viewSummaries = sqliteTable(
+  'view_summaries',
+  {
+    callId: callIdColumn().notNull(),
+    collateralId: text().notNull(),
+    collateralVersion: integer(),
+    /** Comma-separated, with one element per event, in the order of `seconds`. */
+    slideIndexes: text().notNull(),
+    seconds: text().notNull(),
+  },
+  table => [index('view_summaries_call').on(table.callId)],
+)
 
 export const formAnswers = sqliteTable(
   'form_answers',
