@@ -1,4 +1,4 @@
-import { captureScreen, captureState, expect, signIn, test, waitForSyncStatus } from '../support'
+import { captureScreen, captureState, expect, openTab, signIn, test, waitForSyncStatus } from '../support'
 import { getButton, openDoctor } from '../support/doctors'
 import { openMenuRow } from '../support/planner'
 import { selectOption } from '../support/rcpa'
@@ -49,6 +49,15 @@ test('long names and own calls at 320 wide', async ({ page, server, team }) => {
   await getButton(page, 'Back').click()
   await openDoctor(page, doctor.name)
   await captureState(page, 'manager/narrow-doctor')
+})
+
+test('before the call history has arrived', async ({ page, team }) => {
+  await page.route(/\/sync\/pull\?.*scope=tx/, route => route.abort())
+  await signIn(page, team.manager)
+  await expect(page.getByText('Call history is still downloading')).toBeVisible()
+  await captureState(page, 'manager/home-incomplete')
+  await openTab(page, 'Reports')
+  await captureState(page, 'reports/incomplete')
 })
 
 test('a manager without a team', async ({ page, server }) => {

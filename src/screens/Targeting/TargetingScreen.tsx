@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { TargetingFilters, TargetingList, useTargetingList } from '@/features/targeting'
 import { formatNumber } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/navigation'
-import { Header, ReadableColumn, Screen, Text } from '@/shared/ui'
+import { Header, Screen, Text } from '@/shared/ui'
 
 export function TargetingScreen({ route }: ScreenProps<'Targeting'>) {
   const { t } = useTranslation('team')
@@ -21,11 +21,7 @@ export function TargetingScreen({ route }: ScreenProps<'Targeting'>) {
           )
         }
       >
-        {hasDoctors && (
-          <ReadableColumn gap='md'>
-            <TargetingFilters list={list} />
-          </ReadableColumn>
-        )}
+        {hasDoctors && <TargetingFilters list={list} />}
       </Header>
       <TargetingList list={list} />
     </Screen>

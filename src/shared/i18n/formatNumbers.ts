@@ -7,9 +7,10 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value)
 }
 
-/** "34%" for a `fraction` of 0.34. */
+/** "34%" for a `fraction` of 0.34. A positive `fraction` never reads "0%". */
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`
+  const percent = Math.round(fraction * 100)
+  return percent === 0 && fraction > 0 ? '<1%' : `${percent}%`
 }
 
 /** "240 m" or "1.6 km". */

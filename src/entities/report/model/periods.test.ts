@@ -1,4 +1,4 @@
-import { formatPeriod, shiftPeriod, splitIntoBuckets } from './periods'
+import { formatPeriod, getPresetRanges, shiftPeriod, splitIntoBuckets } from './periods'
 
 function parseRange(text) {
   const [startDate, endDate] = text.split('/')
@@ -30,6 +30,10 @@ test.each([
   ['2025-06-01/2026-12-31', ['2025', '2026']],
 ])('splits %s into the buckets %j', (range, expectedLabels) => {
   expect(splitIntoBuckets(parseRange(range)).map(bucket => bucket.label)).toEqual(expectedLabels)
+})
+
+test("on a month's first day, the previous month is the whole month before", () => {
+  expect(getPresetRanges('2027-03-01').previousMonth).toEqual(parseRange('2027-02-01/2027-02-28'))
 })
 
 test('the last bucket ends with the range', () => {

@@ -2,7 +2,7 @@ import moment from 'moment'
 import { formatDate, formatDay, i18n } from '@/shared/i18n'
 import { addDays, countDaysBetween, getDateRange, toDateString, type DateRange } from '@/shared/lib'
 
-export const CALENDAR_UNITS = ['day', 'isoWeek', 'month', 'quarter'] as const
+const CALENDAR_UNITS = ['day', 'isoWeek', 'month', 'quarter'] as const
 
 const DAYS_PER_WEEK = 7
 const MAX_DAYS_IN_WEEKLY_BUCKETS = 42
@@ -31,6 +31,19 @@ export function shiftPeriod(range: DateRange, offset: number): DateRange {
   }
   const dayOffset = offset * countDays(range)
   return { startDate: addDays(range.startDate, dayOffset), endDate: addDays(range.endDate, dayOffset) }
+}
+
+export function getPresetRanges(today: string) {
+  const week = getDateRange(today, 'isoWeek')
+  const month = getDateRange(today, 'month')
+  return {
+    day: getDateRange(today, 'day'),
+    week,
+    previousWeek: shiftPeriod(week, -1),
+    month,
+    previousMonth: shiftPeriod(month, -1),
+    quarter: getDateRange(today, 'quarter'),
+  }
 }
 
 /** "Today", "4 Jan – 10 Jan", "January 2027" or "Jan – Mar 2027". */

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { getDateRange, useToday, type DateRange } from '@/shared/lib'
+import { useToday, type DateRange } from '@/shared/lib'
 import { Button, Chip, DateField, OptionSheet, Sheet, useSheet } from '@/shared/ui'
-import { CALENDAR_UNITS, formatPeriod, isSameRange } from '../model/periods'
+import { formatPeriod, getPresetRanges, isSameRange } from '../model/periods'
 
-const PRESETS = ['all', ...CALENDAR_UNITS, 'custom'] as const
-type Preset = (typeof PRESETS)[number]
+type RangePreset = keyof ReturnType<typeof getPresetRanges>
+type Preset = RangePreset | 'all' | 'custom'
 
 interface DateRangeFormProps {
   initialRange: DateRange
@@ -48,7 +48,9 @@ export function PeriodChip({ range, onChange, onClear }: PeriodChipProps) {
   const presetSheet = useSheet()
   const rangeSheet = useSheet()
   const label = range ? formatPeriod(range) : t('period.presets.all')
-  const presets = PRESETS.filter(preset => preset !== 'all' || onClear)
+  const presetRanges = getPresetRanges(today)
+  const rangePresets = Object.keys(presetRanges) as RangePreset[]
+  const presets = (['all', ...rangePresets, 'custom'] as const).filter(preset => preset !== 'all' || onClear)
 
   function selectPreset(preset: Preset) {
     if (preset === 'custom') {
@@ -56,7 +58,7 @@ export function PeriodChip({ range, onChange, onClear }: PeriodChipProps) {
     } else if (preset === 'all') {
       onClear?.()
     } else {
-      onChange(getDateRange(today, preset))
+      onChange(presetRanges[preset])
     }
   }
 
@@ -78,11 +80,11 @@ export function PeriodChip({ range, onChange, onClear }: PeriodChipProps) {
         {...presetSheet.props}
         title={t('period.title')}
         options={presets.map(value => ({ value, label: t(`period.presets.${value}`) }))}
-        value={range ? CALENDAR_UNITS.find(unit => isSameRange(range, getDateRange(today, unit))) : 'all'}
+        value={range ? rangePresets.find(preset => isSameRange(range, presetRanges[preset])) : 'all'}
         onChange={selectPreset}
       />
       <Sheet {...rangeSheet.props} title={t('period.presets.custom')}>
-        <DateRangeForm initialRange={range ?? getDateRange(today, 'month')} onSubmit={selectRange} />
+        <DateRangeForm initialRange={range ?? presetRanges.month} onSubmit={selectRange} />
       </Sheet>
     </>
   )

@@ -70,6 +70,20 @@ test('a video adds only its like', async () => {
   expect((await readData()).totals).toEqual({ viewCount: 0, seconds: 0, likeCount: 1 })
 })
 
+test('a form without likes is not a preference', async () => {
+  const form = await createPublishedCollateral(database, { type: 'form', slideFields: [{ kind: 'form' }] })
+  await presentDeck([{ seconds: 5 }, { collateralId: form.id, seconds: 90 }])
+
+  expect((await readData()).segments.specialty).toMatchObject([{ topContent: 'Story', seconds: 5 }])
+})
+
+test('a like counts once in a call that showed two versions with an equal SHA-256', async () => {
+  await addPublishedVersion(database, 'deck', { version: 2, content: 'original' })
+  await presentDeck([1, 2].map(collateralVersion => ({ collateralVersion, liked: true })))
+
+  expect((await readData()).totals.likeCount).toBe(1)
+})
+
 test('a view outside a call does not count', async () => {
   await createViewEvent(database, { callId: null, liked: true, startedAt: new Date().toISOString() })
 

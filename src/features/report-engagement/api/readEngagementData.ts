@@ -2,7 +2,7 @@ import type { Executor } from '@/shared/database'
 import type { ReportScope } from '@/shared/navigation'
 import { summarizeQuestions, type QuestionSummary } from '../model/questions'
 import {
-  excludeVideoTime,
+  excludeVideoAndFormTime,
   rankLikedSlides,
   sumEngagement,
   summarizeDecks,
@@ -19,7 +19,7 @@ export async function readQuestions(executor: Executor, scope: ReportScope): Pro
 export async function readEngagementData(executor: Executor, scope: ReportScope) {
   const viewRows = (await sumViews(executor, scope)).map(row => ({ ...row, likeCount: 0 }))
   const likeRows = (await countLikes(executor, scope)).map(row => ({ ...row, viewCount: 0, seconds: 0 }))
-  const rows = (await attachDecks(executor, [...viewRows, ...likeRows])).map(excludeVideoTime)
+  const rows = (await attachDecks(executor, [...viewRows, ...likeRows])).map(excludeVideoAndFormTime)
   const slides = summarizeSlides(rows)
   return {
     totals: sumEngagement(slides),

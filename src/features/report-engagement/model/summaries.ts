@@ -35,10 +35,10 @@ export function getAverageTime({ seconds, viewCount }: EngagementTotals) {
   return { value: computeRatio(seconds, viewCount), unit: 'seconds' } as const
 }
 
-/** A video's view time reflects its length, so only its likes count. */
-export function excludeVideoTime<Row extends SlideTotals>(row: Row): Row {
-  const isVideo = (findSlide(row)?.kind ?? row.deck.type) === 'video'
-  return isVideo ? { ...row, viewCount: 0, seconds: 0 } : row
+/** The time on a video or a form reflects its length rather than interest, so only its likes count. */
+export function excludeVideoAndFormTime<Row extends SlideTotals>(row: Row): Row {
+  const kind = findSlide(row)?.kind ?? row.deck.type
+  return kind === 'video' || kind === 'form' ? { ...row, viewCount: 0, seconds: 0 } : row
 }
 
 /** Returns one item per viewed slide, ordered by deck and index. */
@@ -96,8 +96,9 @@ export function summarizeSegments<Row extends SlideTotals>(
   rows: Row[],
   getSegmentName: (row: Row) => string,
 ): SegmentSummary[] {
+  const countedRows = rows.filter(row => row.viewCount + row.likeCount > 0)
   return sortByName(
-    [...groupBy(rows, getSegmentName)].map(([name, segmentRows]) => {
+    [...groupBy(countedRows, getSegmentName)].map(([name, segmentRows]) => {
       const slides = summarizeSlides(segmentRows)
       return {
         name,

@@ -37,7 +37,10 @@ function MonthFigures({ repId }: { repId: string }) {
   return (
     <FigureRow
       figures={[
-        { value: formatNumber(callCounts.callCount), label: t('member.monthCalls') },
+        {
+          value: formatNumber(callCounts.callCount),
+          label: t('member.monthCalls', { count: callCounts.callCount }),
+        },
         { value: formatNumber(sumBy(planCounts, day => day.planCount)), label: t('member.monthPlans') },
         { value: formatOwnShare(unitTotals), label: t('member.ownShare') },
       ]}

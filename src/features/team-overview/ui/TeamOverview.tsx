@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useHasCallHistory } from '@/entities/doctor'
 import { useAppNavigation } from '@/shared/navigation'
 import { useIsTablet } from '@/shared/theme'
 import {
@@ -87,9 +88,26 @@ interface TeamOverviewProps {
 }
 
 export function TeamOverview({ banner, alerts }: TeamOverviewProps) {
-  const { t } = useTranslation('team')
+  const { t } = useTranslation(['team', 'reports'])
+  const { data: hasCallHistory } = useHasCallHistory()
+  const query = useTeamDay()
+  // Figures from a partial history would state that members made no calls and never synced.
+  if (hasCallHistory === false) {
+    return (
+      <ScrollContent hasFloatingButton>
+        {banner}
+        <Card>
+          <EmptyState
+            icon='download-cloud'
+            title={t('reports:incompleteTitle')}
+            message={t('overview.incompleteMessage')}
+          />
+        </Card>
+      </ScrollContent>
+    )
+  }
   return (
-    <QueryView query={useTeamDay()} skeleton={<Skeleton shape='cards' />}>
+    <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
       {days => (
         <ScrollContent isWide={days.length > 0} hasFloatingButton>
           {banner}

@@ -1,4 +1,4 @@
-import { sizes, type ColorName } from '@/shared/theme'
+import { sizes, useIsLargeText, type ColorName } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Icon } from '../Icon'
 import { Column, Row } from '../layout/Stack'
@@ -17,18 +17,20 @@ interface LabeledBarProps {
 }
 
 export function LabeledBar({ label, detail, valueText, fraction, color, onPress }: LabeledBarProps) {
+  const isLargeText = useIsLargeText()
   const content = (
     <Column gap='xs' justify='center' style={onPress && { minHeight: sizes.touchTarget }}>
       <Row gap='xs'>
         <Text flex={1}>
           {label}
-          {!!detail && <Text color='textSecondary'>{` · ${detail}`}</Text>}
+          {!!detail && !isLargeText && <Text color='textSecondary'>{` · ${detail}`}</Text>}
         </Text>
         <Text variant='label' color={fraction === null ? 'textSecondary' : 'text'}>
           {valueText}
         </Text>
         {onPress && <Icon name='chevron-right' size={16} color='textSecondary' />}
       </Row>
+      {!!detail && isLargeText && <Text color='textSecondary'>{detail}</Text>}
       <ProgressBar fraction={fraction ?? 0} color={color} accessibilityLabel={`${label}: ${valueText}`} />
     </Column>
   )
