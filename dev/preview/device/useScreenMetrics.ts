@@ -28,7 +28,7 @@ const SCREEN_PROFILES = {
 const isTouchScreen = matchMedia('(pointer: coarse)').matches
 
 /** A smaller window, like a touch screen of any size, has no frame and no panel. */
-const MINIMUM_FRAMED_WINDOW = { width: 860, height: 520 }
+const MINIMUM_FRAMED_WINDOW = { width: 860, height: 540 }
 
 /** The window area that the panel, the bezel and the margins occupy. */
 const RESERVED_AREA = { width: 404, height: 56 }

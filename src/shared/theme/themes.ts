@@ -16,6 +16,8 @@ export const themes: Record<ColorScheme, DefaultTheme> = {
   dark: { colorScheme: 'dark', colors: darkColors },
 }
 
+/** False for a phone in landscape, so that rotating the presenter does not remount the screens below it. */
 export function useIsTablet(): boolean {
-  return useSafeAreaFrame().width >= sizes.tabletBreakpoint
+  const { width, height } = useSafeAreaFrame()
+  return width >= sizes.tabletBreakpoint && height >= sizes.minimumTabletHeight
 }

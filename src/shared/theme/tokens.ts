@@ -10,6 +10,7 @@ export const sizes = {
   floatingButton: 56,
   readableWidth: 680,
   tabletBreakpoint: 768,
+  minimumTabletHeight: 480,
   minimumRotatableWidth: 600,
 } as const
 

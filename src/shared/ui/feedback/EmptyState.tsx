@@ -13,7 +13,7 @@ import { Text } from '../Text'
 const Container = styled(Column)`
   flex-grow: 1;
   width: 100%;
-  max-width: 400px;
+  max-width: 360px;
   align-self: center;
 `
 
