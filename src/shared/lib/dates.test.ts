@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, getDateRange, toDateString } from './dates'
+import { addDays, countDaysBetween, getDateRange, isExpired, toDateString } from './dates'
 
 test('toDateString uses the local date', () => {
   expect(toDateString(new Date(2026, 11, 31, 23, 59))).toBe('2026-12-31')
@@ -18,4 +18,12 @@ test.each([
   ['quarter', '2026-01-01', '2026-03-31'],
 ])('the %s of 2026-02-15 runs from %s to %s', (unit, startDate, endDate) => {
   expect(getDateRange('2026-02-15', unit)).toEqual({ startDate, endDate })
+})
+
+test.each([
+  ['2027-01-11', true],
+  ['2027-01-12', false],
+  [null, false],
+])('on 2027-01-12, isExpired(%s) is %s', (expiryDate, expected) => {
+  expect(isExpired(expiryDate, '2027-01-12')).toBe(expected)
 })

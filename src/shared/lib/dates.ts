@@ -20,6 +20,11 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY
 }
 
+/** An item is still valid on its `expiryDate`. Null means that it does not expire. */
+export function isExpired(expiryDate: string | null, date: string): boolean {
+  return expiryDate !== null && expiryDate < date
+}
+
 /** Both dates are inclusive. */
 export interface DateRange {
   startDate: string

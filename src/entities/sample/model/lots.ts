@@ -1,6 +1,6 @@
 import moment from 'moment'
 import { i18n } from '@/shared/i18n'
-import { countDaysBetween } from '@/shared/lib'
+import { countDaysBetween, isExpired } from '@/shared/lib'
 
 const EXPIRY_WARNING_DAY_COUNT = 30
 
@@ -22,16 +22,11 @@ export interface LotBalance extends LotKey {
 
 export type LotState = { balance: number; expiryDate: string | null }
 
-/** A lot is valid through its `expiryDate`. */
-export function isExpired({ expiryDate }: Pick<LotState, 'expiryDate'>, date: string): boolean {
-  return expiryDate !== null && expiryDate < date
-}
-
 export function getLotStatus(lot: LotState, date: string) {
   if (lot.balance <= 0) {
     return lot.balance < 0 ? 'negative' : 'empty'
   }
-  if (isExpired(lot, date)) {
+  if (isExpired(lot.expiryDate, date)) {
     return 'expired'
   }
   const isExpiring = lot.expiryDate && countDaysBetween(date, lot.expiryDate) <= EXPIRY_WARNING_DAY_COUNT

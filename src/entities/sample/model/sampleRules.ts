@@ -1,7 +1,7 @@
 import type { SampleLine } from '@/shared/database'
 import { i18n } from '@/shared/i18n'
-import { sumBy } from '@/shared/lib'
-import { formatExpiryDate, isExpired, type LotBalance } from './lots'
+import { isExpired, sumBy } from '@/shared/lib'
+import { formatExpiryDate, type LotBalance } from './lots'
 
 const t = i18n.getFixedT(null, 'samples')
 
@@ -52,7 +52,7 @@ export function findNextLot(
   product: string,
   lines: SampleValues[],
 ): LotBalance | undefined {
-  return listUnusedLots(rules, product, lines).find(lot => !isExpired(lot, rules.callDate))
+  return listUnusedLots(rules, product, lines).find(lot => !isExpired(lot.expiryDate, rules.callDate))
 }
 
 function findStockError(rules: SampleRules, line: SampleValues): string | undefined {
@@ -64,7 +64,7 @@ function findStockError(rules: SampleRules, line: SampleValues): string | undefi
   if (!lot) {
     return findNextLot(rules, product, []) ? t('errors.lotRequired') : t('errors.noStock', { product })
   }
-  if (isExpired(lot, rules.callDate)) {
+  if (isExpired(lot.expiryDate, rules.callDate)) {
     return t('errors.expired', { date: formatExpiryDate(lot.expiryDate) })
   }
   return line.qty > lot.balance ? t('errors.balance', { count: Math.max(0, lot.balance) }) : undefined

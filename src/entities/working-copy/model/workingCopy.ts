@@ -4,8 +4,3 @@ import type { ApiSchemas } from '@/shared/api'
 export type WorkingCopy = ApiSchemas['CollateralResponse']
 export type WorkingCopySummary = ApiSchemas['CollateralListResponse']['items'][number]
 export type WorkingCopySlide = WorkingCopy['slides'][number]
-
-/** `expiryDate` is the last date on which an item may be shown. */
-export function isExpired(expiryDate: string | null, today: string): boolean {
-  return expiryDate !== null && expiryDate < today
-}

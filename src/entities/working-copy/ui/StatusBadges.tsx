@@ -1,8 +1,8 @@
 import { formatDate, i18n } from '@/shared/i18n'
-import { countDaysBetween, useToday } from '@/shared/lib'
+import { countDaysBetween, isExpired, useToday } from '@/shared/lib'
 import { spacing } from '@/shared/theme'
 import { Badge, Row, type BadgeProps } from '@/shared/ui'
-import { isExpired, type WorkingCopySummary } from '../model/workingCopy'
+import { type WorkingCopySummary } from '../model/workingCopy'
 
 const EXPIRY_WARNING_DAY_COUNT = 30
 

@@ -1,8 +1,8 @@
 import { z } from 'zod'
-import { isExpired, titleSchema, type WorkingCopy } from '@/entities/working-copy'
+import { titleSchema, type WorkingCopy } from '@/entities/working-copy'
 import { COLLATERAL_TYPES } from '@/shared/database'
 import { i18n } from '@/shared/i18n'
-import { getToday } from '@/shared/lib'
+import { getToday, isExpired } from '@/shared/lib'
 import { shortTextSchema } from '@/shared/validation'
 
 export const MAX_PRIORITY = 100

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { formatFailure, isExpired, type WorkingCopy } from '@/entities/working-copy'
-import { useToday } from '@/shared/lib'
+import { formatFailure, type WorkingCopy } from '@/entities/working-copy'
+import { isExpired, useToday } from '@/shared/lib'
 import { useConnectionType } from '@/shared/services'
 import { Banner } from '@/shared/ui'
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { isExpired, type WorkingCopy } from '@/entities/working-copy'
+import { type WorkingCopy } from '@/entities/working-copy'
 import { formatDate, formatDateTime } from '@/shared/i18n'
-import { joinDetails, useToday } from '@/shared/lib'
+import { isExpired, joinDetails, useToday } from '@/shared/lib'
 import { Badge, Button, CardList, ListRow, Text } from '@/shared/ui'
 import { usePublishing } from '../model/usePublishing'
 

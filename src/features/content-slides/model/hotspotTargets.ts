@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { isExpired, useWorkingCopies, type WorkingCopySlide } from '@/entities/working-copy'
+import { useWorkingCopies, type WorkingCopySlide } from '@/entities/working-copy'
 import type { Hotspot } from '@/shared/database'
-import { joinDetails, useToday } from '@/shared/lib'
+import { isExpired, joinDetails, useToday } from '@/shared/lib'
 import type { Option } from '@/shared/ui'
 
 type HotspotTarget = Pick<Hotspot, 'targetIndex' | 'formId'>
