@@ -155,7 +155,7 @@ def build_call_voids(context: DemoContext, rep: User, calls: list[Call]) -> list
         call
         for call in reversed(calls)
         if call.off_location
-        and (context.today - call.call_date).days > 2
+        and (context.today - call.call_date).days > 7
         and call.doctor_name != FEATURED_DOCTOR_NAME
     ]
     return [

@@ -11,7 +11,7 @@ import {
   CallTimer,
   CheckInStatus,
   CloseCallButton,
-  DoctorUnavailableRow,
+  DoctorUnavailableButton,
 } from '@/features/call-session'
 import type { Call } from '@/shared/database'
 import { useConnectionType } from '@/shared/services'
@@ -59,14 +59,10 @@ export function OpenCall({ call }: { call: Call }) {
         onToggle={() => setBriefOverride(!isBriefExpanded)}
       />
       <ClinicTagCard call={call} />
+      <DoctorUnavailableButton call={call} />
     </>
   )
-  const actionRows = (
-    <>
-      <DoctorUnavailableRow call={call} />
-      <CallAdverseEvents callId={call.id} />
-    </>
-  )
+  const adverseEvents = <CallAdverseEvents callId={call.id} />
   const hasNothingToPresent = entries !== undefined && !nextEntry
   return (
     <Screen>
@@ -88,7 +84,7 @@ export function OpenCall({ call }: { call: Call }) {
             <ScrollContent>
               <DoctorCard doctorId={call.doctorId} />
               {brief}
-              {actionRows}
+              {adverseEvents}
             </ScrollContent>
           </BriefPane>
         )}
@@ -96,7 +92,7 @@ export function OpenCall({ call }: { call: Call }) {
           <Playlist
             call={call}
             header={!isTablet && brief}
-            footer={!isTablet && actionRows}
+            footer={!isTablet && adverseEvents}
             onPresent={presentCollateral}
           />
         </Column>

@@ -75,6 +75,16 @@ test('a representative cannot void a call', async () => {
   expect(screen.queryByRole('button', { name: 'Void call' })).toBeNull()
 })
 
+test('a manager cannot void the call of another team', async () => {
+  const { database, renderScreen } = await createTestApp({ user: { role: 'manager' } })
+  const call = await createCall(database, { repId: (await createUser(database)).id })
+
+  await renderScreen('CallDetail', { callId: call.id })
+  await screen.findByText('Nothing was presented')
+
+  expect(screen.queryByRole('button', { name: 'Void call' })).toBeNull()
+})
+
 test('a representative can enter a recently voided call again', async () => {
   const { database, renderScreen } = await createTestApp()
   const { id: callId } = await createCall(database, { doctorId: (await createDoctor(database)).id })

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { CallAdverseEvents } from '@/features/adverse-events'
 import { CallReportForm, useReportDraft } from '@/features/call-report'
-import { DoctorUnavailableRow, NoOpenCallState } from '@/features/call-session'
+import { DoctorUnavailableButton, NoOpenCallState } from '@/features/call-session'
 import { Header, QueryView, Screen, Skeleton } from '@/shared/ui'
 
 export function CallReportScreen() {
@@ -14,8 +14,8 @@ export function CallReportScreen() {
         {draft =>
           draft ? (
             <CallReportForm draft={draft}>
-              <DoctorUnavailableRow call={draft.call} />
               <CallAdverseEvents callId={draft.call.id} />
+              <DoctorUnavailableButton call={draft.call} />
             </CallReportForm>
           ) : (
             <NoOpenCallState />

@@ -1,8 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { calls } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createCatalogEntry, createDoctor } from '@test/database'
+import { pressButton } from '@test/pressButton'
+import { createStockMovement, SIGNATURE } from '@test/sampleFactories'
 
 const YESTERDAY = addDays(getToday(), -1)
 
@@ -29,6 +31,26 @@ test('warns about an existing call with the doctor on that day', async () => {
   await renderScreen('LateCall', { doctorId })
 
   expect(await screen.findByText('You already reported a call on this day')).toBeOnTheScreen()
+})
+
+test('changing the doctor clears the signature', async () => {
+  const { database, renderScreen } = await createTestApp()
+  await createCatalogEntry(database, { requiresSignature: true })
+  await createStockMovement(database)
+  await createDoctor(database, { name: 'Dr. Second' })
+  await renderScreen('LateCall', { doctorId: (await createDoctor(database)).id })
+  await pressButton('Add a sample')
+  await userEvent.press(await screen.findByRole('radio', { name: /Tensora/ }))
+  await pressButton(/Doctor’s signature/)
+  await fireEventAsync(await screen.findByRole('img', { name: /sign/i }), 'change', SIGNATURE)
+  await pressButton('Confirm signature')
+  await pressButton('Back to the report')
+  await screen.findByText('Signed')
+
+  await pressButton(/^Doctor: /)
+  await userEvent.press(await screen.findByRole('radio', { name: /Dr. Second/ }))
+
+  expect(await screen.findByText('Tap to sign')).toBeOnTheScreen()
 })
 
 test('asks before discarding a changed form', async () => {

@@ -59,6 +59,14 @@ describe('addPlans', () => {
     await expect(addDoctors([id])).rejects.toMatchObject({ code: 'plan_doctor_inactive' })
   })
 
+  test('accepts the daily limit', async () => {
+    const doctors = await Promise.all(Array.from({ length: MAX_PLANS_PER_DAY }, () => createDoctor(database)))
+
+    await addDoctors(doctors.map(doctor => doctor.id))
+
+    expect(await listTodayPlans()).toHaveLength(MAX_PLANS_PER_DAY)
+  })
+
   test('refuses to exceed the daily limit', async () => {
     await planDoctor(database)
     const doctorIds = Array.from({ length: MAX_PLANS_PER_DAY }, () => createId())
