@@ -22,8 +22,12 @@ export function TerritoriesScreen({ navigation }: ScreenProps<'Territories'>) {
   return (
     <Screen>
       <Header title={t('territories.title')}>
-        <SearchField placeholder={t('territories.search')} value={searchText} onChange={setSearchText} />
-        <OfflineBanner />
+        {query.data?.length !== 0 && (
+          <>
+            <SearchField placeholder={t('territories.search')} value={searchText} onChange={setSearchText} />
+            <OfflineBanner />
+          </>
+        )}
       </Header>
       <QueryView query={query}>
         {territories =>

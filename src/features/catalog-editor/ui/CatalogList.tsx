@@ -35,7 +35,9 @@ export function CatalogList() {
   return (
     <>
       <Header title={t('catalog.title')}>
-        <SearchField placeholder={t('catalog.search')} value={searchText} onChange={setSearchText} />
+        {query.data?.length !== 0 && (
+          <SearchField placeholder={t('catalog.search')} value={searchText} onChange={setSearchText} />
+        )}
         <SegmentedControl
           options={catalogEntries.kind.enumValues.map(value => ({
             value,
