@@ -15,11 +15,7 @@ const SPARE_FILE_COUNT = 4
 const UNLOCK_POLL_INTERVAL_MS = 25
 
 // The pool supports WAL only with exclusive locking.
-const CONNECTION_PRAGMAS = `
-  PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA journal_mode = WAL;
-  PRAGMA synchronous = NORMAL;
-  PRAGMA foreign_keys = ON;`
+const LOCKING_PRAGMA = 'pragma locking_mode = exclusive'
 
 async function isFileLocked(file: FileSystemFileHandle): Promise<boolean> {
   try {
@@ -71,7 +67,7 @@ async function executeCommand(command: SqliteCommand): Promise<SqlValue[][]> {
   switch (command.type) {
     case 'open':
       await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILE_COUNT)
-      databases.set(path, new pool.OpfsSAHPoolDb(path).exec(CONNECTION_PRAGMAS))
+      databases.set(path, new pool.OpfsSAHPoolDb(path).exec(LOCKING_PRAGMA))
       return []
     case 'execute': {
       const params = command.params.length > 0 ? command.params : undefined

@@ -31,15 +31,12 @@ function selectRows(table: SQLiteTable, fields: string[], rows: unknown[][]): SQ
   const values = Object.entries(getTableColumns(table)).map(([field, column]) => {
     const defaultValue = sql`${column.default ?? null}`.inlineParams()
     const index = fields.indexOf(field)
-    // `record ->> index` would build this path again for every row.
+    // `value ->> index` would build this path again for every row.
     const path = sql.raw(`'$[${index}]'`)
-    return index === -1 ? defaultValue : sql`coalesce(json_extract(record, ${path}), ${defaultValue})`
+    return index === -1 ? defaultValue : sql`coalesce(json_extract(value, ${path}), ${defaultValue})`
   })
-  // Without `materialized`, SQLite converts a record again for each of its fields.
-  // Without a where clause, it parses the following `on conflict` as a join constraint.
-  return sql`
-    with records as materialized (select jsonb(value) as record from json_each(${JSON.stringify(rows)}))
-    select ${sql.join(values, sql`, `)} from records where true`
+  // Without a where clause, SQLite parses the following `on conflict` as a join constraint.
+  return sql`select ${sql.join(values, sql`, `)} from jsonb_each(${JSON.stringify(rows)}) where true`
 }
 
 function selectRecords(table: SQLiteTable, records: SyncRecord[]): SQL {
