@@ -2,7 +2,7 @@ import { createContext } from 'react'
 import { useWindowDimensions } from 'react-native'
 
 /** Layouts support text up to this scale. The accessibility sizes of iOS reach 3.6. */
-export const MAX_FONT_SCALE = 2
+const MAX_FONT_SCALE = 2
 /** The limit for text that cannot wrap, such as a header or one of two buttons in a row. */
 export const MAX_BAR_FONT_SCALE = 1.4
 const LARGE_FONT_SCALE = 1.5
