@@ -174,6 +174,14 @@ test('bridge: reports the direction of horizontal swipes only', async ({ page, o
     ])
 })
 
+test('bridge: reports a swipe that starts on a button', async ({ page, openSlide }) => {
+  await openSlide(`<button style="${FULL_STAGE_STYLE}" onclick="callora.goToSlide(5)">Study</button>`)
+
+  await dragTouch(page, -120)
+
+  await expect.poll(() => getMessagesAfterReady(page)).toEqual([{ type: 'swipe', direction: 'next' }])
+})
+
 for (const [name, html] of Object.entries({
   'a slider': `<input type="range" style="${FULL_STAGE_STYLE}">`,
   'a horizontal scroller': `<div style="${FULL_STAGE_STYLE} overflow: auto"><p style="width: 3000px">Wide</p></div>`,

@@ -3,12 +3,13 @@
   // In screen points, which do not depend on the scale of the stage.
   const MIN_SWIPE_DISTANCE = 40
   const MAX_TAP_DISTANCE = 10
-  const INTERACTIVE_SELECTOR = `a[href], button, input, select, textarea, label, summary, audio,
-    video[controls], [contenteditable], [onclick], [draggable="true"], [role="button"], [role="link"],
-    [role="slider"], [role="tab"], [data-callora-interactive]`
+  // These elements use every gesture.
+  const INPUT_SELECTOR = `input, select, textarea, audio, video[controls], [contenteditable],
+    [draggable="true"], [role="slider"], [data-callora-interactive]`
+  // These use only taps. Decks cover large areas of a slide with them.
+  const BUTTON_SELECTOR = `a[href], button, label, summary, [onclick], [role="button"], [role="link"],
+    [role="tab"]`
   const { sendMessage } = window.calloraHost
-
-  const isInteractive = element => element.closest(INTERACTIVE_SELECTOR) !== null
 
   const isInHorizontalScroller = element =>
     element !== document.documentElement &&
@@ -36,9 +37,12 @@
   Object.assign(window.calloraHost, { noSwipeRegions, cancelGesture })
 
   const startGesture = (event, point) => {
-    const belongsToPage = event.touches?.length > 1 || isInteractive(event.target)
+    const isOnButton = event.target.closest(BUTTON_SELECTOR) !== null
+    // Unlike a touch, a mouse drag inside a button ends in a click.
+    const belongsToPage =
+      event.touches?.length > 1 || event.target.closest(INPUT_SELECTOR) || (isOnButton && !event.touches)
     const canSwipe = !isInHorizontalScroller(event.target) && !isInNoSwipeRegion(point)
-    gesture = belongsToPage ? null : { x: point.clientX, y: point.clientY, canSwipe }
+    gesture = belongsToPage ? null : { x: point.clientX, y: point.clientY, canSwipe, canTap: !isOnButton }
   }
 
   const measureGesture = point => ({
@@ -58,7 +62,7 @@
 
   const reportTap = event => {
     if (
-      !gesture ||
+      !gesture?.canTap ||
       !event.isTrusted ||
       event.defaultPrevented ||
       getComputedStyle(event.target).cursor === 'pointer'
