@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import date
 from unittest.mock import Mock
 
 import pytest
@@ -119,6 +120,14 @@ def test_draft_that_opens_an_archived_form_cannot_be_published(admin):
     form = admin.create_published_form()
     item = admin.put_slide(admin.create_draft(), 1, hotspots=[build_hotspot(formId=form["id"])]).json
     admin.archive_item(form)
+
+    assert get_error(admin.publish_draft(item)) == (409, "form_unavailable")
+
+
+def test_draft_that_opens_an_expired_form_cannot_be_published(admin):
+    form = admin.create_published_form()
+    item = admin.put_slide(admin.create_draft(), 1, hotspots=[build_hotspot(formId=form["id"])]).json
+    db.session.get(Collateral, form["id"]).expiry_date = date(2020, 1, 1)
 
     assert get_error(admin.publish_draft(item)) == (409, "form_unavailable")
 

@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { eq } from 'drizzle-orm'
+import { createViewEvent } from '@test/callFactories'
 import { addPublishedVersion, createPublishedCollateral, updateCollateral } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor } from '@test/database'
@@ -32,6 +34,8 @@ const getWebView = slideIndex => screen.UNSAFE_getAllByType('WebView')[slideInde
 const postMessage = (slideIndex, message) =>
   act(async () => getWebView(slideIndex).props.onMessage(JSON.stringify(message)))
 const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })))
+
+afterEach(() => jest.restoreAllMocks())
 
 test('only the adjacent slide is preloaded', async () => {
   await renderPresenter({ slideFields: [1, 2, 3].map(page => ({ kind: 'pdf', page })) })
@@ -85,6 +89,48 @@ test('a second answer to a question replaces the first', async () => {
     expect(await database.reader.select().from(formAnswers)).toMatchObject([{ answers: ['40 mg'] }]),
   )
 })
+
+test('a blank answer deletes the stored one', async () => {
+  const { database } = await renderPresenter({ slideFields: HTML_SLIDES })
+  await postMessage(1, { type: 'saveAnswer', question: 'Dose', answers: ['20 mg'] })
+
+  await postMessage(1, { type: 'saveAnswer', question: 'Dose', answers: [' '] })
+
+  expect(await database.reader.select().from(formAnswers)).toEqual([])
+})
+
+test('the time in a form is not counted for the slide that opened it', async () => {
+  const { database, collateralId } = await renderPresenter({ slideFields: HTML_SLIDES })
+  const form = await createPublishedCollateral(database, { format: 'form', slideFields: [{ kind: 'form' }] })
+  const now = jest.spyOn(performance, 'now').mockReturnValue(performance.now())
+  await postMessage(1, { type: 'openForm', formId: form.id })
+  await screen.findByRole('button', { name: 'Done' })
+
+  now.mockReturnValue(performance.now() + 600_000)
+  await pressButton('Done')
+  await pressButton('Exit presentation')
+
+  const [view] = await database.reader
+    .select()
+    .from(viewEvents)
+    .where(eq(viewEvents.collateralId, collateralId))
+  expect(view.seconds).toBeLessThan(600)
+})
+
+test.each([
+  [1, 'Liked'],
+  [2, 'Like'],
+])(
+  'after a like on version %i in this call, the button on version 1 reads %s',
+  async (collateralVersion, expectedLabel) => {
+    const { database, callId, collateralId, openPresenter } = await createPresenterApp()
+    await createViewEvent(database, { callId, collateralId, collateralVersion, liked: true })
+
+    await openPresenter()
+
+    expect(await screen.findByRole('button', { name: /^Like/ })).toHaveAccessibleName(expectedLabel)
+  },
+)
 
 test('a preloaded slide cannot save an answer', async () => {
   const { database } = await renderPresenter({ slideFields: HTML_SLIDES })

@@ -1,5 +1,5 @@
 import { createTestDownloads } from '@test/createTestDownloads'
-import { createDoctor, createPlan } from '@test/database'
+import { createDoctor, createPlan, UPDATED_AT } from '@test/database'
 import { addDays, createId, getToday } from '@/shared/lib'
 
 async function createPlannedDownload(planFields = {}) {
@@ -48,6 +48,7 @@ test.each([
 test.each([
   ['in two days', { date: addDays(getToday(), 2) }],
   ['that is done', { status: 'done' }],
+  ['that was removed', { deletedAt: UPDATED_AT }],
   ['of another representative', { repId: createId() }],
 ])('a plan %s downloads nothing', async (_description, planFields) => {
   const { manager, readLocalCopy } = await createPlannedDownload(planFields)
