@@ -5,6 +5,7 @@ import {
   expect,
   openTab,
   publishCollateral,
+  publishNextVersion,
   readDemoFile,
   signIn,
   test,
@@ -73,6 +74,18 @@ test('a broken slide', async ({ page, server, team }) => {
   )
   await page.locator('video').dispatchEvent('error')
   await captureState(page, 'presenter/slide-error')
+})
+
+test('the update of an outdated item', async ({ page, context, server, team, device }) => {
+  await device.setConnectionType('cellular')
+  const item = await presentFromLibrary({ page, server, team })
+  await getButton(page, 'Exit presentation').click()
+  await publishNextVersion(server, team.admin, item, { file: readDemoFile('glycora-dosing-guide.pdf') })
+  await expect(getItem(page)).toContainText('Outdated')
+  await context.route('**/collateral/*/file*', () => undefined)
+  await getItem(page).click()
+  await expect(getButton(page, 'Present version 1 now')).toBeVisible()
+  await captureState(page, 'presenter/updating')
 })
 
 test('the states before a presentation', async ({ page, context, server, team, device }) => {

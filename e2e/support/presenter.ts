@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test'
 import type { TestServer } from '@test/server'
 import { startCall, submitCallReport } from './calls'
 import { publishCollateral } from './collateral'
+import { getButton } from './doctors'
 import { openTab, signIn, waitForSyncStatus } from './session'
 import type { Team } from './team'
 
@@ -17,7 +18,7 @@ interface Scenario {
 }
 type ItemOptions = Parameters<typeof publishCollateral>[2]
 
-export const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
+export { getButton }
 
 /** Matches the item's card in the library and its row in a playlist. */
 export const getItem = (page: Page, title = ITEM_TITLE) =>

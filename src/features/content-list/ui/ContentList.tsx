@@ -53,6 +53,9 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
   const [segment, setSegment] = useState<Segment>('all')
   const [searchText, setSearchText] = useState('')
 
+  const isUnfiltered = segment === 'all' && searchText === ''
+  const isEmpty = isUnfiltered && query.data?.length === 0 && uploads.length === 0
+
   function clearFilters() {
     setSearchText('')
     setSegment('all')
@@ -68,7 +71,7 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
       title={t(`list.empty.${segment}.title`)}
       message={t(`list.empty.${segment}.message`)}
     >
-      {segment === 'all' && !isOffline && <Button icon='plus' label={t('list.addFirst')} onPress={onAdd} />}
+      {segment === 'all' && !isOffline && <Button icon='plus' label={t('add.title')} onPress={onAdd} />}
     </EmptyState>
   )
 
@@ -102,16 +105,20 @@ export function ContentList({ headerActions, banner, onAdd }: ContentListProps) 
   return (
     <>
       <Header isTab isWide={hasTwoColumns} title={t('common:tabs.Content')} actions={headerActions}>
-        <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
-        <SegmentedControl
-          options={SEGMENTS.map(value => ({ value, label: t(`list.segments.${value}`) }))}
-          value={segment}
-          onChange={setSegment}
-        />
+        {!isEmpty && (
+          <>
+            <SearchField placeholder={t('list.search')} value={searchText} onChange={setSearchText} />
+            <SegmentedControl
+              options={SEGMENTS.map(value => ({ value, label: t(`list.segments.${value}`) }))}
+              value={segment}
+              onChange={setSegment}
+            />
+          </>
+        )}
         {banner}
       </Header>
       <WorkingCopyQueryView query={query}>{renderItems}</WorkingCopyQueryView>
-      {query.data && !isOffline && <FloatingButton label={t('add.title')} onPress={onAdd} />}
+      {query.data && !isEmpty && !isOffline && <FloatingButton label={t('add.title')} onPress={onAdd} />}
     </>
   )
 }

@@ -28,6 +28,15 @@ const MenuButton = styled(Touchable)`
   justify-content: center;
 `
 
+const NewBadgeArea = styled.View`
+  position: absolute;
+  top: 0;
+  right: ${sizes.touchTarget}px;
+  min-height: ${sizes.touchTarget}px;
+  justify-content: center;
+  pointer-events: none;
+`
+
 const MenuCircle = styled.View`
   padding: 6px;
   border-radius: ${radius.pill}px;
@@ -43,15 +52,22 @@ interface CollateralCardProps {
 export function CollateralCard({ item, onOpen, onShowDetails }: CollateralCardProps) {
   const { t } = useTranslation('library')
   const { status, fraction } = useDownloadState(item)
-  const menuButton = (
-    <MenuButton aria-label={t('details.open', { title: item.title })} onPress={onShowDetails}>
-      <MenuCircle style={shadows.card}>
-        <Icon name='more-horizontal' size={16} />
-      </MenuCircle>
-    </MenuButton>
+  const overlay = (
+    <>
+      {item.isNew && (
+        <NewBadgeArea>
+          <Badge tone='accent' label={t('new')} />
+        </NewBadgeArea>
+      )}
+      <MenuButton aria-label={t('details.open', { title: item.title })} onPress={onShowDetails}>
+        <MenuCircle style={shadows.card}>
+          <Icon name='more-horizontal' size={16} />
+        </MenuCircle>
+      </MenuButton>
+    </>
   )
   return (
-    <ThumbnailCard item={item} overlay={menuButton} onPress={onOpen} onLongPress={onShowDetails}>
+    <ThumbnailCard item={item} overlay={overlay} onPress={onOpen} onLongPress={onShowDetails}>
       <Text variant='label' numberOfLines={2}>
         {item.title}
       </Text>
@@ -74,9 +90,8 @@ export function CollateralCard({ item, onOpen, onShowDetails }: CollateralCardPr
             </Text>
           </Row>
         ) : (
-          <Row gap='xs' wrap>
+          <Row>
             <DownloadBadge item={item} />
-            {item.isNew && <Badge tone='accent' label={t('new')} />}
           </Row>
         )}
       </StatusArea>
