@@ -69,7 +69,7 @@ test('closing a call without a report', async ({ page, demo, device }) => {
   await pressButton(page, /^Discard call/)
   await captureState(page, 'calls/discard')
   await pressButton(page, 'Keep the call')
-  await pressButton(page, 'Doctor not available')
+  await pressButton(page, 'Doctor not available?')
   await captureState(page, 'calls/doctor-not-available')
   await pressButton(page, 'Close the call')
   await captureState(page, 'calls/replan')

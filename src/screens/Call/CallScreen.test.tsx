@@ -274,6 +274,6 @@ describe('Doctor not available', () => {
     await renderScreen('Call')
 
     await screen.findByText('Shown 0:10')
-    expect(screen.queryByText('Doctor not available')).toBeNull()
+    expect(screen.queryByText('Doctor not available?')).toBeNull()
   })
 })

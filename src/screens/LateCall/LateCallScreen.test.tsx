@@ -48,7 +48,7 @@ test('changing the doctor clears the signature', async () => {
   await screen.findByText('Signed')
 
   await pressButton(/^Doctor: /)
-  await userEvent.press(await screen.findByRole('radio', { name: /Dr. Second/ }))
+  await fireEventAsync.press(await screen.findByRole('radio', { name: /Dr. Second/ }))
 
   expect(await screen.findByText('Tap to sign')).toBeOnTheScreen()
 })

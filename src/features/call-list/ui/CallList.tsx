@@ -16,7 +16,7 @@ function CallCounts({ filter }: { filter: CallFilter }) {
   const { t } = useTranslation(['calls', 'common'])
   const { data } = useCallCounts(filter)
   return (
-    <Text variant='overline' color='textSecondary' aria-live='polite'>
+    <Text color='textSecondary' aria-live='polite'>
       {data
         ? joinDetails(
             t('list.callCount', { count: data.callCount }),

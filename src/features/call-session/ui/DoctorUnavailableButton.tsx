@@ -12,7 +12,7 @@ export function DoctorUnavailableButton({ call }: { call: Call }) {
   return (
     viewedSlides?.length === 0 && (
       <Row justify='center' paddingY='xs'>
-        <TextButton icon='user-x' label={t('close.unavailable')} onPress={closeAsMissed} />
+        <TextButton icon='user-x' label={t('close.unavailableTitle')} onPress={closeAsMissed} />
       </Row>
     )
   )
