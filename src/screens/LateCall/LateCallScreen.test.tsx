@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { calls } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { createTestApp } from '@test/createTestApp'
@@ -48,7 +48,12 @@ test('changing the doctor clears the signature', async () => {
   await screen.findByText('Signed')
 
   await pressButton(/^Doctor: /)
-  await fireEventAsync.press(await screen.findByRole('radio', { name: /Dr. Second/ }))
+  const option = await screen.findByRole('radio', { name: /Dr. Second/ })
+  // The change starts an asynchronous validation, which must finish inside `act`.
+  await act(async () => {
+    fireEvent.press(option)
+    await new Promise(resolve => setTimeout(resolve))
+  })
 
   expect(await screen.findByText('Tap to sign')).toBeOnTheScreen()
 })
