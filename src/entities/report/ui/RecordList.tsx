@@ -53,9 +53,7 @@ export function RecordList<Item>({
               onChange={setSearchText}
             />
           )}
-          <Text variant='overline' color='textSecondary'>
-            {summary}
-          </Text>
+          <Text color='textSecondary'>{summary}</Text>
         </Column>
       }
       emptyState={<NoResultsState />}

@@ -65,9 +65,7 @@ export function LotDetail({ detail, notices }: { detail: LotDetailData; notices:
           onChange={setSegment}
         />
         {segment === 'recipients' && doctorCount > 0 && (
-          <Text variant='overline' color='textSecondary'>
-            {t('lot.doctorCount', { count: doctorCount })}
-          </Text>
+          <Text color='textSecondary'>{t('lot.doctorCount', { count: doctorCount })}</Text>
         )}
       </Column>
     ),

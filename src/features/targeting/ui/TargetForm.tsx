@@ -54,7 +54,7 @@ function ChoiceChips<Value extends string>({
             key={option.value}
             role='radio'
             label={option.label}
-            icon={option.value === value ? 'check' : undefined}
+            trailingIcon={option.value === value ? 'check' : undefined}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
