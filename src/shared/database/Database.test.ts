@@ -40,8 +40,8 @@ test('a commit that changes no row announces nothing', async () => {
 test('waitUntilIdle lets a query of several statements finish', async () => {
   const connection = await createMemoryDatabaseDriver().openDatabase('test', '')
   // As on a phone, each result arrives in a later task.
-  const executeQuery = (sql, params) =>
-    new Promise(setImmediate).then(() => connection.executeQuery(sql, params))
+  const executeQuery = (statement, params) =>
+    new Promise(setImmediate).then(() => connection.executeQuery(statement, params))
   const database = await Database.open({ ...connection, executeQuery })
   const rowCounts = []
   const runQuery = async () => {
