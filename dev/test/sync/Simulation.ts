@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { Mutex } from 'async-mutex'
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import { savePlan } from '@/entities/call-plan/api/savePlan'
 import { saveLocationTag } from '@/features/location-tagging/api/saveLocationTag'
@@ -73,7 +74,7 @@ export class Simulation {
   async runRandomOperation() {
     await this.runWeightedOperation(this.random.drawItem(this.devices), [
       [300, device => this.saveRandomEdit(device)],
-      [130, device => device.runSync((config, sendRequest) => this.drawFault(device)(config, sendRequest))],
+      [130, device => this.syncWithFaults(device)],
       [20, device => this.resolveItems(device)],
       [20, device => device.restartApp()],
       [20, device => (device.clockSkewMs = this.random.drawItem(CLOCK_SKEWS_MS))],
@@ -102,15 +103,23 @@ export class Simulation {
     await operation(device)
   }
 
-  private drawFault(device: TestDevice): Fault {
+  private syncWithFaults(device: TestDevice) {
+    // Pages download concurrently, but a user cannot edit while the app restarts.
+    const mutex = new Mutex()
+    return device.runSync((config, sendRequest) => this.drawFault(device, mutex)(config, sendRequest))
+  }
+
+  private drawFault(device: TestDevice, mutex: Mutex): Fault {
     const otherDevice = this.random.drawItem(this.devices.filter(other => other !== device))
+    const overlapWith = (operation: () => Promise<unknown>) =>
+      delayResponse(() => mutex.runExclusive(operation))
     const faults = [
       dropRequest,
       dropResponse,
       respondWithHtml(this.random.drawItem([200, 413, 502])),
-      delayResponse(() => this.saveRandomEdit(device)),
-      delayResponse(() => otherDevice.runSync()),
-      delayResponse(() => device.restartApp()),
+      overlapWith(() => this.saveRandomEdit(device)),
+      overlapWith(() => otherDevice.runSync()),
+      overlapWith(() => device.restartApp()),
     ]
     return this.random.drawInteger(5) === 0 ? this.random.drawItem(faults) : passRequest
   }

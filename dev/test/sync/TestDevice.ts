@@ -22,6 +22,7 @@ export class TestDevice {
   sessionManager!: SessionManager
   runner!: SyncRunner
   private fault = passRequest
+  private responses: Promise<unknown>[] = []
 
   static async signIn(server: TestServer, user: TestUser) {
     const device = new TestDevice()
@@ -56,6 +57,8 @@ export class TestDevice {
     this.fault = fault
     await this.runWithClockSkew(this.runner.requestSync)
     this.fault = passRequest
+    // The fault of a canceled prefetch may still be running.
+    await Promise.allSettled(this.responses.splice(0))
   }
 
   runTransaction<Result>(operation: (executor: Executor) => PromiseLike<Result>) {
@@ -78,12 +81,14 @@ export class TestDevice {
     this.runner = new SyncRunner(session, this.fakeDevice.services.network)
     session.api.http.defaults.adapter = config => {
       this.requests.push(config)
-      return this.fault(config, () =>
+      const response = this.fault(config, () =>
         sendWithFetch({
           ...config,
           params: { ...config.params, limit: this.pageSize ?? config.params?.limit },
         }),
       )
+      this.responses.push(response)
+      return response
     }
   }
 

@@ -95,17 +95,19 @@ export async function requestPush(
   )
 }
 
-/** `databaseId` identifies the database that issued the cursor `since`. */
+export interface PullQuery {
+  scope: SyncScope
+  since: string | undefined
+  /** Identifies the database that issued the cursor `since`. */
+  databaseId: string | null
+  signal: AbortSignal
+}
+
 export function requestPull(
   session: Session,
-  scope: SyncScope,
-  since: string | undefined,
-  databaseId: string | null,
+  { scope, since, databaseId, signal }: PullQuery,
 ): Promise<PullResponse> {
-  const config = {
-    url: '/sync/pull',
-    params: { scope, since, limit: PAGE_SIZES[scope] },
-    timeout: PULL_TIMEOUT_MS,
-  }
+  const params = { scope, since, limit: PAGE_SIZES[scope] }
+  const config = { url: '/sync/pull', params, timeout: PULL_TIMEOUT_MS, signal }
   return sendRequest(session, databaseId, config, pullResponseSchema)
 }

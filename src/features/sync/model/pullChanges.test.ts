@@ -91,6 +91,15 @@ test('the later pages of a first sync are requested from the database that issue
   expect(new Set(databaseIds)).toEqual(new Set([(await device.getMeta()).databaseId]))
 })
 
+test('a failed pull cancels its prefetched pages', async () => {
+  const device = await TestDevice.signIn(context.server, context.rep)
+  device.pageSize = 1
+
+  await device.runSync(injectAtPage('master', 1, dropRequest))
+
+  expect(device.requests.at(-1).signal.aborted).toBe(true)
+})
+
 test('a first sync requests each page once', async () => {
   await createDoctors(context.rep, 7)
   const device = await TestDevice.signIn(context.server, context.rep)

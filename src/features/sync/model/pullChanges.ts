@@ -1,77 +1,11 @@
-import { eq, ne, not, sql } from 'drizzle-orm'
 import type { Session } from '@/entities/session'
-import { matchIds, recordTypes, storeRecords } from '@/entities/sync-record'
-import { syncCursors, userSyncTimes, type Executor, type SyncScope } from '@/shared/database'
-import { sumBy } from '@/shared/lib'
-import { updateRejectedCopies } from '../api/rejections'
-import { deleteStaleRows, markRowsStale } from '../api/resets'
-import { getSyncMeta, storeServerState, updateSyncMeta } from '../api/syncMeta'
-import { requestPull, type PullResponse } from '../api/syncRequests'
+import type { SyncScope } from '@/shared/database'
+import { findCursor, storePage } from '../api/storePage'
+import { getSyncMeta } from '../api/syncMeta'
+import { requestPull, type PullQuery, type PullResponse } from '../api/syncRequests'
 
-const LAST_SYNC_FIELDS = { master: 'lastMasterSync', tx: 'lastTxSync' } as const
-
-export function findCursor(
-  executor: Executor,
-  scope: SyncScope,
-): Promise<typeof syncCursors.$inferSelect | undefined> {
-  return executor.select().from(syncCursors).where(eq(syncCursors.scope, scope)).get()
-}
-
-async function replaceUserSyncTimes(executor: Executor, times: PullResponse['userSyncTimes']): Promise<void> {
-  const userIds = times.map(time => time.userId)
-  await executor.delete(userSyncTimes).where(not(matchIds(userSyncTimes.userId, userIds)))
-  if (times.length > 0) {
-    const lastSyncAt = sql`excluded.last_sync_at`
-    await executor
-      .insert(userSyncTimes)
-      .values(times)
-      .onConflictDoUpdate({
-        target: userSyncTimes.userId,
-        set: { lastSyncAt },
-        setWhere: ne(userSyncTimes.lastSyncAt, lastSyncAt),
-      })
-  }
-}
-
-async function storePage(executor: Executor, scope: SyncScope, page: PullResponse): Promise<void> {
-  const storedCursor = await findCursor(executor, scope)
-  const startsReset = page.isReset || !storedCursor
-  const isResetting = startsReset || storedCursor.isResetting
-
-  for (const type of recordTypes.filter(candidate => candidate.scope === scope)) {
-    const records = page.records[type.name]
-    if (startsReset) {
-      await markRowsStale(executor, type)
-    }
-    if (records?.length) {
-      await storeRecords(executor, type, records)
-      await updateRejectedCopies(executor, type, records)
-    }
-    if (isResetting && !page.hasMore) {
-      await deleteStaleRows(executor, type)
-    }
-  }
-
-  const receivedCount =
-    (startsReset ? 0 : storedCursor.receivedCount) +
-    sumBy(Object.values(page.records), records => records.length)
-  const position = {
-    cursor: page.cursor,
-    isResetting: isResetting && page.hasMore,
-    receivedCount: page.hasMore ? receivedCount : 0,
-    remainingCount: page.remainingCount,
-  }
-  await executor
-    .insert(syncCursors)
-    .values({ scope, ...position })
-    .onConflictDoUpdate({ target: syncCursors.scope, set: position })
-  if (scope === 'tx' && !page.hasMore) {
-    await replaceUserSyncTimes(executor, page.userSyncTimes)
-  }
-  await storeServerState(executor, page)
-  if (!page.hasMore) {
-    await updateSyncMeta(executor, { [LAST_SYNC_FIELDS[scope]]: new Date().toISOString() })
-  }
+interface PageRequest extends PullQuery {
+  response: Promise<PullResponse>
 }
 
 /** Stores the `page` that follows the cursor `since`. Returns false if that is no longer the stored cursor. */
@@ -97,61 +31,69 @@ async function commitPage(
   )
 }
 
-interface PageRequest {
-  scope: SyncScope
-  since: string | undefined
-  response: Promise<PullResponse>
-}
-
-function requestPage(
-  session: Session,
-  scope: SyncScope,
-  since: string | undefined,
-  databaseId: string | null,
-): PageRequest {
-  const response = requestPull(session, scope, since, databaseId)
+function requestPage(session: Session, query: PullQuery): PageRequest {
+  const response = requestPull(session, query)
   // The response is awaited only after the earlier pages are stored, which rethrows its error.
   response.catch(() => undefined)
-  return { scope, since, response }
+  return { ...query, response }
 }
 
-async function requestFirstPage(
-  session: Session,
-  scope: SyncScope,
-  databaseId: string | null,
-): Promise<PageRequest> {
-  const storedCursor = await findCursor(session.database.reader, scope)
-  return requestPage(session, scope, storedCursor?.cursor, databaseId)
+async function requestFirstPage(session: Session, query: Omit<PullQuery, 'since'>): Promise<PageRequest> {
+  const storedCursor = await findCursor(session.database.reader, query.scope)
+  return requestPage(session, { ...query, since: storedCursor?.cursor })
 }
 
 /** Stores the page of `firstRequest` and the rest of its scope. The next two pages download meanwhile. */
 async function storePages(session: Session, firstRequest: PageRequest): Promise<void> {
-  const { scope } = firstRequest
-  let request: PageRequest | undefined = firstRequest
+  const { scope, signal } = firstRequest
+  let request = firstRequest
   let prefetch: PageRequest | undefined
-  while (request) {
-    const { since } = request
-    const page: PullResponse = await request.response
-    const { cursor, prefetchCursor, databaseId } = page
+  while (true) {
+    const page = await request.response
+    const query = { scope, signal, databaseId: page.databaseId }
+    let nextRequest: PageRequest | undefined
     if (page.hasMore) {
-      request = prefetch?.since === cursor ? prefetch : requestPage(session, scope, cursor, databaseId)
-    } else {
-      request = undefined
+      const isPrefetched = prefetch?.since === page.cursor
+      nextRequest = isPrefetched ? prefetch : requestPage(session, { ...query, since: page.cursor })
     }
-    prefetch = prefetchCursor ? requestPage(session, scope, prefetchCursor, databaseId) : undefined
-    if (!(await commitPage(session, scope, since, page))) {
-      request = await requestFirstPage(session, scope, databaseId)
+    prefetch = page.prefetchCursor
+      ? requestPage(session, { ...query, since: page.prefetchCursor })
+      : undefined
+
+    if (!(await commitPage(session, scope, request.since, page))) {
+      request = await requestFirstPage(session, query)
+    } else if (nextRequest) {
+      request = nextRequest
+    } else {
+      return
     }
   }
 }
 
-/** Pulls `master`, then `tx`. Each page commits with its cursor, so an interrupted pull resumes. */
-export async function pullChanges(session: Session): Promise<void> {
+async function pullScopes(session: Session, signal: AbortSignal): Promise<void> {
   const storedMeta = await getSyncMeta(session.database.reader)
-  const masterRequest = await requestFirstPage(session, 'master', storedMeta.databaseId)
+  const masterRequest = await requestFirstPage(session, {
+    scope: 'master',
+    databaseId: storedMeta.databaseId,
+    signal,
+  })
   // A new device has no databaseId yet, and both cursors must come from one database.
   const { databaseId } = await masterRequest.response
-  const txRequest = await requestFirstPage(session, 'tx', databaseId)
+  const txRequest = await requestFirstPage(session, { scope: 'tx', databaseId, signal })
   await storePages(session, masterRequest)
   await storePages(session, txRequest)
+}
+
+/** Pulls `master`, then `tx`. Each page commits with its cursor, so an interrupted pull resumes. */
+export async function pullChanges(session: Session): Promise<void> {
+  const controller = new AbortController()
+  const cancelRequests = () => controller.abort()
+  session.signal.addEventListener('abort', cancelRequests)
+  try {
+    await pullScopes(session, controller.signal)
+  } finally {
+    // After a failure, the prefetched pages would compete with the next run for the connection.
+    cancelRequests()
+    session.signal.removeEventListener('abort', cancelRequests)
+  }
 }
