@@ -132,6 +132,36 @@ test('the label matches the bytes when version 3 is published between the list a
   await expect(getSlide(page, 4).locator('img[src$="Slide4.png"]')).toHaveJSProperty('naturalWidth', 640)
 })
 
+test.describe('on a cellular connection', () => {
+  test.beforeEach(async ({ page, server, team, device }) => {
+    await page.clock.install()
+    await device.setConnectionType('cellular')
+    await publishCollateral(server, team.admin)
+    await signIn(page, team.rep)
+    await openTab(page, 'Library')
+  })
+
+  test('a download without data for 30 seconds is not available offline', async ({ page, context }) => {
+    await context.route(FILE_URL_PATTERN, () => undefined)
+    await Promise.all([page.waitForRequest(FILE_URL_PATTERN), getItem(page).click()])
+
+    await page.clock.fastForward('00:30')
+
+    await expect(page.getByRole('heading', { name: 'Not available offline' })).toBeVisible()
+  })
+
+  test('a failed download is retried on Wi-Fi', async ({ page, context, device }) => {
+    await context.route(FILE_URL_PATTERN, route => route.abort(), { times: 1 })
+    await getItem(page).click()
+    await expect(page.getByRole('heading', { name: 'Not available offline' })).toBeVisible()
+    await getButton(page, 'Exit presentation').click()
+
+    await device.setConnectionType('wifi')
+
+    await expect(getItem(page)).toContainText(/v1.*Downloaded/)
+  })
+})
+
 test('a 401 body is never stored as content', async ({ page, context, server, team }) => {
   await publishCollateral(server, team.admin)
   await signIn(page, team.rep)

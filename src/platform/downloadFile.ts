@@ -1,8 +1,7 @@
 import * as NativeFileSystem from '@dr.pogodin/react-native-fs'
-import type { DownloadRequest } from '@/shared/services'
+import { DOWNLOAD_IDLE_TIMEOUT_MS, type DownloadRequest } from '@/shared/services'
 
 const PROGRESS_INTERVAL_MS = 250
-const IDLE_TIMEOUT_MS = 30_000
 
 /**
  * Downloads to the absolute `destinationPath`. On iOS the library's promise stays pending after a resumable
@@ -15,7 +14,10 @@ export async function downloadFile(request: DownloadRequest): Promise<{ statusCo
   return new Promise((resolve, reject) => {
     const handleAbort = () => stopDownload('was aborted')
     const startIdleTimeout = () =>
-      setTimeout(() => stopDownload(`received no data for ${IDLE_TIMEOUT_MS} ms`), IDLE_TIMEOUT_MS)
+      setTimeout(
+        () => stopDownload(`received no data for ${DOWNLOAD_IDLE_TIMEOUT_MS} ms`),
+        DOWNLOAD_IDLE_TIMEOUT_MS,
+      )
     let idleTimeout = startIdleTimeout()
     let isSettled = false
 
@@ -44,8 +46,8 @@ export async function downloadFile(request: DownloadRequest): Promise<{ statusCo
       toFile: destinationPath,
       headers,
       cacheable: false,
-      connectionTimeout: IDLE_TIMEOUT_MS,
-      readTimeout: IDLE_TIMEOUT_MS,
+      connectionTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: handleProgress,
       resumable: () => stopDownload('was interrupted'),

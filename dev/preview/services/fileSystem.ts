@@ -1,26 +1,39 @@
 import { unzipSync } from 'fflate'
 import { sumBy } from '@/shared/lib'
-import type { DownloadRequest, FileSystem } from '@/shared/services'
+import { DOWNLOAD_IDLE_TIMEOUT_MS, type DownloadRequest, type FileSystem } from '@/shared/services'
 import { getConnectionSignal } from '../device/airplaneMode'
 import { deviceStore } from '../device/deviceStore'
 import { deleteFile, getFileUri, listRelativePaths, readFile, writeFile } from './fileStore'
 
 async function downloadFile(request: DownloadRequest): Promise<{ statusCode: number }> {
   const { url, headers, destinationPath, onProgress } = request
-  const signal = AbortSignal.any([getConnectionSignal(), ...(request.signal ? [request.signal] : [])])
-  const response = await fetch(url, { headers, signal, cache: 'no-store' })
-  if (response.ok && response.body) {
-    let receivedBytes = 0
-    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, controller) {
-        receivedBytes += chunk.length
-        onProgress?.(receivedBytes)
-        controller.enqueue(chunk)
-      },
-    })
-    await writeFile(destinationPath, response.body.pipeThrough(progressStream, { signal }))
+  const idleController = new AbortController()
+  const startIdleTimeout = () => setTimeout(() => idleController.abort(), DOWNLOAD_IDLE_TIMEOUT_MS)
+  const signal = AbortSignal.any([
+    getConnectionSignal(),
+    idleController.signal,
+    ...(request.signal ? [request.signal] : []),
+  ])
+  let idleTimeout = startIdleTimeout()
+  let receivedBytes = 0
+  const progressStream = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      clearTimeout(idleTimeout)
+      idleTimeout = startIdleTimeout()
+      receivedBytes += chunk.length
+      onProgress?.(receivedBytes)
+      controller.enqueue(chunk)
+    },
+  })
+  try {
+    const response = await fetch(url, { headers, signal, cache: 'no-store' })
+    if (response.ok && response.body) {
+      await writeFile(destinationPath, response.body.pipeThrough(progressStream, { signal }))
+    }
+    return { statusCode: response.status }
+  } finally {
+    clearTimeout(idleTimeout)
   }
-  return { statusCode: response.status }
 }
 
 async function readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {

@@ -1,3 +1,5 @@
+export const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000
+
 export interface DownloadRequest {
   url: string
   headers: Record<string, string>
@@ -11,7 +13,7 @@ export interface DownloadRequest {
  * Operations create missing parent directories of their destination.
  */
 export interface FileSystem {
-  /** Resolves with any HTTP status. Rejects if the transfer is interrupted or aborted. */
+  /** Resolves with any HTTP status. Rejects on an interruption, an abort or `DOWNLOAD_IDLE_TIMEOUT_MS`. */
   downloadFile(request: DownloadRequest): Promise<{ statusCode: number }>
   getFileSize(path: string): Promise<number>
   /** Returns the digest as lower-case hexadecimal. */

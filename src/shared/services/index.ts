@@ -1,6 +1,6 @@
 export * from './ConnectionTypeProvider'
 export * from './DeviceServices'
-export type * from './files'
+export * from './files'
 export type * from './storage'
 export type * from './system'
 export type * from './views'
