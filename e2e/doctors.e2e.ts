@@ -7,6 +7,7 @@ import {
   getTextField,
   openDoctor,
   openDoctorForm,
+  selectFilterOption,
   selectMenuAction,
 } from './support/doctors'
 
@@ -101,3 +102,21 @@ test('a tablet shows the selected doctor beside the list', async ({ page, server
   await expect(page.getByRole('heading', { name: 'Dr. Bela Kapoor' })).toBeVisible()
   await expect(getDoctorRow(page, 'Dr. Anita Rao')).toBeVisible()
 })
+
+for (const [filterName, optionName] of [
+  ['Specialty', 'Diabetology'],
+  ['Territory', 'North'],
+]) {
+  test(`the ${filterName} filter hides the other doctor`, async ({ page, server, team }) => {
+    const territory = await server.createTerritory({ name: 'North' })
+    const colleague = await server.createUser({ managerId: team.manager.id, territoryId: territory.id })
+    await server.createDoctor(team.rep)
+    await server.createDoctor(colleague, { name: 'Dr. Bela Kapoor', specialty: 'Diabetology' })
+    await signIn(page, team.manager)
+    await openTab(page, 'Doctors')
+
+    await selectFilterOption(page, filterName, optionName)
+
+    await expect(getDoctorRow(page, 'Dr.')).toHaveText([/Dr. Bela Kapoor/])
+  })
+}

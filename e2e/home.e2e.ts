@@ -1,3 +1,4 @@
+import moment from 'moment'
 import { expect, signIn, test } from './support'
 import { getButton, getTextField } from './support/doctors'
 import { selectRecordType } from './support/planner'
@@ -56,4 +57,19 @@ test('home: a finished day leads to the plan for tomorrow', async ({ page, serve
   await getButton(page, 'Plan tomorrow').click()
 
   await expect(page.getByText('Nothing planned for tomorrow')).toBeVisible()
+})
+
+test("home: after midnight, the next day's plan appears offline", async ({ page, server, team, device }) => {
+  const tomorrow = moment().add(1, 'day').startOf('day')
+  await server.createPlan(team.rep, await server.createDoctor(team.rep), {
+    date: tomorrow.format('YYYY-MM-DD'),
+  })
+  await page.clock.install({ time: tomorrow.clone().subtract(5, 'minutes').toDate() })
+  await signIn(page, team.rep)
+  await expect(page.getByText('Nothing planned', { exact: true })).toBeVisible()
+  await device.setConnectionType('none')
+
+  await page.clock.fastForward('05:00')
+
+  await expect(page.getByText('0 of 1 done')).toBeVisible()
 })

@@ -1,8 +1,8 @@
 import { getCoordinatesAt, ORIGIN } from '@test/positions'
 import { expect, openTab, signIn, test } from './support'
 import { TABLET_VIEWPORT } from './support/browser'
-import { getButton, getDoctorRow, openDoctor } from './support/doctors'
-import { getMap, openExplore } from './support/map'
+import { getButton, getDoctorRow, openDoctor, selectFilterOption } from './support/doctors'
+import { getDoctorMarkers, getMap, openExplore } from './support/map'
 
 test('acceptance 02: a tagged doctor is saved and appears in Near me at 1 km', async ({
   page,
@@ -85,17 +85,35 @@ test('map: each doctor at one clinic is reachable', async ({ page, server, team 
   await expect(page.getByRole('heading', { name: 'Dr. Second' })).toBeVisible()
 })
 
-test('map: the class filter hides the other markers', async ({ page, server, team }) => {
-  await server.createDoctor(team.rep, { class: 'A', ...ORIGIN })
-  await server.createDoctor(team.rep, { class: 'C', ...getCoordinatesAt(900) })
-  await signIn(page, team.rep)
-  await openExplore(page)
+test.describe('with two different doctors in Explore', () => {
+  test.beforeEach(async ({ page, server, team }) => {
+    const territory = await server.createTerritory({ name: 'North' })
+    const colleague = await server.createUser({ managerId: team.manager.id, territoryId: territory.id })
+    const calledDoctor = await server.createDoctor(team.rep, { class: 'A', ...ORIGIN })
+    await server.createCall(team.rep, calledDoctor)
+    await server.createDoctor(colleague, { class: 'C', specialty: 'Diabetology', ...getCoordinatesAt(900) })
+    await signIn(page, team.manager)
+    await openExplore(page)
+    await expect(getDoctorMarkers(page)).toHaveCount(2)
+  })
 
-  await getButton(page, 'Class').click()
-  await page.getByRole('checkbox', { name: 'Class C' }).click()
-  await getButton(page, 'Done').click()
+  for (const [filterName, optionName] of [
+    ['Class', 'Class C'],
+    ['Specialty', 'Diabetology'],
+    ['Territory', 'North'],
+  ]) {
+    test(`map: the ${filterName} filter hides the other marker`, async ({ page }) => {
+      await selectFilterOption(page, filterName, optionName)
 
-  await expect(getMap(page).getByRole('button', { name: 'Dr.' })).toHaveText(['C'])
+      await expect(getDoctorMarkers(page)).toHaveText(['C'])
+    })
+  }
+
+  test('map: the Due filter hides a doctor who was called today', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'Due' }).click()
+
+    await expect(getDoctorMarkers(page)).toHaveText(['C'])
+  })
 })
 
 test('map: My location moves the map to the position', async ({ page, server, team }) => {

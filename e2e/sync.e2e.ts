@@ -37,6 +37,19 @@ test('"Sync now" reports a server error and recovers from it', async ({ page, te
   await expect(page.getByText(SYNCED_TITLE)).toBeVisible()
 })
 
+test('without a socket, a new record arrives with the 30-minute sync', async ({ page, server, team }) => {
+  await page.clock.install()
+  await page.routeWebSocket(/socket\.io/, socket => socket.close())
+  await signIn(page, team.rep)
+  await waitForSyncStatus(page)
+  await openTab(page, 'Doctors')
+  await server.createDoctor(team.rep)
+
+  await page.clock.fastForward('30:00')
+
+  await expect(getDoctorRow(page)).toBeVisible()
+})
+
 test('the indicator turns red after 24 hours offline', async ({ page, device, team }) => {
   await page.clock.install()
   await signIn(page, team.rep)

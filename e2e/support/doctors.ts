@@ -29,6 +29,12 @@ export async function lookUpRegistryId(page: Page, registryId: string) {
   await getButton(page, 'Look up').click()
 }
 
+export async function selectFilterOption(page: Page, filterName: string, optionName: string) {
+  await getButton(page, filterName).click()
+  await page.getByRole('checkbox', { name: optionName }).click()
+  await getButton(page, 'Done').click()
+}
+
 export async function selectMenuAction(page: Page, menuName: string, actionName: RegExp) {
   await getButton(page, menuName).click()
   await page.getByRole('button', { name: actionName }).click()

@@ -4,6 +4,8 @@ import { openTab } from './session'
 
 export const getMap = (page: Page) => page.getByRole('group', { name: 'Street map' })
 
+export const getDoctorMarkers = (page: Page) => getMap(page).getByRole('button', { name: 'Dr.' })
+
 export async function openExplore(page: Page) {
   await openTab(page, 'Map')
   await openTab(page, 'Explore')
