@@ -19,6 +19,8 @@ MAX_UNCOMPRESSED_BYTES = 50 * 1024 * 1024
 MAX_SHEET_ROW_COUNT = 1_048_576
 # A cell without a formula, in the XML of a sheet.
 CONSTANT_CELL = re.compile(rb"<c\b(?P<attributes>[^<>]*)>(?:<v>|<is><t>)(?P<value>[^<]+)")
+# Excel writes a control character as _xHHHH_. Literal text of that form starts with _x005F_ instead of _.
+ESCAPED_CHARACTER = re.compile(r"_x(00[01][0-9A-F]|005F)_")
 STRING_TAG, RUN_TAG, TEXT_TAG = (f"{{{SHEET_MAIN_NS}}}{name}" for name in ("si", "r", "t"))
 
 
@@ -32,11 +34,15 @@ def convert_parser_errors() -> Iterator[None]:
         raise SpreadsheetError(ErrorCode.UNREADABLE, message) from error
 
 
+def unescape_text(text: str) -> str:
+    return ESCAPED_CHARACTER.sub(lambda match: chr(int(match[1], 16)), text)
+
+
 def format_cell(cell: Any) -> str:
     if cell.value is None:
         return ""
     if cell.data_type != "n":
-        return normalize_cell(str(cell.value))
+        return normalize_cell(unescape_text(str(cell.value)))
     # Excel stores 15 significant digits.
     text = f"{cell.value:.15g}"
     has_leading_zeros = set(cell.number_format) == {"0"}

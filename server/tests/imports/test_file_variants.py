@@ -158,6 +158,16 @@ def test_joins_the_runs_of_a_shared_string_with_mixed_formatting(preview_doctors
     assert list_records(preview_doctors(content))[0]["name"] == "Dr. Mira Test"
 
 
+@pytest.mark.parametrize(
+    ("stored_text", "expected_text"),
+    [("Lake_x000D_Clinic", "Lake Clinic"), ("Ward_x005F_x000D_", "Ward_x000D_")],
+)
+def test_decodes_the_escaped_characters_of_a_shared_string(preview_doctors, stored_text, expected_text):
+    content = build_shared_string_xlsx(Doctors=build_doctor_rows({"Clinic": stored_text}))
+
+    assert list_records(preview_doctors(content))[0]["clinic"] == expected_text
+
+
 def test_lists_the_visible_sheets_that_have_cells(preview_doctors):
     workbook = build_workbook(North=ROWS, Empty=[], Hidden=ROWS, South=ROWS)
     workbook["Hidden"].sheet_state = "hidden"
