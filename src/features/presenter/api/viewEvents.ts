@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm'
 import {
   insertRecord,
+  replaceViewSummaries,
   viewCheckpoints,
   viewEvents,
   type Executor,
@@ -33,7 +34,8 @@ export async function clearLikes(
 /** Turns the checkpoints with `checkpointIds`, or all of them, into view events. */
 export async function finalizeViewEvents(executor: Executor, checkpointIds?: string[]): Promise<void> {
   const condition = checkpointIds && inArray(viewCheckpoints.id, checkpointIds)
-  for (const checkpoint of await executor.select().from(viewCheckpoints).where(condition)) {
+  const checkpoints = await executor.select().from(viewCheckpoints).where(condition)
+  for (const checkpoint of checkpoints) {
     if (checkpoint.callId) {
       await executor.insert(viewEvents).values(checkpoint)
     } else {
@@ -41,4 +43,9 @@ export async function finalizeViewEvents(executor: Executor, checkpointIds?: str
     }
   }
   await executor.delete(viewCheckpoints).where(condition)
+  // After a failed write, the recovery of a checkpoint can follow the submission of its call.
+  await replaceViewSummaries(
+    executor,
+    checkpoints.flatMap(checkpoint => checkpoint.callId ?? []),
+  )
 }

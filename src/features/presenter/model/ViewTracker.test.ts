@@ -1,5 +1,5 @@
 import { createCall, createTestDatabase, USER_ID } from '@test/database'
-import { calls, viewEvents } from '@/shared/database'
+import { calls, viewEvents, viewSummaries } from '@/shared/database'
 import { createId } from '@/shared/lib'
 import { finalizeViewEvents } from '../api/viewEvents'
 import { ViewTracker } from './ViewTracker'
@@ -117,4 +117,17 @@ test('a refused checkpoint is reported', async () => {
   await listEvents()
 
   expect(onWriteResult).toHaveBeenLastCalledWith(false)
+})
+
+test("a checkpoint that is recovered after the submission is in its call's summary", async () => {
+  const { database, tracker, advanceClock } = await startTracking({ hasCall: true })
+  advanceClock(10)
+  tracker.saveCheckpoint()
+  await database.runTransaction(executor => executor.update(calls).set({ status: 'submitted' }))
+
+  await database.runTransaction(executor => finalizeViewEvents(executor))
+
+  expect(await database.reader.select().from(viewSummaries)).toMatchObject([
+    { slideIndexes: '1', seconds: '10' },
+  ])
 })

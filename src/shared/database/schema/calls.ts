@@ -92,7 +92,7 @@ export const viewEvents = sqliteTable(
 export type ViewEvent = typeof viewEvents.$inferSelect
 
 /**
- * Device only: the view events of a submitted call, with one row per version of an item. A team's month has
+ * Device only: the view events of a call, with one row per version of an item. A team's month has
  * too many events to group them in SQL. `replaceViewSummaries` writes the rows.
  */
 export const viewSummaries = sqliteTable(
