@@ -10,7 +10,7 @@ import { DueDoctorsBanner, MissedPlansBanner, TodayMissedPlans } from '@/feature
 import { RemindersOffBanner } from '@/features/geofence-reminders'
 import { SampleFlagsBanner } from '@/features/sample-flags'
 import { SyncIndicator } from '@/features/sync'
-import { TeamOverview, useHasOwnActivity } from '@/features/team-overview'
+import { TeamOverview, useIsManagerInField } from '@/features/team-overview'
 import { formatLongDate } from '@/shared/i18n'
 import { useToday } from '@/shared/lib'
 import type { TabScreenProps } from '@/shared/navigation'
@@ -28,7 +28,7 @@ export function HomeScreen({ navigation, route }: TabScreenProps<'Home'>) {
   const startCall = useStartCall()
   const { data: hasCallHistory } = useHasCallHistory()
   const [segment, setSegment] = useState<(typeof MANAGER_SEGMENTS)[number]>('team')
-  const hasSegments = useHasOwnActivity() && user.role === 'manager'
+  const hasSegments = useIsManagerInField()
   const showsTeam = hasSegments ? segment === 'team' : user.role === 'manager'
   const { data: openCall } = useOpenCall()
   const openCallCard = openCall && <OpenCallCard call={openCall} />

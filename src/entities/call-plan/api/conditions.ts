@@ -26,12 +26,16 @@ export function isCountedPlan(): SQL | undefined {
   )
 }
 
-/** Matches a plan whose every call was voided. Its stored status remains `done`. */
+/**
+ * Matches a plan whose every call was voided. Its stored status remains `done`.
+ * The calls of one plan have the same doctor and date, which `calls_doctor_date` finds directly.
+ */
 export const isVoidedPlan = sql`(call_plans.id in (
   select voided.plan_id from call_voids cross join calls as voided on voided.id = call_voids.call_id
   where voided.plan_id is not null and not exists (
     select 1 from calls
-    where calls.doctor_id = voided.doctor_id and calls.plan_id = voided.plan_id and ${isCountedCall}
+    where calls.doctor_id = voided.doctor_id and calls.call_date = voided.call_date
+      and calls.plan_id = voided.plan_id and ${isCountedCall}
   )
 ))`
 

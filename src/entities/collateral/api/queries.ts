@@ -1,4 +1,5 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, max, sql, type SQL } from 'drizzle-orm'
+import moment from 'moment'
 import {
   collateral,
   collateralVersions,
@@ -10,7 +11,7 @@ import {
   type Executor,
   type Slide,
 } from '@/shared/database'
-import { countDaysBetween, getToday, groupBy, toDateString } from '@/shared/lib'
+import { getToday } from '@/shared/lib'
 import { suggestCollateral, type SuggestedCollateral } from '../model/suggestions'
 
 const NEW_ITEM_DAY_COUNT = 7
@@ -32,15 +33,30 @@ export interface CollateralSummary extends Collateral {
 const isPublishedVersion = (table: typeof slides | typeof collateralVersions) =>
   and(eq(table.collateralId, collateral.id), eq(table.version, collateral.version))
 
+/** Aggregates in SQL, because mapping a row for each slide would take most of the time of a large library. */
+async function summarizeSlides(executor: Executor, condition: SQL | undefined) {
+  const rows = await executor
+    .select({
+      collateralId: collateral.id,
+      titles: sql`json_group_array(${slides.title})`.mapWith((json: string): string[] => JSON.parse(json)),
+      topics: sql`json_group_array(json(${slides.topics}))`.mapWith((json: string): string[] =>
+        JSON.parse(json).flat(),
+      ),
+      durationSeconds: max(slides.durationSeconds),
+    })
+    .from(collateral)
+    .innerJoin(slides, isPublishedVersion(slides))
+    .where(condition)
+    .groupBy(collateral.id)
+  return new Map(rows.map(row => [row.collateralId, row]))
+}
+
 /** Returns the items that are published and not expired on `date`, by priority and then by title. */
 export async function listAvailableCollateral(
   executor: Executor,
-  { date = getToday(), collateralId }: { date?: string; collateralId?: string } = {},
+  { date = getToday(), collateralIds }: { date?: string; collateralIds?: string[] } = {},
 ): Promise<CollateralSummary[]> {
-  const condition = and(
-    isAvailableCollateral(date),
-    collateralId === undefined ? undefined : eq(collateral.id, collateralId),
-  )
+  const condition = and(isAvailableCollateral(date), collateralIds && inArray(collateral.id, collateralIds))
   const rows = await executor
     .select({
       ...getTableColumns(collateral),
@@ -54,31 +70,21 @@ export async function listAvailableCollateral(
     .leftJoin(localCopies, eq(localCopies.collateralId, collateral.id))
     .where(condition)
     .orderBy(desc(collateral.priority), collateral.title)
-  const slideRows = await executor
-    .select({
-      collateralId: slides.collateralId,
-      title: slides.title,
-      topics: slides.topics,
-      durationSeconds: slides.durationSeconds,
-    })
-    .from(collateral)
-    .innerJoin(slides, isPublishedVersion(slides))
-    .where(condition)
-  const slidesByCollateralId = groupBy(slideRows, slide => slide.collateralId)
+  const slideSummaries = await summarizeSlides(executor, condition)
+  const newSinceMs = moment(date)
+    .subtract(NEW_ITEM_DAY_COUNT - 1, 'days')
+    .valueOf()
 
   return rows.map(({ format, publishedAt, ...row }) => {
-    const itemSlides = slidesByCollateralId.get(row.id) ?? []
+    const { titles = [], topics = [], durationSeconds = null } = slideSummaries.get(row.id) ?? {}
     return {
       ...row,
       localVersion: format === 'form' ? row.version : row.localVersion,
-      isNew:
-        row.version === 1 &&
-        publishedAt !== null &&
-        countDaysBetween(toDateString(publishedAt), date) < NEW_ITEM_DAY_COUNT,
-      slideCount: itemSlides.length,
-      durationSeconds: format === 'video' ? (itemSlides[0]?.durationSeconds ?? null) : null,
-      slideTitles: itemSlides.map(slide => slide.title),
-      slideTopics: [...new Set(itemSlides.flatMap(slide => slide.topics))],
+      isNew: row.version === 1 && publishedAt !== null && Date.parse(publishedAt) >= newSinceMs,
+      slideCount: titles.length,
+      durationSeconds: format === 'video' ? durationSeconds : null,
+      slideTitles: titles,
+      slideTopics: [...new Set(topics)],
     }
   })
 }
@@ -88,7 +94,7 @@ export async function findAvailableCollateral(
   collateralId: string,
   date?: string,
 ): Promise<CollateralSummary | undefined> {
-  const [item] = await listAvailableCollateral(executor, { date, collateralId })
+  const [item] = await listAvailableCollateral(executor, { date, collateralIds: [collateralId] })
   return item
 }
 

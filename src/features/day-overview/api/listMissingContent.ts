@@ -7,6 +7,5 @@ import type { Executor } from '@/shared/database'
 
 /** Returns the outdated and requested items, and those that the plans of today and tomorrow lack. */
 export async function listMissingContent(executor: Executor, repId: string): Promise<CollateralSummary[]> {
-  const collateralIds = await listAutomaticDownloadIds(executor, repId)
-  return (await listAvailableCollateral(executor)).filter(item => collateralIds.includes(item.id))
+  return listAvailableCollateral(executor, { collateralIds: await listAutomaticDownloadIds(executor, repId) })
 }

@@ -16,13 +16,26 @@ export async function readQuestions(executor: Executor, scope: ReportScope): Pro
   return summarizeQuestions(await attachDecks(executor, await countAnswers(executor, scope)))
 }
 
-export async function readEngagementData(executor: Executor, scope: ReportScope) {
+/** Returns the views and the likes per slide, specialty and class. */
+async function listSlideRows(executor: Executor, scope: ReportScope) {
   const viewRows = (await sumViews(executor, scope)).map(row => ({ ...row, likeCount: 0 }))
   const likeRows = (await countLikes(executor, scope)).map(row => ({ ...row, viewCount: 0, seconds: 0 }))
-  const rows = (await attachDecks(executor, [...viewRows, ...likeRows])).map(excludeVideoAndFormTime)
+  return (await attachDecks(executor, [...viewRows, ...likeRows])).map(excludeVideoAndFormTime)
+}
+
+/** Returns the part of `readEngagementData` by which team members are compared. */
+export async function readEngagementSummary(executor: Executor, scope: ReportScope) {
+  return {
+    totals: sumEngagement(await listSlideRows(executor, scope)),
+    likingDoctorCount: await countDoctorsWithLikes(executor, scope),
+  }
+}
+
+export async function readEngagementData(executor: Executor, scope: ReportScope) {
+  const rows = await listSlideRows(executor, scope)
   const slides = summarizeSlides(rows)
   return {
-    totals: sumEngagement(slides),
+    totals: sumEngagement(rows),
     likingDoctorCount: await countDoctorsWithLikes(executor, scope),
     slides,
     likedSlides: rankLikedSlides(slides),
@@ -36,3 +49,4 @@ export async function readEngagementData(executor: Executor, scope: ReportScope)
 }
 
 export type EngagementData = Awaited<ReturnType<typeof readEngagementData>>
+export type EngagementSummary = Awaited<ReturnType<typeof readEngagementSummary>>

@@ -1,7 +1,7 @@
 import { createSummaryTable, toCsvNumber, type CsvTable, type Figure } from '@/entities/report'
 import type { CsvRow } from '@/shared/csv'
 import { i18n } from '@/shared/i18n'
-import type { EngagementData } from '../api/readEngagementData'
+import type { EngagementData, EngagementSummary } from '../api/readEngagementData'
 import { formatDeckTitle, formatSlideTitle } from './decks'
 import { getAverageTime, type EngagementTotals } from './summaries'
 
@@ -9,7 +9,7 @@ const t = i18n.getFixedT(null, 'reports')
 
 export const SEGMENT_KINDS = ['specialty', 'doctorClass'] as const
 
-export function getEngagementFigures({ totals, likingDoctorCount }: EngagementData): Figure[] {
+export function getEngagementFigures({ totals, likingDoctorCount }: EngagementSummary): Figure[] {
   return [
     {
       label: t('engagement.averageTime'),

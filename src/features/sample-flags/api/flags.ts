@@ -1,4 +1,5 @@
-import { desc, eq, sql } from 'drizzle-orm'
+import { count, desc, eq, inArray, sql } from 'drizzle-orm'
+import { countWhere } from '@/entities/report'
 import {
   calls,
   insertRecord,
@@ -37,6 +38,17 @@ export async function listFlaggedCalls(executor: Executor, callId?: string) {
 }
 
 export type FlaggedCall = Awaited<ReturnType<typeof listFlaggedCalls>>[number]
+
+export async function countFlaggedCalls(
+  executor: Executor,
+): Promise<{ callCount: number; openCount: number }> {
+  const counts = await executor
+    .select({ callCount: count(), openCount: countWhere(eq(status, 'open')) })
+    .from(calls)
+    .where(inArray(calls.id, executor.select({ callId: sampleFlags.callId }).from(sampleFlags)))
+    .get()
+  return counts!
+}
 
 export function findReview(executor: Executor, callId: string) {
   return executor

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next'
+import { useDatabaseQuery } from '@/shared/database'
 import { useAppNavigation } from '@/shared/navigation'
 import { Badge, Banner, MenuRow, RowGroup } from '@/shared/ui'
-import { useFlaggedCalls } from '../model/useFlaggedCalls'
+import { countFlaggedCalls } from '../api/flags'
 
 function useFlagLink() {
   const navigation = useAppNavigation()
-  const { data: calls = [] } = useFlaggedCalls()
+  const { callCount = 0, openCount = 0 } =
+    useDatabaseQuery(['flaggedCallCounts'], countFlaggedCalls).data ?? {}
   return {
-    hasFlags: calls.length > 0,
-    openCount: calls.filter(call => call.status === 'open').length,
+    hasFlags: callCount > 0,
+    openCount,
     openList: () => navigation.navigate('SampleFlags'),
   }
 }

@@ -14,12 +14,14 @@ export function useTeamDay() {
   })
 }
 
-/** Reports whether the current user has a plan or a call today. */
-export function useHasOwnActivity(): boolean {
+/** Reports whether the current user is a manager with a plan or a call today. */
+export function useIsManagerInField(): boolean {
   const user = useCurrentUser()
   const today = useToday()
-  const { data: days = [] } = useDatabaseQuery(['ownDay', user, today], executor =>
-    listMemberDays(executor, [user], today),
+  const { data: days = [] } = useDatabaseQuery(
+    ['ownDay', user, today],
+    executor => listMemberDays(executor, [user], today),
+    { enabled: user.role === 'manager' },
   )
   return days.some(day => day.planCount + day.callCount > 0)
 }
