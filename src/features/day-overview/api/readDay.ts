@@ -1,7 +1,12 @@
 import { and, desc, eq, isNull } from 'drizzle-orm'
-import { findOpenCall } from '@/entities/call'
-import { countPlansByDate, listDayPlans, type DayPlan, type PlanCounts } from '@/entities/call-plan'
-import { calls, doctors, isCountedCall, type Call, type Executor } from '@/shared/database'
+import {
+  countPlansByDate,
+  isPendingPlan,
+  listDayPlans,
+  type DayPlan,
+  type PlanCounts,
+} from '@/entities/call-plan'
+import { calls, doctors, isCountedCall, isDraftCall, type Call, type Executor } from '@/shared/database'
 import { addDays } from '@/shared/lib'
 
 const LOOKAHEAD_DAYS = 7
@@ -11,25 +16,33 @@ export interface Day {
   /** Newest first. */
   calls: Call[]
   openCallDoctorId: string | undefined
-  /** The first date within LOOKAHEAD_DAYS that has plans. */
+  /** The first date within LOOKAHEAD_DAYS that has plans. It is read only if no plan is pending. */
   nextPlannedDay: PlanCounts | undefined
   hasDoctors: boolean
 }
 
+async function findNextPlannedDay(
+  executor: Executor,
+  repId: string,
+  date: string,
+): Promise<PlanCounts | undefined> {
+  const range = { startDate: addDays(date, 1), endDate: addDays(date, LOOKAHEAD_DAYS) }
+  return (await countPlansByDate(executor, repId, range))[0]
+}
+
 export async function readDay(executor: Executor, repId: string, date: string): Promise<Day> {
-  const [nextPlannedDay] = await countPlansByDate(executor, repId, {
-    startDate: addDays(date, 1),
-    endDate: addDays(date, LOOKAHEAD_DAYS),
-  })
+  const plans = await listDayPlans(executor, repId, date)
+  const hasPendingPlan = plans.some(isPendingPlan)
+  const openCall = await executor.select({ doctorId: calls.doctorId }).from(calls).where(isDraftCall).get()
   return {
-    plans: await listDayPlans(executor, repId, date),
+    plans,
     calls: await executor
       .select()
       .from(calls)
       .where(and(eq(calls.repId, repId), eq(calls.callDate, date), isCountedCall))
       .orderBy(desc(calls.checkInAt)),
-    openCallDoctorId: (await findOpenCall(executor))?.doctorId,
-    nextPlannedDay,
-    hasDoctors: (await executor.$count(doctors, isNull(doctors.deletedAt))) > 0,
+    openCallDoctorId: openCall?.doctorId,
+    nextPlannedDay: hasPendingPlan ? undefined : await findNextPlannedDay(executor, repId, date),
+    hasDoctors: hasPendingPlan || (await executor.$count(doctors, isNull(doctors.deletedAt))) > 0,
   }
 }

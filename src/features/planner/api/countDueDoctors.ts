@@ -1,9 +1,9 @@
-import { and, count, eq, notInArray, sql } from 'drizzle-orm'
+import { and, count, eq, sql } from 'drizzle-orm'
 import { isActiveDoctor } from '@/entities/call-plan'
 import { isDoctorDue, lastCallDate } from '@/entities/doctor'
 import { doctors, type Executor } from '@/shared/database'
 import { sumBy } from '@/shared/lib'
-import { listUpcomingPendingPlans } from './listUpcomingPlans'
+import { matchUnplannedDoctors } from './listUpcomingPlans'
 
 /** Counts the doctors that `selectDueDoctors` returns for `today`, without loading a row for each. */
 export async function countDueDoctors(
@@ -11,8 +11,6 @@ export async function countDueDoctors(
   repId: string,
   today: string,
 ): Promise<{ classACount: number; otherCount: number }> {
-  const pendingPlans = await listUpcomingPendingPlans(executor, repId)
-  const plannedIds = pendingPlans.map(plan => plan.doctorId)
   const groups = await executor
     .select({
       class: doctors.class,
@@ -21,7 +19,7 @@ export async function countDueDoctors(
       doctorCount: count(),
     })
     .from(doctors)
-    .where(and(eq(doctors.ownerId, repId), isActiveDoctor, notInArray(doctors.id, plannedIds)))
+    .where(and(eq(doctors.ownerId, repId), isActiveDoctor, matchUnplannedDoctors(repId)))
     .groupBy(doctors.class, doctors.monthlyCallTarget, sql`last_call_date`)
   const dueGroups = groups.filter(group => isDoctorDue(group, today))
   const classACount = sumBy(dueGroups, group => (group.class === 'A' ? group.doctorCount : 0))

@@ -1,9 +1,9 @@
-import { and, count, eq, isNull, not, notInArray, sql } from 'drizzle-orm'
+import { and, count, eq, isNull, not, sql } from 'drizzle-orm'
 import { countPlansByDate, isActiveDoctor, isDonePlan } from '@/entities/call-plan'
 import { lastCallDate } from '@/entities/doctor'
 import { callPlans, doctors, type Executor } from '@/shared/database'
 import { addDays } from '@/shared/lib'
-import { listUpcomingPendingPlans } from './listUpcomingPlans'
+import { matchUnplannedDoctors } from './listUpcomingPlans'
 
 /** Reaches Friday from a Monday. */
 const LOOKBACK_DAYS = 3
@@ -22,7 +22,6 @@ export async function countMissedPlans(
   if (!lastDay) {
     return undefined
   }
-  const replannedIds = (await listUpcomingPendingPlans(executor, repId)).map(plan => plan.doctorId)
   return executor
     .select({ date: callPlans.date, planCount: count() })
     .from(callPlans)
@@ -35,7 +34,7 @@ export async function countMissedPlans(
         not(isDonePlan),
         isActiveDoctor,
         sql`coalesce(${lastCallDate}, '') <= ${callPlans.date}`,
-        notInArray(doctors.id, replannedIds),
+        matchUnplannedDoctors(repId),
       ),
     )
     .groupBy(callPlans.date)

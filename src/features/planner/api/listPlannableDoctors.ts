@@ -1,7 +1,7 @@
 import { listDoctors, type DoctorSummary } from '@/entities/doctor'
 import type { Executor } from '@/shared/database'
 import { groupBy } from '@/shared/lib'
-import { listUpcomingPendingPlans } from './listUpcomingPlans'
+import { listUpcomingPlans } from './listUpcomingPlans'
 
 export interface PlannableDoctor extends DoctorSummary {
   /** The dates of the representative's pending plans for this doctor, earliest first. */
@@ -10,7 +10,7 @@ export interface PlannableDoctor extends DoctorSummary {
 
 /** Returns the active doctors, sorted by name. */
 export async function listPlannableDoctors(executor: Executor, repId: string): Promise<PlannableDoctor[]> {
-  const pendingPlans = await listUpcomingPendingPlans(executor, repId)
+  const pendingPlans = (await listUpcomingPlans(executor, repId)).filter(plan => plan.status === 'planned')
   const plansByDoctorId = groupBy(pendingPlans, plan => plan.doctorId)
   return (await listDoctors(executor)).map(doctor => ({
     ...doctor,

@@ -1,6 +1,17 @@
-import { and, eq, gte, isNull } from 'drizzle-orm'
+import { and, eq, gte, isNull, sql, type SQL } from 'drizzle-orm'
 import { callPlans, type CallPlan, type Executor } from '@/shared/database'
 import { getToday } from '@/shared/lib'
+
+function matchUpcomingPlans(repId: string): SQL | undefined {
+  return and(eq(callPlans.repId, repId), gte(callPlans.date, getToday()), isNull(callPlans.deletedAt))
+}
+
+/** Matches the rows of `doctors` for which `repId` has no pending plan from today on. */
+export function matchUnplannedDoctors(repId: string): SQL {
+  return sql`doctors.id not in (
+    select doctor_id from call_plans where ${matchUpcomingPlans(repId)} and status = 'planned'
+  )`
+}
 
 /** Returns the plans from today on, of any status, earliest first. */
 export function listUpcomingPlans(
@@ -10,13 +21,6 @@ export function listUpcomingPlans(
   return executor
     .select({ doctorId: callPlans.doctorId, date: callPlans.date, status: callPlans.status })
     .from(callPlans)
-    .where(and(eq(callPlans.repId, repId), gte(callPlans.date, getToday()), isNull(callPlans.deletedAt)))
+    .where(matchUpcomingPlans(repId))
     .orderBy(callPlans.date)
-}
-
-export async function listUpcomingPendingPlans(
-  executor: Executor,
-  repId: string,
-): Promise<Pick<CallPlan, 'doctorId' | 'date'>[]> {
-  return (await listUpcomingPlans(executor, repId)).filter(plan => plan.status === 'planned')
 }

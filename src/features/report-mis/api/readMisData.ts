@@ -6,7 +6,8 @@ import { countCallsByProduct, listWorkingDays, sumSamplesByProduct } from './cal
 import { readCoverage } from './coverage'
 import { countDuePlansByDate } from './plans'
 
-export async function readMisData(executor: Executor, scope: ReportScope) {
+/** Returns the part of `readMisData` by which team members are compared. */
+export async function readMisSummary(executor: Executor, scope: ReportScope) {
   const workingDays = await listWorkingDays(executor, scope)
   const planDays = await countDuePlansByDate(executor, scope)
   // A call from a time zone further east can be dated after today.
@@ -26,8 +27,12 @@ export async function readMisData(executor: Executor, scope: ReportScope) {
     })),
     coverage: await readCoverage(executor, scope),
     samples: await sumSamplesByProduct(executor, scope),
-    products: await countCallsByProduct(executor, scope),
   }
 }
 
+export async function readMisData(executor: Executor, scope: ReportScope) {
+  return { ...(await readMisSummary(executor, scope)), products: await countCallsByProduct(executor, scope) }
+}
+
+export type MisSummary = Awaited<ReturnType<typeof readMisSummary>>
 export type MisData = Awaited<ReturnType<typeof readMisData>>

@@ -1,7 +1,7 @@
 import { computeRatio, type Figure } from '@/entities/report'
 import { formatPercent, i18n } from '@/shared/i18n'
 import { joinDetails, sumBy } from '@/shared/lib'
-import type { MisData } from '../api/readMisData'
+import type { MisSummary } from '../api/readMisData'
 
 const t = i18n.getFixedT(null, 'reports')
 
@@ -15,7 +15,7 @@ export function getCoverageFigure(counts: { calledCount: number; doctorCount: nu
   }
 }
 
-export function getMisFigures(data: MisData) {
+export function getMisFigures(data: MisSummary) {
   const { callCount, planCount, workingDayCount, callerCount, coverage, samples } = data
   const planRatio = computeRatio(callCount, planCount)
   return {
