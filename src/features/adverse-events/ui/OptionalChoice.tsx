@@ -1,4 +1,4 @@
-import { Chip, ChipGroup, Column, Text, type FieldInputProps } from '@/shared/ui'
+import { Column, RadioChips, Text, type FieldInputProps } from '@/shared/ui'
 
 interface OptionalChoiceProps<Value> extends FieldInputProps<Value | null> {
   label: string
@@ -17,18 +17,12 @@ export function OptionalChoice<Value extends string | boolean>(props: OptionalCh
           {label}
         </Text>
       )}
-      <ChipGroup role='radiogroup' aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={String(option)}
-            role='radio'
-            label={getOptionLabel(option)}
-            isSelected={option === value}
-            trailingIcon={option === value ? 'check' : undefined}
-            onPress={() => onChange(option === value ? null : option)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioChips
+        label={label}
+        options={options.map(option => ({ value: option, label: getOptionLabel(option) }))}
+        value={value}
+        onChange={option => onChange(option === value ? null : option)}
+      />
     </Column>
   )
 }

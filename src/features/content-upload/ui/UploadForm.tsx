@@ -7,7 +7,7 @@ import { titleSchema, useStartUpload } from '@/entities/working-copy'
 import { COLLATERAL_TYPES } from '@/shared/database'
 import { formatFileSize } from '@/shared/i18n'
 import type { PickedFile } from '@/shared/services'
-import { Button, Chip, ChipGroup, Column, FormField, FormTextField, IconTile, Row, Text } from '@/shared/ui'
+import { Button, Column, FormField, FormTextField, IconTile, RadioChips, Row, Text } from '@/shared/ui'
 import { suggestTitle, suggestTypes } from '../model/suggestDetails'
 
 const uploadSchema = z.object({ title: titleSchema, type: z.enum(COLLATERAL_TYPES) })
@@ -47,18 +47,12 @@ export function UploadForm({ file, onStart }: { file: PickedFile; onStart: () =>
       {types.length > 1 && (
         <FormField control={control} name='type'>
           {({ value, onChange }) => (
-            <ChipGroup role='radiogroup' aria-label={t('details.type')}>
-              {types.map(type => (
-                <Chip
-                  key={type}
-                  role='radio'
-                  label={formatCollateralType(type)}
-                  trailingIcon={value === type ? 'check' : undefined}
-                  isSelected={value === type}
-                  onPress={() => onChange(type)}
-                />
-              ))}
-            </ChipGroup>
+            <RadioChips
+              label={t('details.type')}
+              options={types.map(type => ({ value: type, label: formatCollateralType(type) }))}
+              value={value}
+              onChange={onChange}
+            />
           )}
         </FormField>
       )}

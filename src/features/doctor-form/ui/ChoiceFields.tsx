@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/entities/catalog'
 import { DOCTOR_CLASSES } from '@/shared/database'
-import { Chip, ChipGroup, FormField, SelectField, TextField, toOptions } from '@/shared/ui'
+import { FormField, RadioChips, SelectField, TextField, toOptions } from '@/shared/ui'
 import type { DoctorFormHandle } from '../model/doctorSchema'
 
 type ChoiceFieldProps = Pick<DoctorFormHandle, 'control'>
@@ -33,18 +33,15 @@ export function ClassField({ control }: ChoiceFieldProps) {
   return (
     <FormField control={control} name='class' hint={t('form.classHint')}>
       {({ value, onChange }) => (
-        <ChipGroup role='radiogroup' aria-label={t('fields.class')}>
-          {DOCTOR_CLASSES.map(doctorClass => (
-            <Chip
-              key={doctorClass}
-              role='radio'
-              label={t('classLabel', { doctorClass })}
-              trailingIcon={value === doctorClass ? 'check' : undefined}
-              isSelected={value === doctorClass}
-              onPress={() => onChange(doctorClass)}
-            />
-          ))}
-        </ChipGroup>
+        <RadioChips
+          label={t('fields.class')}
+          options={DOCTOR_CLASSES.map(doctorClass => ({
+            value: doctorClass,
+            label: t('classLabel', { doctorClass }),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
       )}
     </FormField>
   )

@@ -5,12 +5,11 @@ import { useAdminRequest } from '@/entities/administration'
 import type { ApiSchemas } from '@/shared/api'
 import type { User } from '@/shared/database'
 import {
-  Chip,
-  ChipGroup,
   FormContent,
   FormField,
   FormTextField,
   OfflineBanner,
+  RadioChips,
   RequestFooter,
   SectionHeader,
 } from '@/shared/ui'
@@ -74,17 +73,15 @@ export function PersonForm({ user, predecessor, users }: PersonFormProps) {
         <SectionHeader title={t('person.role')} />
         <FormField control={control} name='role' hint={t(`personForm.roleHints.${selectedRole}`)}>
           {({ value, onChange }) => (
-            <ChipGroup role='radiogroup' aria-label={t('person.role')}>
-              {personSchema.shape.role.options.map(option => (
-                <Chip
-                  key={option}
-                  role='radio'
-                  label={t(`common:roles.${option}`)}
-                  isSelected={option === value}
-                  onPress={() => onChange(option)}
-                />
-              ))}
-            </ChipGroup>
+            <RadioChips
+              label={t('person.role')}
+              options={personSchema.shape.role.options.map(option => ({
+                value: option,
+                label: t(`common:roles.${option}`),
+              }))}
+              value={value}
+              onChange={onChange}
+            />
           )}
         </FormField>
         {selectedRole !== 'admin' && <AssignmentFields form={form} user={user} users={users} />}

@@ -11,9 +11,8 @@ import {
 } from '@/shared/database'
 import {
   Button,
-  Chip,
-  ChipGroup,
   FormField,
+  RadioChips,
   Row,
   SectionHeader,
   Stepper,
@@ -48,18 +47,7 @@ function ChoiceChips<Value extends string>({
   return (
     <>
       <SectionHeader title={label} />
-      <ChipGroup role='radiogroup' aria-label={label}>
-        {[...options, ...keepOptions].map(option => (
-          <Chip
-            key={option.value}
-            role='radio'
-            label={option.label}
-            trailingIcon={option.value === value ? 'check' : undefined}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipGroup>
+      <RadioChips label={label} options={[...options, ...keepOptions]} value={value} onChange={onChange} />
     </>
   )
 }
