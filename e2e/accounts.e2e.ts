@@ -86,7 +86,7 @@ test('accounts: a password change keeps this device signed in', async ({ page, s
 
   await page.getByLabel('Current password').fill(team.rep.password)
   await page.getByLabel('New password', { exact: true }).fill(NEW_PASSWORD)
-  await page.getByLabel('Repeat the new password').fill(NEW_PASSWORD)
+  await page.getByLabel('Repeat password').fill(NEW_PASSWORD)
   await getButton(page, 'Save password').click()
   await expect(page.getByText('Password changed')).toBeVisible()
 

@@ -1,5 +1,6 @@
 import { useFieldArray } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { spacing } from '@/shared/theme'
 import { FormTextField, IconButton, Row, TextButton } from '@/shared/ui'
 import { MAX_NAME_LENGTH } from '@/shared/validation'
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT, type FormControl } from '../model/formSchema'
@@ -20,13 +21,15 @@ export function OptionFields({ control, questionIndex }: { control: FormControl;
           maxLength={MAX_NAME_LENGTH}
           trailing={
             fields.length > MIN_OPTION_COUNT && (
-              <IconButton
-                icon='x'
-                size={18}
-                color='textSecondary'
-                label={t('form.removeOption', { number: index + 1 })}
-                onPress={() => remove(index)}
-              />
+              <Row style={{ marginRight: -spacing.md }}>
+                <IconButton
+                  icon='x'
+                  size={18}
+                  color='textSecondary'
+                  label={t('form.removeOption', { number: index + 1 })}
+                  onPress={() => remove(index)}
+                />
+              </Row>
             )
           }
         />

@@ -11,7 +11,7 @@ import { useHotspotGestures, type HotspotGestureOptions } from '../model/useHots
 import { HotspotOutline } from './HotspotOutline'
 
 /** Leaves an area below a portrait page in which a drag scrolls the form. */
-const MAX_HEIGHT_FRACTION = 0.5
+const MAX_HEIGHT_FRACTION = 0.55
 
 const SlideSurface = styled.View`
   overflow: hidden;

@@ -63,8 +63,8 @@ export function Button(props: ButtonProps) {
   const { runAction, isPending } = useExclusiveAction(onPress)
   const isBusy = isPending || props.isLoading
   const { foreground } = VARIANTS[variant]
-  // In a shared row, a large label needs the icon's width to avoid a break within a word.
-  const hidesIcon = useIsLargeText() && flex !== undefined
+  // A large label needs the icon's width to avoid a break within a word.
+  const hidesIcon = useIsLargeText()
   return (
     <Container
       aria-label={accessibilityLabel}

@@ -19,7 +19,7 @@ interface LabeledBarProps {
 export function LabeledBar({ label, detail, valueText, fraction, color, onPress }: LabeledBarProps) {
   const isLargeText = useIsLargeText()
   const content = (
-    <Column gap='xs' justify='center' style={onPress && { minHeight: sizes.touchTarget }}>
+    <Column gap='xs' paddingY='xs' justify='center' style={onPress && { minHeight: sizes.touchTarget }}>
       <Row gap='xs'>
         <Text flex={1}>
           {label}

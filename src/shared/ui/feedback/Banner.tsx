@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { styled } from 'styled-components/native'
-import { radius, type Tone } from '@/shared/theme'
+import { radius, useIsLargeText, type Tone } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Icon, type IconName } from '../Icon'
 import { Column, Row } from '../layout/Stack'
@@ -25,9 +25,10 @@ interface BannerProps {
 }
 
 export function Banner({ icon, title, message, tone = 'warning', action, onPress }: BannerProps) {
+  const isLargeText = useIsLargeText()
   const content = (
     <Container gap='md' padding='md' $tone={tone}>
-      <Icon name={icon} color={tone} />
+      {!isLargeText && <Icon name={icon} color={tone} />}
       <Column flex={1}>
         <Text variant='label' color={tone}>
           {title}

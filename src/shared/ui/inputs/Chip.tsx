@@ -10,7 +10,7 @@ import { Text } from '../Text'
 // The vertical margin extends the 36-point pill to a full touch target.
 const Pill = styled(Row)<{ $isSelected: boolean }>`
   min-height: 36px;
-  max-width: 260px;
+  max-width: 256px;
   margin: ${spacing.xs}px 0;
   padding: ${spacing.xs}px 14px;
   border: 1px solid ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.border)};

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { styled } from 'styled-components/native'
-import { radius, sizes, spacing } from '@/shared/theme'
+import { radius, sizes, spacing, useIsLargeText, type ColorName } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Icon } from '../Icon'
 import { Row } from '../layout/Stack'
 import { BareInput } from './BareInput'
 
-const Container = styled(Row)`
+const Container = styled(Row)<{ $color: ColorName }>`
   padding-left: ${spacing.md}px;
   border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${radius.control}px;
-  background-color: ${({ theme }) => theme.colors.background};
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
 `
 
 const Input = styled(BareInput)`
@@ -22,17 +22,24 @@ interface SearchFieldProps {
   placeholder: string
   value: string
   onChange: (value: string) => void
+  backgroundColor?: ColorName
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps) {
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  backgroundColor = 'background',
+}: SearchFieldProps) {
   const { t } = useTranslation()
+  const isLargeText = useIsLargeText()
   return (
-    <Container gap='sm'>
+    <Container gap='sm' $color={backgroundColor}>
       <Icon name='search' size={18} color='textSecondary' />
       <Input
         role='searchbox'
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isLargeText ? t('actions.search') : placeholder}
         value={value}
         onChangeText={onChange}
         autoCapitalize='none'

@@ -10,6 +10,7 @@ const DIGIT_WIDTH = 10
 const Container = styled(Row)<{ $hasError?: boolean }>`
   border: 1px solid ${({ theme, $hasError }) => ($hasError ? theme.colors.error : theme.colors.border)};
   border-radius: ${radius.control}px;
+  background-color: ${({ theme }) => theme.colors.card};
 `
 
 const Input = styled(BareInput)`

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import type { TextInputProps } from 'react-native'
 import { KeyboardController } from 'react-native-keyboard-controller'
 import { styled } from 'styled-components/native'
-import { spacing, typography, useFontScale } from '@/shared/theme'
+import { spacing, typography, useFontScale, useIsLargeText } from '@/shared/theme'
 import { IconButton } from '../buttons/IconButton'
 import { Column, Row } from '../layout/Stack'
 import { Text } from '../Text'
@@ -52,7 +52,9 @@ export function TextField({
   const fontScale = useFontScale()
   const [isFocused, setIsFocused] = useState(false)
   const [isPasswordVisible, setIsPasswordVisible] = useState(false)
-  const isRaised = isFocused || value !== ''
+  const isLargeText = useIsLargeText()
+  // At large text sizes, only the raised label fits the width of a phone.
+  const isRaised = isFocused || value !== '' || isLargeText
   const stateColor = (hasError && 'error') || (isFocused && 'primary')
   const movesFocus = !inputProps.multiline && !inputProps.returnKeyType
   return (
