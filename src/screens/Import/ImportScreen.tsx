@@ -36,8 +36,15 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
           flow={flow}
           kind={kind}
           ownerId={owner?.id}
-          ownerField={
-            isManager && <RepField reps={owners} value={selectedOwnerId} onChange={setSelectedOwnerId} />
+          renderOwnerField={hasError =>
+            isManager && (
+              <RepField
+                reps={owners}
+                value={selectedOwnerId}
+                hasError={hasError}
+                onChange={setSelectedOwnerId}
+              />
+            )
           }
         />
       )}

@@ -10,15 +10,16 @@ import { RequestBanner } from './RequestBanner'
 interface FileStepProps {
   flow: ImportFlow
   kind: ImportKind
-  /** Undefined until a manager has selected one in `ownerField`. */
+  /** Undefined until a manager has selected one in the owner field. */
   ownerId?: string
-  ownerField: ReactNode
+  renderOwnerField: (hasError: boolean) => ReactNode
 }
 
-export function FileStep({ flow, kind, ownerId, ownerField }: FileStepProps) {
+export function FileStep({ flow, kind, ownerId, renderOwnerField }: FileStepProps) {
   const { t } = useTranslation('imports')
   const { filePicker } = useDeviceServices()
   const [isSubmitted, setIsSubmitted] = useState(false)
+  const hasOwnerError = isSubmitted && !ownerId
 
   async function pickFile() {
     setIsSubmitted(true)
@@ -34,8 +35,8 @@ export function FileStep({ flow, kind, ownerId, ownerField }: FileStepProps) {
   return (
     <>
       <ScrollContent>
-        {ownerField}
-        {isSubmitted && !ownerId && <FieldError message={t(`${kind}.ownerRequired`)} />}
+        {renderOwnerField(hasOwnerError)}
+        {hasOwnerError && <FieldError message={t(`${kind}.ownerRequired`)} />}
         <FileGuide kind={kind} />
       </ScrollContent>
       <RequestBanner

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from '@/shared/theme'
 import { Banner, ReadableColumn } from '@/shared/ui'
 import { formatImportError } from '../model/messages'
 import type { ImportFlow } from '../model/useImportFlow'
@@ -25,7 +26,7 @@ export function RequestBanner({ flow, errorTitle, notice }: RequestBannerProps) 
   return (
     !!banner && (
       <ReadableColumn accessible role='alert' aria-live='polite' paddingX='lg' paddingY='sm'>
-        {banner}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{banner}</MaxFontScaleContext>
       </ReadableColumn>
     )
   )

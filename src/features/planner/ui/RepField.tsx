@@ -6,10 +6,11 @@ import { Avatar, SelectField } from '@/shared/ui'
 interface RepFieldProps {
   reps: User[]
   value: string
+  hasError?: boolean
   onChange: (repId: string) => void
 }
 
-export function RepField({ reps, value, onChange }: RepFieldProps) {
+export function RepField({ reps, ...fieldProps }: RepFieldProps) {
   const { t } = useTranslation(['planner', 'common'])
   const user = useCurrentUser()
   const options = reps.map(({ id, name }) => ({
@@ -17,5 +18,5 @@ export function RepField({ reps, value, onChange }: RepFieldProps) {
     label: id === user.id ? t('currentUser', { name }) : name,
     leading: <Avatar name={name} size={40} />,
   }))
-  return <SelectField label={t('common:roles.rep')} options={options} value={value} onChange={onChange} />
+  return <SelectField label={t('common:roles.rep')} options={options} {...fieldProps} />
 }
