@@ -180,7 +180,7 @@ test.describe('in Asia/Kolkata', () => {
 
     await expect(getCallsFigure(page, 1)).toBeVisible()
     await getButton(page, 'Next period').click()
-    await expect(getButton(page, 'Period: December 2026')).toBeVisible()
+    await expect(getButton(page, 'Period: Dec 2026')).toBeVisible()
     await expect(getCallsFigure(page, 0)).toBeVisible()
   })
 })

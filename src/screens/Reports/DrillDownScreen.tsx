@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { formatPeriod } from '@/entities/report'
+import { formatCompactPeriod } from '@/entities/report'
 import { useCurrentUser } from '@/entities/session'
 import { joinDetails } from '@/shared/lib'
 import type { ReportScope } from '@/shared/navigation'
@@ -20,7 +20,7 @@ export function DrillDownScreen({ title, scope, actions, controls, children }: D
     <Screen>
       <Header
         title={title}
-        caption={joinDetails(formatPeriod(scope.range), isManager && scope.personLabel)}
+        caption={joinDetails(formatCompactPeriod(scope.range), isManager && scope.personLabel)}
         actions={actions}
       >
         {controls}

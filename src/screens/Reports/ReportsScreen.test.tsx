@@ -17,7 +17,8 @@ async function renderTeamReports(params?) {
     planId: plan.id,
     productsDiscussed: ['Glycora'],
   })
-  await createSampleLine(database, { callId: call.id, qty: 5 })
+  await createSampleLine(database, { callId: call.id, qty: 2 })
+  await createSampleLine(database, { callId: call.id, qty: 3 })
   await createCall(database, { repId: 'sara' })
   await createRcpaEntry(database, { repId: 'sara', lines: getShareLines(30, 70) })
   await createCallVoid(database, { callId: (await createCall(database, { repId: 'sara' })).id })
@@ -50,6 +51,20 @@ test("a product's share leads to the entries that it counts", async () => {
   await pressButton(/Test Pharmacy/)
 
   expect(await screen.findByText(/Recorded by Sara Khan/)).toBeOnTheScreen()
+})
+
+test('a search hides the summary of the unfiltered list', async () => {
+  const { database, renderScreen } = await createTestApp()
+  for (let index = 0; index < 11; index++) {
+    await createSampleLine(database, { callId: (await createCall(database)).id, product: 'Glycora' })
+  }
+  await renderScreen('Tabs', { screen: 'Reports' })
+  await pressButton('Glycora: 11')
+  await screen.findByText('11 samples')
+
+  await userEvent.type(screen.getByLabelText('Search'), 'x')
+
+  expect(screen.queryByText('11 samples')).not.toBeOnTheScreen()
 })
 
 test('the repId parameter selects a member', async () => {

@@ -7,7 +7,7 @@ import { IncompleteHistoryBanner } from '@/features/sync'
 import { ExportButton } from '@/shared/csv'
 import { getDateRange, useToday, type DateRange } from '@/shared/lib'
 import type { ReportKind, TabScreenProps } from '@/shared/navigation'
-import { Banner, ChipScroller, Header, QueryView, Screen, SegmentedControl, Skeleton } from '@/shared/ui'
+import { Banner, ChipGroup, Header, QueryView, Screen, SegmentedControl, Skeleton } from '@/shared/ui'
 import { REPORTS } from './reports'
 import { useReportScope } from './useReportScope'
 
@@ -52,10 +52,10 @@ export function ReportsScreen({ navigation, route: { params } }: TabScreenProps<
           value={kind}
           onChange={setKind}
         />
-        <ChipScroller>
+        <ChipGroup>
           <PeriodPicker range={range} onChange={setRange} />
           {user.role === 'manager' && <PersonChip manager={user} repId={repId} onChange={setRepId} />}
-        </ChipScroller>
+        </ChipGroup>
         <IncompleteHistoryBanner message={t('incompleteMessage')} />
       </Header>
       <QueryView query={teamQuery} skeleton={<Skeleton shape='cards' />}>

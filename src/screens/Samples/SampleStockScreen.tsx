@@ -6,7 +6,7 @@ import { SampleFlagsCard } from '@/features/sample-flags'
 import { StockList, useStockLots } from '@/features/sample-stock'
 import { IncompleteHistoryBanner } from '@/features/sync'
 import type { ScreenProps } from '@/shared/navigation'
-import { Button, FloatingButton, Header, QueryView, Row, Screen, SearchField } from '@/shared/ui'
+import { Button, ChipGroup, FloatingButton, Header, QueryView, Screen, SearchField } from '@/shared/ui'
 
 export function SampleStockScreen({ navigation }: ScreenProps<'SampleStock'>) {
   const { t } = useTranslation('samples')
@@ -24,9 +24,9 @@ export function SampleStockScreen({ navigation }: ScreenProps<'SampleStock'>) {
           <>
             <SearchField placeholder={t('stock.search')} value={searchText} onChange={setSearchText} />
             {isManager && (
-              <Row>
+              <ChipGroup>
                 <PersonChip manager={user} repId={repId} onChange={setRepId} />
-              </Row>
+              </ChipGroup>
             )}
           </>
         )}

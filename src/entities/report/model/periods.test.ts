@@ -1,4 +1,6 @@
-import { formatPeriod, getPresetRanges, shiftPeriod, splitIntoBuckets } from './periods'
+import { formatDate } from '@/shared/i18n'
+import { addDays, getToday } from '@/shared/lib'
+import { formatCompactPeriod, formatPeriod, getPresetRanges, shiftPeriod, splitIntoBuckets } from './periods'
 
 function parseRange(text) {
   const [startDate, endDate] = text.split('/')
@@ -21,6 +23,23 @@ test.each([
   ['2020-12-02/2020-12-05', '2 Dec 2020 – 5 Dec 2020'],
 ])('formats %s as %s', (range, expectedLabel) => {
   expect(formatPeriod(parseRange(range))).toBe(expectedLabel)
+})
+
+test('formatCompactPeriod abbreviates a month', () => {
+  expect(formatCompactPeriod(parseRange('2020-12-01/2020-12-31'))).toBe('Dec 2020')
+})
+
+describe('the range of yesterday', () => {
+  const date = addDays(getToday(), -1)
+  const range = { startDate: date, endDate: date }
+
+  test('is a date in formatPeriod', () => {
+    expect(formatPeriod(range)).toBe(formatDate(date))
+  })
+
+  test('is a word in formatCompactPeriod', () => {
+    expect(formatCompactPeriod(range)).toBe('Yesterday')
+  })
 })
 
 test.each([

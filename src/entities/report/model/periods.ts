@@ -46,12 +46,12 @@ export function getPresetRanges(today: string) {
   }
 }
 
-/** "Today", "4 Jan – 10 Jan", "January 2027" or "Jan – Mar 2027". */
+/** "4 Jan", "4 Jan – 10 Jan", "January 2027" or "Jan – Mar 2027". */
 export function formatPeriod(range: DateRange): string {
   const { startDate, endDate } = range
   switch (findCalendarUnit(range)) {
     case 'day':
-      return formatDay(startDate)
+      return formatDate(startDate)
     case 'month':
       return moment(startDate).format('MMMM YYYY')
     case 'quarter':
@@ -61,6 +61,18 @@ export function formatPeriod(range: DateRange): string {
       })
     default:
       return i18n.t('reports:period.range', { start: formatDate(startDate), end: formatDate(endDate) })
+  }
+}
+
+/** Like `formatPeriod`, with "Today", "Yesterday" and "Jan 2027". */
+export function formatCompactPeriod(range: DateRange): string {
+  switch (findCalendarUnit(range)) {
+    case 'day':
+      return formatDay(range.startDate)
+    case 'month':
+      return moment(range.startDate).format('MMM YYYY')
+    default:
+      return formatPeriod(range)
   }
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useToday, type DateRange } from '@/shared/lib'
 import { Button, Chip, DateField, OptionSheet, Sheet, useSheet } from '@/shared/ui'
-import { formatPeriod, getPresetRanges, isSameRange } from '../model/periods'
+import { formatCompactPeriod, getPresetRanges, isSameRange } from '../model/periods'
 
 type RangePreset = keyof ReturnType<typeof getPresetRanges>
 type Preset = RangePreset | 'all' | 'custom'
@@ -47,7 +47,7 @@ export function PeriodChip({ range, onChange, onClear }: PeriodChipProps) {
   const today = useToday()
   const presetSheet = useSheet()
   const rangeSheet = useSheet()
-  const label = range ? formatPeriod(range) : t('period.presets.all')
+  const label = range ? formatCompactPeriod(range) : t('period.presets.all')
   const presetRanges = getPresetRanges(today)
   const rangePresets = Object.keys(presetRanges) as RangePreset[]
   const presets = (['all', ...rangePresets, 'custom'] as const).filter(preset => preset !== 'all' || onClear)

@@ -7,7 +7,7 @@ const MAX_ITEMS_WITHOUT_SEARCH = 10
 
 interface RecordListProps<Item> {
   items: Item[]
-  /** States the figure that `items` add up to. */
+  /** States the figure that `items` add up to. Hidden during a search. */
   summary: string
   getKey: (item: Item) => string
   /** Enables search. Must be referentially stable. */
@@ -51,9 +51,10 @@ export function RecordList<Item>({
               placeholder={t('common:actions.search')}
               value={searchText}
               onChange={setSearchText}
+              backgroundColor='card'
             />
           )}
-          <Text color='textSecondary'>{summary}</Text>
+          {searchText === '' && <Text color='textSecondary'>{summary}</Text>}
         </Column>
       }
       emptyState={<NoResultsState />}

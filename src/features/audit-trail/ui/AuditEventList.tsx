@@ -37,7 +37,7 @@ export function AuditEventList({ query, emptyState }: AuditEventListProps) {
               <Column gap='md'>
                 <StaleDataBanner query={query} />
                 {totalCount > 0 && (
-                  <Text variant='captionMedium' color='textSecondary'>
+                  <Text color='textSecondary'>
                     {t('eventCount', { count: totalCount, countText: formatNumber(totalCount) })}
                   </Text>
                 )}

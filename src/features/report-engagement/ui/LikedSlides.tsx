@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { CollateralThumbnail } from '@/entities/collateral'
 import { PREVIEW_ROW_COUNT, RecordList, ReportCard, useReportQuery } from '@/entities/report'
 import { useAppNavigation, type ReportScope } from '@/shared/navigation'
+import { useIsLargeText } from '@/shared/theme'
 import { ListRow, QueryView, RowGroup, SectionHeader, TextButton } from '@/shared/ui'
 import { readEngagementData } from '../api/readEngagementData'
 import { findSlide, formatDeckTitle, formatSlideTitle } from '../model/decks'
@@ -12,6 +13,7 @@ const getSlideKey = (slide: SlideTotals) => `${slide.deck.key}:${slide.slideInde
 
 function LikedSlideRow({ slide }: { slide: SlideTotals }) {
   const { t } = useTranslation('reports')
+  const isLargeText = useIsLargeText()
   const deckTitle = formatDeckTitle(slide.deck)
   const slideTitle = findSlide(slide)?.title
   return (
@@ -22,7 +24,7 @@ function LikedSlideRow({ slide }: { slide: SlideTotals }) {
           ? t('engagement.deckSlide', { title: deckTitle, index: slide.slideIndex })
           : formatSlideTitle(slide)
       }
-      leading={<CollateralThumbnail item={slide.deck} width={64} />}
+      leading={!isLargeText && <CollateralThumbnail item={slide.deck} width={64} />}
       trailing={<LikeBadge likeCount={slide.likeCount} />}
     />
   )

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { RecordList, useReportQuery } from '@/entities/report'
-import { formatNumber } from '@/shared/i18n'
 import { joinDetails, sumBy } from '@/shared/lib'
 import { useAppNavigation, type RootParamList } from '@/shared/navigation'
-import { DateTile, ListRow, QueryView, Text } from '@/shared/ui'
+import { Badge, DateTile, ListRow, QueryView } from '@/shared/ui'
 import { listIssuedSamples } from '../api/calls'
 
 const getSearchText = (line: { doctorName: string; product: string; repName: string | null }) =>
@@ -26,7 +25,7 @@ export function SampleList(filter: RootParamList['ReportSamples']) {
               title={line.doctorName}
               subtitle={joinDetails(line.product, filter.scope.repIds.length > 1 && line.repName)}
               leading={<DateTile date={line.date} />}
-              trailing={<Text variant='section'>{formatNumber(line.qty)}</Text>}
+              trailing={<Badge tone='primary' label={t('counts.samples', { count: line.qty })} />}
               onPress={() => navigation.navigate('CallDetail', { callId: line.callId })}
             />
           )}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { getMonthlyCallTarget } from '@/entities/doctor'
 import { formatOwnShare } from '@/entities/rcpa'
-import { formatNumber } from '@/shared/i18n'
 import { Icon, Row, Text } from '@/shared/ui'
 import type { DoctorWithMetrics } from '../model/selectRows'
 
@@ -32,8 +31,8 @@ export function MetricValues({ doctor, metrics }: DoctorWithMetrics) {
   const target = getMonthlyCallTarget(doctor)
   const values = {
     calls: t('calls', { callCount: metrics.monthCallCount, target }),
-    feedback: metrics.averageFeedback === null ? t('noValue') : formatNumber(metrics.averageFeedback),
-    share: formatOwnShare(metrics),
+    feedback: metrics.averageFeedback === null ? t('noValue') : metrics.averageFeedback.toFixed(1),
+    share: metrics.totalUnits === 0 ? t('noValue') : formatOwnShare(metrics),
   }
   const colors = {
     calls: metrics.monthCallCount >= target ? 'primary' : 'text',
