@@ -15,7 +15,8 @@ CLASS_WEIGHTS = {DoctorClass.A: 20, DoctorClass.B: 40, DoctorClass.C: 40}
 
 # The featured representative's next call.
 FEATURED_DOCTOR_NAME = "Dr. Anita Rao"
-# Her route today. Maps a name to the specialty, class and distance in meters from the preview's position.
+# The featured representative's route today.
+# Maps a name to the specialty, class and distance in meters from the preview's position.
 FEATURED_ROUTE = {
     "Dr. Arjun Mehta": ("Diabetology", DoctorClass.A, 1200),
     "Dr. Gopal Iyer": ("Orthopaedics", DoctorClass.A, 700),

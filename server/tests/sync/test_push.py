@@ -180,7 +180,6 @@ def test_any_value_in_any_field_gets_a_result(manager, value):
             for alias in [*record_type.aliases.values(), "changedFields", "replacedTags"]
         ]
         for record_type in PUSHED_TYPES
-        if record_type.name in build_request_with_every_type(manager)
     }
 
     assert len(manager.push_records(**request)) == sum(map(len, request.values()))

@@ -164,7 +164,7 @@ def test_pulled_user_has_no_password_hash(admin):
     assert "passwordHash" not in admin.pull_record("users")
 
 
-def test_new_doctor_cannot_be_placed_in_another_team(rep, other_team_rep):
+def test_new_doctor_cannot_be_assigned_to_another_team(rep, other_team_rep):
     doctor = build_doctor(ownerId=other_team_rep.user_id, territoryId=other_team_rep.territory_id)
 
     record = rep.push_record("doctors", doctor)["record"]
@@ -172,7 +172,7 @@ def test_new_doctor_cannot_be_placed_in_another_team(rep, other_team_rep):
     assert (record["ownerId"], record["territoryId"]) == (rep.user_id, rep.territory_id)
 
 
-def test_call_cannot_be_placed_in_another_territory(rep, other_team_rep):
+def test_call_cannot_be_assigned_to_another_territory(rep, other_team_rep):
     rep.store_record("calls", build_call(territoryId=other_team_rep.territory_id))
 
     assert rep.pull_record("calls")["territoryId"] == rep.territory_id
