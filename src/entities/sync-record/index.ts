@@ -1,3 +1,5 @@
-export * from './api/recordQueries'
+export { matchIds } from './api/columns'
+export * from './api/loadRecords'
+export * from './api/storeRecords'
 export * from './api/unsentRecords'
 export * from './model/recordTypes'
