@@ -203,6 +203,44 @@ describe('a rejected call', () => {
   })
 })
 
+describe('the next visit of a rejected call', () => {
+  const FIRST_DATE = addDays(getToday(), 7)
+  const SECOND_DATE = addDays(getToday(), 14)
+
+  let call
+  beforeEach(async () => {
+    call = await createOpenCall(database, { doctorId: (await createDoctor(database)).id })
+  })
+
+  async function resubmitCall(nextVisit) {
+    await runWrite(submitCall, call.id, { ...REPORT, nextVisit: FIRST_DATE })
+    await runWrite(executor => executor.update(calls).set({ syncState: 'failed' }))
+    await runWrite(reopenRejectedCall, call.id)
+    await runWrite(submitCall, call.id, { ...REPORT, nextVisit })
+  }
+
+  const listPlanDates = async () =>
+    (await listRows(callPlans)).filter(plan => plan.deletedAt === null).map(plan => plan.date)
+
+  test.each([
+    ['moves its plan when it is changed', SECOND_DATE, [SECOND_DATE]],
+    ['removes its plan when it is cleared', null, []],
+    ['keeps its plan when it is unchanged', FIRST_DATE, [FIRST_DATE]],
+  ])('%s', async (_title, nextVisit, expectedDates) => {
+    await resubmitCall(nextVisit)
+
+    expect(await listPlanDates()).toEqual(expectedDates)
+  })
+
+  test('does not remove a plan that existed before the call', async () => {
+    await createPlan(database, { doctorId: call.doctorId, date: FIRST_DATE })
+
+    await resubmitCall(null)
+
+    expect(await listPlanDates()).toEqual([FIRST_DATE])
+  })
+})
+
 test('an accepted call cannot be reopened', async () => {
   const call = await createCall(database, { syncState: 'synced' })
 

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm'
 import moment from 'moment'
 import { createCallValues, findCall } from '@/entities/call'
-import { findPlan, isDonePlan, savePlan } from '@/entities/call-plan'
+import { findPlan, getPlanStatus, isDonePlan, removePlan, savePlan } from '@/entities/call-plan'
 import { findDoctor } from '@/entities/doctor'
 import {
   callPlans,
@@ -16,7 +16,7 @@ import {
   type Executor,
   type User,
 } from '@/shared/database'
-import { AppError, createId } from '@/shared/lib'
+import { AppError, createId, getToday } from '@/shared/lib'
 import { toCheckInTime, type LateCallValues } from '../model/lateCallSchema'
 import type { ReportValues } from '../model/reportSchema'
 import { findSampleErrors } from './findSampleErrors'
@@ -44,8 +44,21 @@ async function completePlan(
 
 /** Does nothing if the doctor was deactivated or moved during the call, because that plan could only be missed. */
 async function planNextVisit(executor: Executor, { id, repId, doctorId }: Call, date: string): Promise<void> {
-  if ((await findDoctor(executor, doctorId))?.active) {
-    await setSourceCall(executor, await savePlan(executor, { repId, doctorId, date }), id)
+  const planKey = { repId, doctorId, date }
+  if ((await findDoctor(executor, doctorId))?.active && !(await findPlan(executor, planKey))) {
+    await setSourceCall(executor, await savePlan(executor, planKey), id)
+  }
+}
+
+/** Removes the plan on `date` if the call created it and it is still pending. */
+async function cancelNextVisit(
+  executor: Executor,
+  { id, repId, doctorId }: Call,
+  date: string,
+): Promise<void> {
+  const plan = await findPlan(executor, { repId, doctorId, date })
+  if (plan?.sourceCallId === id && getPlanStatus(plan, getToday()) === 'planned') {
+    await removePlan(executor, plan.id)
   }
 }
 
@@ -82,6 +95,10 @@ async function applyReport(executor: Executor, call: Call, report: ReportValues)
     await executor.insert(sampleLines).values({ ...line, id: createId(), callId: call.id, repId: call.repId })
   }
   await replaceViewSummaries(executor, [call.id])
+  // Only a call that was rejected and reopened already has a nextVisit.
+  if (call.nextVisit && call.nextVisit !== nextVisit) {
+    await cancelNextVisit(executor, call, call.nextVisit)
+  }
   if (nextVisit) {
     await planNextVisit(executor, call, nextVisit)
   }
