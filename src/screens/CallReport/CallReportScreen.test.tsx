@@ -38,6 +38,26 @@ test('an ordinary report takes three taps', async () => {
   expect(await screen.findByRole('heading', { name: 'Call submitted' })).toBeOnTheScreen()
 })
 
+describe('closing the call as missed', () => {
+  const CLOSE_BUTTON = { name: 'Doctor not available?' }
+
+  test('is not offered after a rating', async () => {
+    await createOpenCall(app.database)
+    await app.renderScreen('CallReport')
+    await screen.findByRole('button', CLOSE_BUTTON)
+
+    await pressControl('radio', 'Feedback 4 of 5')
+
+    expect(screen.queryByRole('button', CLOSE_BUTTON)).toBeNull()
+  })
+
+  test('is not offered after a sample', async () => {
+    await openReportWithSample()
+
+    expect(screen.queryByRole('button', CLOSE_BUTTON)).toBeNull()
+  })
+})
+
 test('a call that was left open overnight takes the entered duration', async () => {
   await createOpenCall(app.database, { checkInAt: new Date(Date.now() - 20 * 3_600_000).toISOString() })
   await app.renderScreen('Call')

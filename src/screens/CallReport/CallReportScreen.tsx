@@ -13,9 +13,8 @@ export function CallReportScreen() {
       <QueryView query={query} skeleton={<Skeleton shape='cards' />}>
         {draft =>
           draft ? (
-            <CallReportForm draft={draft}>
+            <CallReportForm draft={draft} closeButton={<DoctorUnavailableButton call={draft.call} />}>
               <CallAdverseEvents callId={draft.call.id} />
-              <DoctorUnavailableButton call={draft.call} />
             </CallReportForm>
           ) : (
             <NoOpenCallState />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { ReactNode } from 'react'
-import { FormProvider, useForm } from 'react-hook-form'
+import { FormProvider, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { getCallSeconds } from '@/entities/call'
 import { useDatabase } from '@/shared/database'
@@ -38,13 +38,24 @@ function DraftAutosave({ callId }: { callId: string }) {
   )
 }
 
+interface CallReportFormProps {
+  draft: ReportDraft
+  /** An alternative to the report. It is hidden once a rating or a sample shows that the call took place. */
+  closeButton: ReactNode
+  children: ReactNode
+}
+
 /** Saves each change at once, so leaving the form needs no confirmation. */
-export function CallReportForm({ draft, children }: { draft: ReportDraft; children?: ReactNode }) {
+export function CallReportForm({ draft, closeButton, children }: CallReportFormProps) {
   const { t } = useTranslation('calls')
   const callId = draft.call.id
   const { reader } = useDatabase()
   const schema = reportSchema.superRefine(createSampleRefinement(reader, () => draft.call))
   const form = useForm({ resolver: zodResolver(schema), defaultValues: draft.values })
+  const [feedbackScore, sampleLines] = useWatch({
+    control: form.control,
+    name: ['feedbackScore', 'sampleLines'],
+  })
   const submitReport = useReportSubmission(callId, (executor, values: ReportValues) =>
     submitCall(executor, callId, values),
   )
@@ -63,6 +74,7 @@ export function CallReportForm({ draft, children }: { draft: ReportDraft; childr
         )}
         <ReportFields call={draft.call} shownProducts={draft.shownProducts} />
         {children}
+        {feedbackScore === null && sampleLines.length === 0 && closeButton}
         <DraftAutosave callId={callId} />
       </FormContent>
       <Footer>
