@@ -138,7 +138,7 @@ test('calls: a distant check-in reaches the server as off-location', async ({
   await signIn(page, team.rep)
 
   await startCall(page)
-  await expect(page.getByText(/Off-location, 1.1 km from the clinic/)).toBeVisible()
+  await expect(page.getByText('Off-location, 1.1 km from the clinic')).toBeVisible()
   await fillCallReport(page)
   await submitCallReport(page)
 

@@ -99,8 +99,8 @@ test('each offline re-tag appears in the change history', async ({
   await openDoctor(managerPage)
   await managerPage.getByRole('button', { name: /^Change history/ }).click()
   await expect(managerPage.getByRole('button', { name: 're-tagged' })).toHaveText([
-    /Moved 3.3 km/,
-    /Moved 2.2 km/,
-    /Moved 1.1 km/,
+    /Moved 3.3\skm/,
+    /Moved 2.2\skm/,
+    /Moved 1.1\skm/,
   ])
 })

@@ -37,16 +37,17 @@ test.each([
 })
 
 test.each([
-  [244, '240 m'],
-  [996, '1 km'],
+  [244, '240\u00a0m'],
+  [996, '1\u00a0km'],
 ])('formatDistance formats %d meters as %s', (meters, expected) => {
   expect(formatDistance(meters)).toBe(expected)
 })
 
 test.each([
-  [17, '17 s'],
-  [59.6, '1 min'],
-  [3900, '1 h 5 min'],
+  [17, '17\u00a0s'],
+  [59.6, '1\u00a0min'],
+  [10_800, '3\u00a0h'],
+  [3900, '1\u00a0h 5\u00a0min'],
 ])('formatDuration formats %d seconds as %s', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected)
 })
@@ -56,9 +57,9 @@ test('formatTimer pads the seconds', () => {
 })
 
 test.each([
-  [1, '1 kB'],
-  [999_500, '1 MB'],
-  [1_100_000_000, '1.1 GB'],
+  [1, '1\u00a0kB'],
+  [999_500, '1\u00a0MB'],
+  [1_100_000_000, '1.1\u00a0GB'],
 ])('formatFileSize formats %d bytes as %s', (bytes, expected) => {
   expect(formatFileSize(bytes)).toBe(expected)
 })

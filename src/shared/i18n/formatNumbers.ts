@@ -21,14 +21,17 @@ export function formatDistance(meters: number): string {
     : i18n.t('units.kilometers', { value: formatNumber(meters / 1000) })
 }
 
-/** "17 s", "6 min" or "1 h 5 min". */
+/** "17 s", "6 min", "3 h" or "1 h 5 min". */
 export function formatDuration(seconds: number): string {
   if (Math.round(seconds) < 60) {
     return i18n.t('units.seconds', { value: Math.round(seconds) })
   }
   const minutes = Math.round(seconds / 60)
-  return minutes < 60
-    ? i18n.t('units.minutes', { value: minutes })
+  if (minutes < 60) {
+    return i18n.t('units.minutes', { value: minutes })
+  }
+  return minutes % 60 === 0
+    ? i18n.t('units.hours', { value: minutes / 60 })
     : i18n.t('units.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 })
 }
 

@@ -8,5 +8,5 @@ test.each([
 })
 
 test('a slide time above one minute keeps its seconds', () => {
-  expect(formatFigure({ value: 89.6, unit: 'seconds' })).toBe('90 s')
+  expect(formatFigure({ value: 89.6, unit: 'seconds' })).toBe('90\u00a0s')
 })

@@ -34,7 +34,7 @@ test('a doctor is labeled as deactivated, not disabled', () => {
 test('a re-tag states the distance moved', () => {
   const event = buildEdit('position', { lat: 12, lng: 77 }, { lat: 12.01, lng: 77 })
 
-  expect(describeEvent(event).distanceLabel).toBe('Moved 1.1 km')
+  expect(describeEvent(event).distanceLabel).toBe('Moved 1.1\u00a0km')
 })
 
 test('a list change is summarized by its differences', () => {
