@@ -128,7 +128,7 @@ def assign_next_visits(context: DemoContext, calls: list[Call], plans: list[Call
     for plan in plans:
         plan_dates[plan.doctor_id].append(plan.date)
     for call in calls:
-        if context.draw_boolean(0.45):
+        if context.draw_boolean(0.2):
             call.next_visit = next((day for day in plan_dates[call.doctor_id] if day > call.call_date), None)
 
 

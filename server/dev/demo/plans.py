@@ -12,6 +12,8 @@ FUTURE_DAY_COUNT = 14
 SATURDAY, SUNDAY = 5, 6
 CALL_INTERVAL_DAYS = {DoctorClass.A: 8, DoctorClass.B: 18, DoctorClass.C: 42}
 DAYS_SINCE_DEACTIVATION = 40
+# Covers the previous working day, whose missed plans would add an alert to the featured rep's Home screen.
+FULLY_COMPLETED_DAY_COUNT = 2
 
 
 def list_working_days(context: DemoContext) -> list[date]:
@@ -37,6 +39,8 @@ def draw_plan_count(context: DemoContext, profile: RepProfile, day: date) -> int
 
 def draw_status(context: DemoContext, profile: RepProfile, day: date, sort_order: int) -> PlanStatus:
     if day < context.today:
+        if profile == FEATURED_PROFILE and (context.today - day).days <= FULLY_COMPLETED_DAY_COUNT:
+            return PlanStatus.DONE
         return PlanStatus.DONE if context.draw_boolean(profile.completion_rate) else PlanStatus.MISSED
     is_done = day == context.today and sort_order < profile.today_call_count
     return PlanStatus.DONE if is_done else PlanStatus.PLANNED

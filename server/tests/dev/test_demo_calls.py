@@ -51,6 +51,12 @@ def test_today_has_completed_and_pending_plans(context, plans):
     assert statuses == [PlanStatus.DONE] * 3 + [PlanStatus.PLANNED] * 5
 
 
+def test_the_previous_working_day_has_no_missed_plan(context, plans):
+    previous_date = max(plan.date for plan in plans if plan.date < context.today)
+
+    assert {plan.status for plan in plans if plan.date == previous_date} == {PlanStatus.DONE}
+
+
 def test_the_featured_doctor_is_the_next_call(doctors, plans):
     next_plan = next(plan for plan in plans if plan.status == PlanStatus.PLANNED)
 
