@@ -15,14 +15,10 @@ import {
 } from '@/features/call-session'
 import type { Call } from '@/shared/database'
 import { useConnectionType } from '@/shared/services'
-import { spacing, useIsTablet } from '@/shared/theme'
+import { useIsTablet } from '@/shared/theme'
 import { Button, Column, Footer, Header, Row, Screen, ScrollContent } from '@/shared/ui'
 import { ClinicTagCard } from './ClinicTagCard'
 import { DoctorCard } from './DoctorCard'
-
-const HeaderActions = styled(Row)`
-  margin-right: -${spacing.md}px;
-`
 
 const BriefPane = styled(Column)`
   border-right-width: 1px;
@@ -70,10 +66,10 @@ export function OpenCall({ call }: { call: Call }) {
         isWide
         title={call.doctorName}
         actions={
-          <HeaderActions>
+          <>
             <CallTimer call={call} />
             <CloseCallButton call={call} />
-          </HeaderActions>
+          </>
         }
       >
         <CheckInStatus call={call} />

@@ -9,6 +9,7 @@ export function EditPersonButton({ userId }: { userId: string }) {
     <IconButton
       icon='edit-2'
       label={t('actions.edit')}
+      isTrailing
       onPress={() => navigation.navigate('PersonForm', { userId })}
     />
   )

@@ -34,7 +34,7 @@ export function CloseCallButton({ call }: { call: Call }) {
 
   return (
     <>
-      <IconButton icon='more-vertical' label={t('common:actions.more')} onPress={sheet.open} />
+      <IconButton icon='more-vertical' label={t('common:actions.more')} isTrailing onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
         title={t('close.title')}

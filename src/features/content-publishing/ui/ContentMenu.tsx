@@ -59,7 +59,7 @@ export function ContentMenu({ item, onDeleted }: { item: WorkingCopy; onDeleted:
   }
   return (
     <>
-      <IconButton icon='more-vertical' label={t('common:actions.more')} onPress={sheet.open} />
+      <IconButton icon='more-vertical' label={t('common:actions.more')} isTrailing onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
         title={title}

@@ -25,7 +25,6 @@ interface DayOverviewProps {
 
 function DayContent({
   day,
-
   openCallCard,
   alerts,
   renderMissedPlans,

@@ -1,6 +1,6 @@
 import { and, eq, gte } from 'drizzle-orm'
 import { isCountedPlan } from '@/entities/call-plan'
-import { callPlans, doctors, type CallPlan, type Executor, type User } from '@/shared/database'
+import { callPlans, type CallPlan, type Executor, type User } from '@/shared/database'
 
 /** Returns the earliest pending plan from `today` on: a representative's own, or anyone's for a manager. */
 export function findNextPlan(
@@ -12,7 +12,6 @@ export function findNextPlan(
   return executor
     .select({ date: callPlans.date, repId: callPlans.repId })
     .from(callPlans)
-    .innerJoin(doctors, eq(doctors.id, callPlans.doctorId))
     .where(
       and(
         eq(callPlans.doctorId, doctorId),

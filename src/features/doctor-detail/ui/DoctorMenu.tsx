@@ -46,7 +46,7 @@ export function DoctorMenu({ doctor, onRemoved }: { doctor: Doctor; onRemoved: (
         label={t('common:actions.edit')}
         onPress={() => navigation.navigate('DoctorForm', { doctorId })}
       />
-      <IconButton icon='more-vertical' label={t('common:actions.more')} onPress={sheet.open} />
+      <IconButton icon='more-vertical' label={t('common:actions.more')} isTrailing onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
         title={name}

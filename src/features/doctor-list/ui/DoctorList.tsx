@@ -8,6 +8,7 @@ import {
   Banner,
   Button,
   CardList,
+  Column,
   EmptyState,
   FloatingButton,
   NoResultsState,
@@ -126,13 +127,15 @@ export function DoctorList(props: DoctorListProps) {
         addButton={
           hasAddButton &&
           isTablet && (
-            <Button
-              label={t('common:actions.add')}
-              accessibilityLabel={t('actions.add')}
-              icon='plus'
-              isCompact
-              onPress={openForm}
-            />
+            <Column paddingY='sm'>
+              <Button
+                label={t('common:actions.add')}
+                accessibilityLabel={t('actions.add')}
+                icon='plus'
+                isCompact
+                onPress={openForm}
+              />
+            </Column>
           )
         }
       />

@@ -50,7 +50,7 @@ function ListMenu({ list }: { list: DoctorListState }) {
   const inactiveCount = useDoctors({ active: false }).data?.length ?? 0
   return (
     <>
-      <IconButton icon='more-vertical' label={t('list.options')} onPress={sheet.open} />
+      <IconButton icon='more-vertical' label={t('list.options')} isTrailing onPress={sheet.open} />
       <ActionSheet
         {...sheet.props}
         title={t('list.options')}

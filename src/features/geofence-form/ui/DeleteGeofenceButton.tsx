@@ -29,5 +29,7 @@ export function DeleteGeofenceButton({
     }
   }
 
-  return <IconButton icon='trash-2' color='error' label={t('delete.label')} onPress={confirmDeletion} />
+  return (
+    <IconButton icon='trash-2' color='error' label={t('delete.label')} isTrailing onPress={confirmDeletion} />
+  )
 }

@@ -94,7 +94,14 @@ export function CollateralSheet({ item, isOpen, onClose }: SheetVisibility & { i
             <DownloadBadge item={item} />
           </Row>
         </Column>
-        <IconButton icon='share-2' size={20} color='primary' label={t('shareLink')} onPress={shareLink} />
+        <IconButton
+          icon='share-2'
+          size={20}
+          color='primary'
+          label={t('shareLink')}
+          isTrailing
+          onPress={shareLink}
+        />
       </Row>
       <DetailList item={item} />
       {!!error && (

@@ -13,8 +13,16 @@ export const CalendarText = styled(Text).attrs({
   numberOfLines: 1,
 })``
 
-const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTall: boolean }>`
+const Cell = styled(Touchable)`
   flex: 1;
+  align-items: center;
+  padding: 0 1px;
+  opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
+`
+
+const Highlight = styled.View<{ $isSelected: boolean; $isToday: boolean; $isTall: boolean }>`
+  width: 100%;
+  max-width: 56px;
   align-items: center;
   justify-content: center;
   min-height: ${sizes.touchTarget}px;
@@ -22,7 +30,6 @@ const Cell = styled(Touchable)<{ $isSelected: boolean; $isToday: boolean; $isTal
   border: 1px solid ${({ theme, $isToday }) => ($isToday ? theme.colors.primary : 'transparent')};
   border-radius: ${({ $isTall }) => ($isTall ? radius.card : radius.control)}px;
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : 'transparent')};
-  opacity: ${({ disabled }) => (disabled ? 0.35 : 1)};
 `
 
 const CountPill = styled.View<{ $tone: Tone | null }>`
@@ -75,27 +82,29 @@ export function CalendarDay({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      $isSelected={isSelected}
-      $isToday={date === today}
-      $isTall={showsWeekday}
     >
-      {showsWeekday && (
-        <CalendarText variant='caption' color={isSelected ? 'onPrimary' : 'text'}>
-          {moment(date).format('ddd')}
-        </CalendarText>
-      )}
-      <CalendarText variant={showsWeekday ? 'heading' : 'section'} color={isSelected ? 'onPrimary' : 'text'}>
-        {moment(date).format('D')}
-      </CalendarText>
-      <CountPill $tone={countTone}>
+      <Highlight $isSelected={isSelected} $isToday={date === today} $isTall={showsWeekday}>
+        {showsWeekday && (
+          <CalendarText variant='caption' color={isSelected ? 'onPrimary' : 'text'}>
+            {moment(date).format('ddd')}
+          </CalendarText>
+        )}
         <CalendarText
-          variant='captionMedium'
-          color={countTone ?? (isSelected ? 'onPrimary' : 'textSecondary')}
-          adjustsFontSizeToFit
+          variant={showsWeekday ? 'heading' : 'section'}
+          color={isSelected ? 'onPrimary' : 'text'}
         >
-          {countTone ? countText : emptyText}
+          {moment(date).format('D')}
         </CalendarText>
-      </CountPill>
+        <CountPill $tone={countTone}>
+          <CalendarText
+            variant='captionMedium'
+            color={countTone ?? (isSelected ? 'onPrimary' : 'textSecondary')}
+            adjustsFontSizeToFit
+          >
+            {countTone ? countText : emptyText}
+          </CalendarText>
+        </CountPill>
+      </Highlight>
     </Cell>
   )
 }

@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { styled } from 'styled-components/native'
 import { DoctorAvatar } from '@/entities/doctor'
-import { spacing } from '@/shared/theme'
 import { IconButton, ListRow, RowGroup, SectionHeader } from '@/shared/ui'
 import { describeSuggestion } from '../model/reasons'
 import { useAddPlans } from '../model/useAddPlans'
 import type { PlannerDay } from '../model/usePlannerDay'
 
 const MAX_ROW_COUNT = 5
-
-// Aligns the icon, rather than its touch target, with the row's padding.
-const AddButtonArea = styled.View`
-  margin-right: -${spacing.md}px;
-`
 
 export function SuggestedDoctors({ day, action }: { day: PlannerDay; action: ReactNode }) {
   const { t } = useTranslation('planner')
@@ -38,15 +31,14 @@ export function SuggestedDoctors({ day, action }: { day: PlannerDay; action: Rea
             subtitle={describeSuggestion(suggestion, pendingPlans)}
             leading={<DoctorAvatar doctor={suggestion.doctor} />}
             trailing={
-              <AddButtonArea>
-                <IconButton
-                  icon='plus-circle'
-                  color='primary'
-                  size={24}
-                  label={t('actions.addDoctor', { name: suggestion.doctor.name })}
-                  onPress={() => addPlans({ repId, date, doctorIds: [suggestion.doctor.id] })}
-                />
-              </AddButtonArea>
+              <IconButton
+                icon='plus-circle'
+                color='primary'
+                size={24}
+                isTrailing
+                label={t('actions.addDoctor', { name: suggestion.doctor.name })}
+                onPress={() => addPlans({ repId, date, doctorIds: [suggestion.doctor.id] })}
+              />
             }
           />
         ))}

@@ -33,7 +33,7 @@ export function RecordActions({ deletionTexts, onEdit, onDelete }: RecordActions
   return (
     <>
       <IconButton icon='edit-2' label={t('actions.edit')} onPress={onEdit} />
-      <IconButton icon='trash-2' label={t('actions.delete')} onPress={confirmDeletion} />
+      <IconButton icon='trash-2' label={t('actions.delete')} isTrailing onPress={confirmDeletion} />
     </>
   )
 }

@@ -1,6 +1,6 @@
 import Svg, { Polygon } from 'react-native-svg'
 import { styled, useTheme } from 'styled-components/native'
-import { radius, sizes, spacing } from '@/shared/theme'
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme'
 import { Touchable } from '../buttons/Touchable'
 import { Row } from '../layout/Stack'
 import { Text } from '../Text'
@@ -58,7 +58,11 @@ export function RatingInput({ label, getScoreLabel, value, onChange }: RatingInp
           onPress={() => onChange(score)}
         >
           <Star isFilled={value !== null && score <= value} />
-          <Text variant='rowTitle' color={score === value ? 'primary' : 'text'}>
+          <Text
+            variant='rowTitle'
+            color={score === value ? 'primary' : 'text'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {score}
           </Text>
         </ScoreButton>
