@@ -10,8 +10,8 @@ import {
   TRANSPORT_SCRIPTS,
 } from './support/agencyDecks'
 import { getRow, uploadFile } from './support/contentAdmin'
+import { getButton } from './support/doctors'
 import {
-  getButton,
   getHtmlSlide,
   presentFromLibrary,
   presentInCall,

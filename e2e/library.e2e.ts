@@ -9,14 +9,8 @@ import {
   publishNextVersion,
   signIn,
 } from './support'
-import {
-  getButton,
-  getItem,
-  getSlide,
-  presentFromLibrary,
-  presentItem,
-  runItemAction,
-} from './support/presenter'
+import { getButton } from './support/doctors'
+import { getItem, getSlide, presentFromLibrary, presentItem, runItemAction } from './support/presenter'
 
 const FILE_URL_PATTERN = '**/collateral/*/file*'
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, publishCollateral, signIn, submitSignInForm, test } from './support'
-import { getButton, getSlide } from './support/presenter'
+import { getButton } from './support/doctors'
+import { getSlide } from './support/presenter'
 
 test('acceptance 11: a collateral link opens after sign-in', async ({ page, server, team, device }) => {
   const { id, title } = await publishCollateral(server, team.admin)

@@ -1,7 +1,7 @@
 import { createImage, createPackage, expect, publishCollateral, readDemoFile, test } from './support'
+import { getButton } from './support/doctors'
 import {
   dragFingers,
-  getButton,
   getHtmlSlide,
   getSlide,
   LANDSCAPE_VIEWPORT,

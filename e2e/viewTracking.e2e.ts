@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import type { TestServer } from '@test/server'
 import { expect, test, type Device } from './support'
-import { getButton, presentFromLibrary, presentInCall, submitPresentedCall } from './support/presenter'
+import { getButton } from './support/doctors'
+import { presentFromLibrary, presentInCall, submitPresentedCall } from './support/presenter'
 
 /** The clock keeps running during the test's own steps. */
 const TOLERANCE_SECONDS = 5

@@ -1,7 +1,8 @@
 import { captureScreen, captureState, expect, publishCollateral, signIn, test } from '../support'
 import { DECK_WITH_FINDINGS, DECKS_BY_LAYOUT } from '../support/agencyDecks'
 import { getRow, openItem, uploadFile } from '../support/contentAdmin'
-import { getButton, getHtmlSlide, presentFromLibrary } from '../support/presenter'
+import { getButton } from '../support/doctors'
+import { getHtmlSlide, presentFromLibrary } from '../support/presenter'
 
 test('package check with findings', async ({ page, team }) => {
   async function captureSheet(rowText: string, capture: () => Promise<void>) {

@@ -8,7 +8,8 @@ import {
   signIn,
   test,
 } from '../support'
-import { getButton, getItem, presentItem, runItemAction } from '../support/presenter'
+import { getButton } from '../support/doctors'
+import { getItem, presentItem, runItemAction } from '../support/presenter'
 
 test('the library', async ({ page, context, server, demo, device }) => {
   await server.queryRows(

@@ -12,7 +12,8 @@ import {
 } from '../support'
 import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/browser'
 import { startCall } from '../support/calls'
-import { getButton, getItem, LANDSCAPE_VIEWPORT, presentFromLibrary, presentItem } from '../support/presenter'
+import { getButton } from '../support/doctors'
+import { getItem, LANDSCAPE_VIEWPORT, presentFromLibrary, presentItem } from '../support/presenter'
 
 /** Keeps the controls visible for the rest of the presentation. */
 async function pinControls(page: Page) {

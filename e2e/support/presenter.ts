@@ -18,8 +18,6 @@ interface Scenario {
 }
 type ItemOptions = Parameters<typeof publishCollateral>[2]
 
-export { getButton }
-
 /** Matches the item's card in the library and its row in a playlist. */
 export const getItem = (page: Page, title = ITEM_TITLE) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) })
