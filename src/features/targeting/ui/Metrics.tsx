@@ -32,7 +32,7 @@ export function MetricValues({ doctor, metrics }: DoctorWithMetrics) {
   const values = {
     calls: t('calls', { callCount: metrics.monthCallCount, target }),
     feedback: metrics.averageFeedback === null ? t('noValue') : metrics.averageFeedback.toFixed(1),
-    share: metrics.totalUnits === 0 ? t('noValue') : formatOwnShare(metrics),
+    share: formatOwnShare(metrics),
   }
   const colors = {
     calls: metrics.monthCallCount >= target ? 'primary' : 'text',
