@@ -8,10 +8,10 @@ MIN_BODY_BYTES = 500
 
 def compress_response(response: Response) -> Response:
     """Apply gzip to a JSON body. Android's HTTP client accepts no other encoding."""
-    if not response.is_json or response.direct_passthrough:
+    if not response.is_json or response.direct_passthrough or len(response.data) < MIN_BODY_BYTES:
         return response
     response.vary.add("Accept-Encoding")
-    if request.accept_encodings["gzip"] and len(body := response.get_data()) >= MIN_BODY_BYTES:
-        response.set_data(igzip.compress(body, compresslevel=1))
+    if request.accept_encodings["gzip"]:
+        response.data = igzip.compress(response.data, compresslevel=1)
         response.content_encoding = "gzip"
     return response
