@@ -9,7 +9,7 @@ import {
   publishNextVersion,
   signIn,
 } from './support'
-import { getButton } from './support/doctors'
+import { getButton, selectFilterOption } from './support/doctors'
 import { getItem, getSlide, presentFromLibrary, presentItem, runItemAction } from './support/presenter'
 
 const FILE_URL_PATTERN = '**/collateral/*/file*'
@@ -220,3 +220,25 @@ test('an expired item is unreachable by file URL', async ({ server, team }) => {
 
   await expect(repApi.get(`/collateral/${id}/file`)).rejects.toMatchObject({ status: 404 })
 })
+
+for (const [filterName, optionName] of [
+  ['Type', 'Brochure'],
+  ['Product', 'Glycora'],
+]) {
+  test(`the ${filterName} filter hides the other item`, async ({ page, server, team }) => {
+    await publishCollateral(server, team.admin, { products: ['Tensora'] })
+    await publishCollateral(server, team.admin, {
+      title: 'Dosing guide',
+      type: 'brochure',
+      products: ['Glycora'],
+    })
+    await signIn(page, team.rep)
+    await openTab(page, 'Library')
+    await expect(getItem(page)).toBeVisible()
+
+    await selectFilterOption(page, filterName, optionName)
+
+    await expect(getItem(page, 'Dosing guide')).toBeVisible()
+    await expect(getItem(page)).toBeHidden()
+  })
+}
