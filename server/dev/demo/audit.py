@@ -1,11 +1,13 @@
 """Turns the events that seeding caused into a history with authors, dates and later edits."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 
 from sqlalchemy import select
 
 from callora.audit.models import AuditAction, AuditedType, AuditEvent
+from callora.collateral.models import Collateral
 from callora.extensions import db
 from callora.samples.models import StockMovement
 from callora.users.models import Role, User
@@ -48,13 +50,28 @@ def add_doctor_edits(context: DemoContext, insertion: AuditEvent, owner: User) -
         retag.recorded_at = datetime.fromisoformat(position["taggedAt"])
 
 
+def align_content_events(events: Sequence[AuditEvent], admin: User) -> None:
+    """Make the events of each published item agree with the publisher and dates of its versions."""
+    for item in db.session.scalars(select(Collateral).where(Collateral.version > 0)):
+        publication_times = {version.version: version.published_at for version in item.versions}
+        event_time = publication_times[item.version] + timedelta(hours=1)
+        for event in reversed([event for event in events if event.record_id == item.id]):
+            event_time = publication_times.get(
+                event.new_values.get("version", 0), event_time - timedelta(minutes=1)
+            )
+            event.recorded_at = event_time
+        for version in item.versions:
+            version.publisher_name = admin.name
+
+
 def rewrite_audit_trail(context: DemoContext) -> None:
     users = {str(user.id): user for user in db.session.scalars(select(User))}
     admin = next(user for user in users.values() if user.role == Role.ADMIN)
     movements = {movement.id: movement for movement in db.session.scalars(select(StockMovement))}
     start_time = context.build_local_time(context.today - timedelta(days=HISTORY_DAY_COUNT + 15), 9)
+    events = db.session.scalars(select(AuditEvent).order_by(AuditEvent.id)).all()
     with allow_audit_changes():
-        for index, event in enumerate(db.session.scalars(select(AuditEvent).order_by(AuditEvent.id)).all()):
+        for index, event in enumerate(events):
             actor = admin
             event.recorded_at = start_time + timedelta(seconds=20 * index)
             if event.record_type == AuditedType.DOCTOR:
@@ -66,3 +83,4 @@ def rewrite_audit_trail(context: DemoContext) -> None:
             elif brands := event.new_values.get("competitorBrands"):
                 add_later_edit(context, event, admin, competitorBrands=brands[:-1])
             event.actor_id, event.actor_name = actor.id, actor.name
+        align_content_events(events, admin)
