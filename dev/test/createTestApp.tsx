@@ -20,24 +20,9 @@ configure({ asyncUtilTimeout: 3000 })
 // A query result arrives from SQLite between the steps of a test.
 notifyManager.setNotifyFunction(notify => act(notify))
 
-/** The first position also arrives between the steps of a test. */
-function wrapPositionsInAct({ watchPosition }) {
-  const startWatch = watchPosition.getMockImplementation()
-  watchPosition.mockImplementation(({ onPosition, ...options }) =>
-    startWatch({
-      ...options,
-      onPosition: position =>
-        act(() => {
-          onPosition(position)
-        }),
-    }),
-  )
-}
-
 /** Opens a session on an offline fake device. Insert rows into `database`, then call `renderScreen`. */
 export async function createTestApp({ user = {}, device = {} } = {}) {
   const { services, deviceStore } = createFakeDevice(device)
-  wrapPositionsInAct(services.location)
   const runtime = createAppRuntime(services)
   const session = await openSession(services, {
     credentials: { userId: USER_ID, accessToken: 'access', refreshToken: 'refresh' },

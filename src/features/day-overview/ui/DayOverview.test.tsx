@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { createOpenCall } from '@test/callFactories'
 import { createCollateral } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
@@ -42,12 +42,14 @@ test('the next call shows the note of the last call', async () => {
 })
 
 test('the distance to go runs from the position through the pending plans', async () => {
-  app.deviceStore.setState({ position: { ...getCoordinates(0), accuracyM: 10, timestamp: Date.now() } })
+  const position = { ...getCoordinates(0), accuracyM: 10, timestamp: Date.now() }
   await planDoctor(app.database, { sortOrder: 0, status: 'done' }, getCoordinates(9))
   await planDoctor(app.database, { sortOrder: 1 }, getCoordinates(2))
   await planDoctor(app.database, { sortOrder: 2 }, getCoordinates(1))
-
   await app.renderScreen('Tabs')
+  await waitFor(() => expect(app.services.location.watchPosition).toHaveBeenCalled())
+
+  await act(async () => app.deviceStore.setState({ position }))
 
   expect(await screen.findByText('2 calls left · 3 km to go')).toBeVisible()
 })
