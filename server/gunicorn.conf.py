@@ -1,5 +1,6 @@
 """gunicorn reads this file from its working directory. WEB_CONCURRENCY sets the number of processes."""
 
+import gc
 import signal
 
 worker_class = "gevent"
@@ -14,5 +15,9 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Leave SIGINT to the master, which sends one SIGQUIT. A second signal interrupts the worker's exit."""
+    # The master handles SIGINT and sends one SIGQUIT. A second signal interrupts the worker's exit.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
+    # A full collection pauses the worker for over 150 ms, during which a push may hold the sync lock.
+    # These calls exclude the loaded modules from it, and make it rare.
+    gc.freeze()
+    gc.set_threshold(10_000)
