@@ -1,6 +1,6 @@
 import { renderAsync, screen } from '@testing-library/react-native'
 import { createFakeDevice } from '@test/createFakeDevice'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { Text } from '@/shared/ui'
 import { createAppRuntime } from './createAppRuntime'
 import { ErrorBoundary } from './ErrorBoundary'

@@ -4,7 +4,7 @@ import { createAdverseEvent } from '@test/adverseEventFactories'
 import { createAdminApp } from '@test/createAdminApp'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, UPDATED_AT } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 async function renderCallForm() {
   const { database, renderScreen } = await createTestApp()

@@ -7,7 +7,7 @@ import { createOpenCall, createPlaylistItem, createViewEvent } from '@test/callF
 import { createCollateral, createLocalCopy } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 const CLINIC = { lat: 12, lng: 77 }
 const createDistantPosition = (fields = {}) => ({

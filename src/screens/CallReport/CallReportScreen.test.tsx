@@ -1,17 +1,16 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { findDoctor } from '@/entities/doctor'
 import { createOpenCall, createViewEvent } from '@test/callFactories'
 import { createCollateral, createSlide } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createCatalogEntry, createDoctor } from '@test/database'
+import { pressControl } from '@test/press'
 
 let app
 beforeEach(async () => {
   app = await createTestApp()
   await createCatalogEntry(app.database, { name: 'Tensora' })
 })
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }))
 
 async function openReportWithSample() {
   await createOpenCall(app.database)

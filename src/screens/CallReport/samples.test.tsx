@@ -1,9 +1,10 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { reportDrafts, sampleLines } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { createOpenCall } from '@test/callFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCatalogEntry } from '@test/database'
+import { pressControl } from '@test/press'
 import { createStockMovement, LOT, SIGNATURE } from '@test/sampleFactories'
 
 const SAMPLE_LINES = [{ ...LOT, qty: 2 }]
@@ -15,8 +16,6 @@ beforeEach(async () => {
   await createStockMovement(app.database, { qty: 20, expiryDate: addDays(getToday(), 60) })
   await createStockMovement(app.database, { lotNumber: 'T2700', qty: 50 })
 })
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }))
 
 async function openReport(formValues) {
   const { id: callId } = await createOpenCall(app.database)

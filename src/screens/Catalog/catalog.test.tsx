@@ -1,7 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native'
 import { createAdminApp } from '@test/createAdminApp'
 import { createCatalogEntry } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 async function renderProduct(fields = {}) {
   const app = await createAdminApp([], { connectionType: 'none' })

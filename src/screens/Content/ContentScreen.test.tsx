@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { buildWorkingCopy, buildWorkingCopySlide, createAdminApp } from '@test/createAdminApp'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { ApiError } from '@/shared/api'
 import { addDays, getToday } from '@/shared/lib'
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { buildWorkingCopy, createAdminApp } from '@test/createAdminApp'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 const MISSING_FILES = {
   kind: 'missingFile',

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createDoctor, TERRITORY_ID, UPDATED_AT, USER_ID } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { ApiError } from '@/shared/api'
 import { doctors } from '@/shared/database'
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createDoctor, createPlan } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { findDoctor } from '@/entities/doctor'
 
 const createPosition = () => ({ lat: 12, lng: 77, accuracyM: 18, timestamp: Date.now() })

@@ -1,6 +1,6 @@
 import { act, screen, userEvent } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { ApiError } from '@/shared/api'
 
 const NEW_ROW = {

@@ -3,7 +3,7 @@ import { calls } from '@/shared/database'
 import { addDays, getToday } from '@/shared/lib'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createCatalogEntry, createDoctor } from '@test/database'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { createStockMovement, SIGNATURE } from '@test/sampleFactories'
 
 const YESTERDAY = addDays(getToday(), -1)

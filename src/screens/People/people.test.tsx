@@ -3,7 +3,7 @@ import moment from 'moment'
 import { createAdminApp } from '@test/createAdminApp'
 import { createUser, TERRITORY_ID } from '@test/database'
 import { createTerritory } from '@test/geofenceFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { ApiError } from '@/shared/api'
 
 const createOfflineApp = () => createAdminApp([], { connectionType: 'none' })

@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-librar
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, USER_ID } from '@test/database'
 import { getCoordinates, getRelativeDate, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { listDayPlans } from '@/entities/call-plan'
 
 describe('for a representative', () => {

@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-n
 import { createTestApp } from '@test/createTestApp'
 import { createCatalogEntry, createDoctor, UPDATED_AT, USER_ID } from '@test/database'
 import { createChemist, createRcpaEntry, getShareLines } from '@test/rcpaFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { chemists, rcpaEntries, rcpaLines } from '@/shared/database'
 
 let app

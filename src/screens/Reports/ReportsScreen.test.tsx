@@ -3,7 +3,7 @@ import { createCallVoid, createCallWithViews, createSampleLine } from '@test/cal
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, USER_ID } from '@test/database'
 import { createRcpaEntry, getShareLines } from '@test/rcpaFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 /** The team has 2 counted calls. The device also holds a voided call and a call from outside the team. */
 async function renderTeamReports(params?) {

@@ -4,6 +4,7 @@ import { addDays, getToday } from '@/shared/lib'
 import { createCallVoid } from '@test/callFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createUser, USER_ID } from '@test/database'
+import { pressControl } from '@test/press'
 import { createSampleCall, createSampleFlag, createStockMovement, LOT } from '@test/sampleFactories'
 
 let app
@@ -13,7 +14,6 @@ beforeEach(async () => {
   repId = (await createUser(app.database, { name: 'Asha Verma', managerId: USER_ID })).id
 })
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }))
 const enterText = async (label, text) => fireEventAsync.changeText(await screen.findByLabelText(label), text)
 
 async function listNewMovements() {

@@ -4,7 +4,7 @@ import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor, createPlan, createUser, TERRITORY_ID } from '@test/database'
 import { createGeofence, createTerritory } from '@test/geofenceFactories'
 import { getRelativeDate } from '@test/planFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { createChemist, createRcpaEntry } from '@test/rcpaFactories'
 import { supersededEdits, syncMeta, syncRejections } from '@/shared/database'
 

@@ -1,6 +1,7 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native'
+import { fireEventAsync, screen } from '@testing-library/react-native'
 import { createTestApp } from '@test/createTestApp'
 import { createDoctor } from '@test/database'
+import { pressControl } from '@test/press'
 import { doctors, isUnsent } from '@/shared/database'
 
 let app
@@ -10,8 +11,6 @@ beforeEach(async () => {
   await createDoctor(app.database, { name: 'Dr. First' })
   await createDoctor(app.database, { name: 'Dr. Second' })
 })
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }))
 
 test('a new class is saved only for the selected doctor', async () => {
   await app.renderScreen('Targeting')

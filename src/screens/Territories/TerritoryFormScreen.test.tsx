@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native'
 import { createAdminApp } from '@test/createAdminApp'
 import { createUser } from '@test/database'
 import { createTerritory } from '@test/geofenceFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 
 const createChild = (database, parentId) => createTerritory(database, { name: 'Mysuru', parentId })
 const createMember = (database, territoryId) => createUser(database, { name: 'Ravi Kumar', territoryId })

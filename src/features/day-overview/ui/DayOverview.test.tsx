@@ -4,7 +4,7 @@ import { createCollateral } from '@test/collateralFactories'
 import { createTestApp } from '@test/createTestApp'
 import { createCall, createDoctor } from '@test/database'
 import { getCoordinates, getRelativeDate, markCallHistoryLoaded, planDoctor } from '@test/planFactories'
-import { pressButton } from '@test/pressButton'
+import { pressButton } from '@test/press'
 import { downloadRequests } from '@/shared/database'
 
 let app
