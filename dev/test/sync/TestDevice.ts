@@ -84,6 +84,8 @@ export class TestDevice {
       const response = this.fault(config, () =>
         sendWithFetch({
           ...config,
+          // `runSync` awaits every response, and an aborted fetch may never settle. axios still rejects it.
+          signal: undefined,
           params: { ...config.params, limit: this.pageSize ?? config.params?.limit },
         }),
       )
