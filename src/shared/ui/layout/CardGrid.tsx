@@ -1,10 +1,11 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { useSafeAreaFrame } from 'react-native-safe-area-context'
 import { styled } from 'styled-components/native'
 import { spacing, useIsLargeText, useIsTablet } from '@/shared/theme'
 import { useBottomClearance } from './ScrollContent'
 import { useRefreshControl } from './useRefreshControl'
+import { useScrollReset } from './useScrollReset'
 
 const CELL_PADDING = spacing.md / 2
 const TABLET_COLUMN_WIDTH = 256
@@ -45,10 +46,7 @@ export function CardGrid<Item>(props: CardGridProps<Item>) {
   const { items, columnCount, getKey, renderCard, header, footer, emptyState } = props
   const paddingBottom = useBottomClearance(props.hasFloatingButton) + spacing.sm
   const refreshControl = useRefreshControl(props.onRefresh)
-  const listRef = useRef<FlatList<Item>>(null)
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [props.scrollResetKey])
+  const listRef = useScrollReset<Item>(props.scrollResetKey)
   return (
     <FlatList
       // FlatList cannot change numColumns while it is mounted.

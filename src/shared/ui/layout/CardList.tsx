@@ -1,10 +1,11 @@
-import { useEffect, useRef, type ReactElement } from 'react'
+import { type ReactElement } from 'react'
 import { FlatList, Keyboard, StyleSheet } from 'react-native'
 import { styled } from 'styled-components/native'
 import { radius, sizes, spacing } from '@/shared/theme'
 import { Divider } from './Card'
 import { useBottomClearance } from './ScrollContent'
 import { useRefreshControl } from './useRefreshControl'
+import { useScrollReset } from './useScrollReset'
 
 const Cell = styled.View<{ $isFirst: boolean; $isLast: boolean }>(({ theme, $isFirst, $isLast }) => ({
   backgroundColor: theme.colors.card,
@@ -49,10 +50,7 @@ export function CardList<Item>(props: CardListProps<Item>) {
   const paddingBottom = useBottomClearance(hasFloatingButton) + spacing.lg
   const maxWidth = props.isWide ? undefined : sizes.readableWidth
   const refreshControl = useRefreshControl(onRefresh)
-  const listRef = useRef<FlatList<Item>>(null)
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [props.scrollResetKey])
+  const listRef = useScrollReset<Item>(props.scrollResetKey)
   return (
     <FlatList
       ref={listRef}
